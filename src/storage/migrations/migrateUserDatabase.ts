@@ -1,0 +1,28 @@
+import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
+
+import { CREATE_CORE_TABLES } from "./createCoreTables";
+
+/** The script at index N upgrades schema version N to N + 1. Append only: never edit a released one. */
+export const MIGRATIONS = [CREATE_CORE_TABLES];
+
+/** Each migration commits together with its version number, so an interrupted one runs again. */
+export async function migrateUserDatabase(
+  database: SqlDatabase,
+  migrations: string[] = MIGRATIONS,
+): Promise<void> {
+  const [{ user_version: storedVersion }] = await database.queryRows<{ user_version: number }>(
+    "PRAGMA user_version",
+  );
+  if (storedVersion > migrations.length) {
+    throw new Error(
+      `The user database has schema version ${storedVersion}; this app reads up to ${migrations.length}.`,
+    );
+  }
+
+  for (let version = storedVersion; version < migrations.length; version++) {
+    await database.runTransaction(async (transaction) => {
+      await transaction.runScript(migrations[version]);
+      await transaction.runScript(`PRAGMA user_version = ${version + 1}`);
+    });
+  }
+}
