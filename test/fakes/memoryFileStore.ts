@@ -13,6 +13,7 @@ export function createMemoryFileStore(): FileStore {
   return {
     readBytes,
     getFileSize: async (path) => files.get(path)?.length ?? null,
+    getFreeBytes: async () => Number.POSITIVE_INFINITY,
     listFileNames: async (directory) =>
       [...files.keys()]
         .filter((path) => path.startsWith(`${directory}/`))

@@ -17,6 +17,8 @@ export type DownloadOptions = {
 export type FileStore = {
   /** Returns the size in bytes, or null if the file does not exist. */
   getFileSize(path: string): Promise<number | null>;
+  /** Returns the free space of the volume that holds the files. */
+  getFreeBytes(): Promise<number>;
   /** Returns an empty list if `directory` does not exist. */
   listFileNames(directory: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;

@@ -1,0 +1,23 @@
+import { deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+
+import { createSerialDatabase } from "@/src/platform/database/createSerialDatabase";
+import { createExpoConnection } from "@/src/platform/database/expoConnection";
+import type { DatabaseFactory } from "@/src/platform/database/SqlDatabase";
+import type { FileStore } from "@/src/platform/files/FileStore";
+
+/** Uses expo-sqlite's WebAssembly build, which works in one tab at a time. */
+export function createBrowserDatabaseFactory(files: FileStore): DatabaseFactory {
+  return {
+    async openUserDatabase() {
+      return createSerialDatabase(createExpoConnection(await openDatabaseAsync("user.db")));
+    },
+
+    async openReadOnlyDatabase(path) {
+      const database = await deserializeDatabaseAsync(await files.readBytes(path), {
+        useNewConnection: true,
+      });
+      await database.execAsync("PRAGMA query_only = ON");
+      return createSerialDatabase(createExpoConnection(database));
+    },
+  };
+}
