@@ -67,12 +67,13 @@ export const CREATE_CORE_TABLES = `
     value TEXT NOT NULL
   ) WITHOUT ROWID;
 
+  -- version is NULL for an update that failed before its manifest was read.
   CREATE TABLE content_pack (
-    version INTEGER PRIMARY KEY,
+    version INTEGER,
     status TEXT NOT NULL
       CHECK (status IN ('bundled', 'downloading', 'verifying', 'installed', 'failed')),
     installed_at TEXT,
     item_count INTEGER,
-    file_name TEXT
+    failure_reason TEXT
   );
 `;

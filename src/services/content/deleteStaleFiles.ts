@@ -1,0 +1,12 @@
+import type { FileStore } from "@/src/platform/files/FileStore";
+
+/** Never rejects: a file that cannot be deleted now is tried again at the next launch. */
+export async function deleteStaleFiles(
+  files: FileStore,
+  directory: string,
+  isStale: (path: string) => boolean,
+): Promise<void> {
+  const fileNames = await files.listFileNames(directory).catch(() => []);
+  const stalePaths = fileNames.map((fileName) => `${directory}/${fileName}`).filter(isStale);
+  await Promise.allSettled(stalePaths.map((path) => files.deleteFile(path)));
+}

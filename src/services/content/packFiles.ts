@@ -1,0 +1,53 @@
+import { readPackInfo } from "@/src/data/content/packInfo";
+import type { PackInfo } from "@/src/domain/content/types";
+import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
+import type { FileStore } from "@/src/platform/files/FileStore";
+import type { ActivePackRecord } from "@/src/storage/contentPackRepository";
+
+import { deleteStaleFiles } from "./deleteStaleFiles";
+import { type DatabaseStorage, openCheckedDatabase } from "./openCheckedDatabase";
+
+export type OpenPack = {
+  database: SqlDatabase;
+  info: PackInfo;
+  status: ActivePackRecord["status"];
+};
+
+export const CONTENT_DIRECTORY = "content";
+const PACK_PATH_PREFIX = `${CONTENT_DIRECTORY}/pack-`;
+export const DOWNLOAD_PATH = `${PACK_PATH_PREFIX}download.tmp`;
+
+export function getPackPath(version: number): string {
+  return `${PACK_PATH_PREFIX}${version}.db`;
+}
+
+/** Closes `database` and rejects if it is not a pack that this app reads. */
+export async function loadPack(
+  database: SqlDatabase,
+  status: OpenPack["status"],
+): Promise<OpenPack> {
+  try {
+    return { database, info: await readPackInfo(database), status };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+export async function openInstalledPack(
+  version: number,
+  storage: DatabaseStorage,
+): Promise<OpenPack> {
+  return loadPack(await openCheckedDatabase(getPackPath(version), storage), "installed");
+}
+
+/** Deletes every downloaded file, complete or partial, except that of `activePack`. */
+export function deleteInactivePacks(files: FileStore, activePack: OpenPack): Promise<void> {
+  const activePath =
+    activePack.status === "installed" ? getPackPath(activePack.info.version) : null;
+  return deleteStaleFiles(
+    files,
+    CONTENT_DIRECTORY,
+    (path) => path.startsWith(PACK_PATH_PREFIX) && path !== activePath,
+  );
+}
