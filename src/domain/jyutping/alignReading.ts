@@ -12,7 +12,7 @@ const CELL =
 const ALPHANUMERIC = /[\p{Script=Latin}\p{Nd}]/u;
 
 /** Contractions of 三十 (saa1 aa6) and 四十 (sei3 aa6). */
-const TWO_SYLLABLE_CHARACTERS = ["卅", "卌"];
+export const TWO_SYLLABLE_CHARACTERS = ["卅", "卌"];
 
 function findIndexes(cellTexts: string[], predicate: (text: string) => boolean): number[] {
   return cellTexts.flatMap((text, index) => (predicate(text) ? [index] : []));

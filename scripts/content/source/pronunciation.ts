@@ -1,0 +1,93 @@
+import sortBy from "lodash/sortBy";
+import { z } from "zod";
+
+import type { JyutpingUnit, JyutpingUnitKind, ToneSet } from "@/src/domain/content/types";
+import {
+  getSyllableTone,
+  parseSyllable,
+  removeTones,
+  splitSyllables,
+} from "@/src/domain/jyutping/syllable";
+import { TONES } from "@/src/domain/jyutping/tones";
+
+import type { Diagnostic } from "./diagnostics";
+import { parseYamlList, type SourceEntry, textSchema } from "./parseFormats";
+import type { SourceFile } from "./sourceFiles";
+import { validateReading } from "./validateReading";
+
+const MAX_EXAMPLE_COUNT = 3;
+
+const expressionSchema = z
+  .object({
+    hanzi: textSchema,
+    jyutping: textSchema,
+    english: textSchema,
+    speechText: textSchema.nullable().default(null),
+  })
+  .strict();
+
+const unitSchema = z
+  .object({
+    symbol: textSchema,
+    hint: textSchema,
+    examples: z.array(expressionSchema).min(1).max(MAX_EXAMPLE_COUNT),
+  })
+  .strict();
+
+const toneSetSchema = z
+  .object({ syllable: textSchema, words: z.array(expressionSchema).min(2) })
+  .strict();
+
+function reportDuplicates<Value>(entries: SourceEntry<Value>[], field: keyof Value & string): void {
+  const keys = entries.map(({ value }) => value[field]);
+  entries.forEach(({ report }, index) => {
+    if (keys.indexOf(keys[index]) < index) report(`duplicate ${field} ${keys[index]}`);
+  });
+}
+
+export function parseGuideUnits(
+  file: SourceFile,
+  kind: JyutpingUnitKind,
+  diagnostics: Diagnostic[],
+): JyutpingUnit[] {
+  const entries = parseYamlList(file, { schema: unitSchema, nameField: "symbol" }, diagnostics);
+  reportDuplicates(entries, "symbol");
+
+  return entries.map(({ value: { symbol, hint, examples }, report }) => {
+    if ([...examples[0].hanzi].length !== 1) report("the first example must be one character");
+    for (const example of examples) {
+      validateReading(example, report);
+      const syllables = splitSyllables(example.jyutping).map(parseSyllable);
+      if (!syllables.some((syllable) => String(syllable?.[kind]) === symbol)) {
+        report(`example ${example.hanzi} ${example.jyutping} lacks the ${kind} ${symbol}`);
+      }
+    }
+    const toneNumber = TONES.find((tone) => String(tone) === symbol) ?? null;
+    return { id: `${kind}-${symbol}`, kind, symbol, hint, examples, toneNumber };
+  });
+}
+
+export function parseToneSets(file: SourceFile, diagnostics: Diagnostic[]): ToneSet[] {
+  const entries = parseYamlList(
+    file,
+    { schema: toneSetSchema, nameField: "syllable" },
+    diagnostics,
+  );
+  reportDuplicates(entries, "syllable");
+
+  return entries.map(({ value: { syllable, words: expressions }, report }) => {
+    const words = expressions.flatMap((expression) => {
+      const { hanzi, jyutping } = expression;
+      validateReading(expression, report);
+      if (removeTones(jyutping) !== syllable)
+        report(`${hanzi} ${jyutping} is not the syllable ${syllable}`);
+      const tone = getSyllableTone(jyutping);
+      return tone ? [{ ...expression, tone }] : [];
+    });
+    reportDuplicates(
+      words.map((value) => ({ value, report })),
+      "tone",
+    );
+    return { syllable, words: sortBy(words, "tone") };
+  });
+}

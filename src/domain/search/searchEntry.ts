@@ -1,0 +1,50 @@
+import capitalize from "lodash/capitalize";
+import deburr from "lodash/deburr";
+
+import type { Expression } from "@/src/domain/content/types";
+import { removeTones, splitSyllables } from "@/src/domain/jyutping/syllable";
+import { foldText } from "@/src/domain/text/foldText";
+
+/** The normalised forms of one title or segment, which the content build stores for search. */
+export type SearchEntry = {
+  /** Simplified, without spaces or punctuation. */
+  hanzi: string;
+  /**
+   * "NeiHou.": a capital starts each syllable and a full stop ends the text, so a pattern can
+   * require syllable boundaries even when the query has no spaces.
+   */
+  tonelessJyutping: string;
+  /** The terms of the English and the Latin words of the hanzi, each with a space on both sides. */
+  english: string;
+  /** "|eat|have a meal|": each sense that an exact match can equal. */
+  englishSenses: string;
+};
+
+export const TITLE_SEGMENT_INDEX = -1;
+
+/** A run of letters and digits, or one symbol. Sentence punctuation only separates terms. */
+const TERM = /[\p{L}\p{N}]+|[\p{S}%_'"&#@*\\]/gu;
+const PARENTHETICAL = /\([^)]*\)/g;
+
+export function splitTerms(text: string): string[] {
+  const foldedText = deburr(foldText(text)).replace(/[‘’ʼ]/g, "'").replace(/[“”]/g, '"');
+  return removeTones(foldedText).match(TERM) ?? [];
+}
+
+/** Joins `terms` without a leading "to" or article, so that "eat" equals "to eat". */
+export function getSenseKey(terms: string[]): string {
+  return terms.join(" ").replace(/^(to|an?|the) /, "");
+}
+
+export function createSearchEntry(text: Omit<Expression, "speechText">): SearchEntry {
+  const { hanzi, jyutping, english } = text;
+  const latinWords = hanzi.match(/[a-z]+/gi) ?? [];
+  const senses = english.replace(PARENTHETICAL, "").split(";");
+
+  return {
+    hanzi: splitTerms(hanzi).join(""),
+    tonelessJyutping: `${splitSyllables(removeTones(jyutping)).map(capitalize).join("")}.`,
+    english: ` ${[english, ...latinWords].flatMap(splitTerms).join(" ")} `,
+    englishSenses: `|${senses.map(splitTerms).map(getSenseKey).join("|")}|`,
+  };
+}
