@@ -11,7 +11,8 @@ import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 export type ActivePackRecord = PackInfo & { status: "bundled" | "installed" };
 
 export type UpdateRecord =
-  { status: "downloading" | "verifying"; version: number } | ({ status: "failed" } & FailedUpdate);
+  | { status: "downloading" | "verifying"; version: number }
+  | { status: "failed"; version: number | null; reason: UpdateFailureReason };
 
 /** Holds at most two rows: the active pack, and an update that has not been installed. */
 export type ContentPackRepository = {
@@ -19,7 +20,7 @@ export type ContentPackRepository = {
   /** Atomically replaces the active pack and removes an update that `pack` supersedes. */
   saveActivePack(pack: ActivePackRecord): Promise<void>;
   /** Call it at start-up: an update that is recorded as still running counts as interrupted. */
-  getFailedUpdate(): Promise<FailedUpdate | null>;
+  getFailureReason(): Promise<UpdateFailureReason | null>;
   saveUpdate(update: UpdateRecord): Promise<void>;
   deleteUpdate(): Promise<void>;
 };
@@ -27,10 +28,7 @@ export type ContentPackRepository = {
 const IS_ACTIVE = "status IN ('bundled', 'installed')";
 const DELETE_UPDATE = `DELETE FROM content_pack WHERE NOT ${IS_ACTIVE}`;
 
-const failedUpdateSchema = z.object({
-  version: z.number(),
-  reason: z.enum(UPDATE_FAILURE_REASONS).catch("interrupted"),
-});
+const failureReasonSchema = z.enum(UPDATE_FAILURE_REASONS).catch("interrupted");
 
 export function createContentPackRepository(
   database: SqlDatabase,
@@ -47,7 +45,7 @@ export function createContentPackRepository(
     saveActivePack: ({ version, itemCount, status }) =>
       database.runTransaction(async (transaction) => {
         await transaction.runStatement(
-          `DELETE FROM content_pack WHERE ${IS_ACTIVE} OR version <= ?`,
+          `DELETE FROM content_pack WHERE ${IS_ACTIVE} OR version IS NULL OR version <= ?`,
           [version],
         );
         await transaction.runStatement(
@@ -56,19 +54,18 @@ export function createContentPackRepository(
         );
       }),
 
-    async getFailedUpdate() {
-      const [row] = await database.queryRows(
-        `SELECT version, failure_reason AS reason FROM content_pack WHERE NOT ${IS_ACTIVE}`,
+    async getFailureReason() {
+      const [row] = await database.queryRows<{ reason: string | null }>(
+        `SELECT failure_reason AS reason FROM content_pack WHERE NOT ${IS_ACTIVE}`,
       );
-      return row ? failedUpdateSchema.parse(row) : null;
+      return row ? failureReasonSchema.parse(row.reason) : null;
     },
 
     saveUpdate: (update) =>
       database.runTransaction(async (transaction) => {
         await transaction.runStatement(DELETE_UPDATE);
-        // The version is taken only by the record of an installed pack whose file has been lost.
         await transaction.runStatement(
-          "REPLACE INTO content_pack (version, status, failure_reason) VALUES (?, ?, ?)",
+          "INSERT INTO content_pack (version, status, failure_reason) VALUES (?, ?, ?)",
           [update.version, update.status, update.status === "failed" ? update.reason : null],
         );
       }),

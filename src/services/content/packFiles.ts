@@ -1,6 +1,6 @@
-import { readPackInfo } from "@/src/data/content/packInfo";
+import { CONTENT_SCHEMA_VERSION, readPackInfo } from "@/src/data/content/packInfo";
 import type { PackInfo } from "@/src/domain/content/types";
-import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
+import type { SqlDatabase, SqlReader } from "@/src/platform/database/SqlDatabase";
 import type { FileStore } from "@/src/platform/files/FileStore";
 import type { ActivePackRecord } from "@/src/storage/contentPackRepository";
 
@@ -21,12 +21,21 @@ export function getPackPath(version: number): string {
   return `${PACK_PATH_PREFIX}${version}.db`;
 }
 
+export async function readSchemaVersion(database: SqlReader): Promise<number> {
+  const [row] = await database.queryRows<{ user_version: number }>("PRAGMA user_version");
+  return row.user_version;
+}
+
 /** Closes `database` and rejects if it is not a pack that this app reads. */
 export async function loadPack(
   database: SqlDatabase,
   status: OpenPack["status"],
 ): Promise<OpenPack> {
   try {
+    const schemaVersion = await readSchemaVersion(database);
+    if (schemaVersion !== CONTENT_SCHEMA_VERSION) {
+      throw new Error(`The pack has schema ${schemaVersion}; expected ${CONTENT_SCHEMA_VERSION}.`);
+    }
     return { database, info: await readPackInfo(database), status };
   } catch (error) {
     await database.close();
