@@ -1,0 +1,57 @@
+import type { SearchQuery } from "@/src/domain/search/searchQuery";
+
+import type { SqlCondition } from "./itemSql";
+
+/** Conditions on `search_entry AS entry`. SearchEntry describes the format of its columns. */
+type SearchConditions = {
+  /** Holds for every match. */
+  match: SqlCondition;
+  /** Best first. A match that meets none of them ranks last. */
+  tiers: SqlCondition[];
+};
+
+const NO_MATCH: SqlCondition = { sql: "FALSE", parameters: [] };
+
+function matchAny(...conditions: SqlCondition[]): SqlCondition {
+  return {
+    sql: `(${conditions.map((condition) => condition.sql).join(" OR ")})`,
+    parameters: conditions.flatMap((condition) => condition.parameters),
+  };
+}
+
+function matchSubstring(column: string, text: string): SqlCondition {
+  return {
+    sql: `entry.${column} LIKE ? ESCAPE '\\'`,
+    parameters: [`%${text.replace(/[\\%_]/g, "\\$&")}%`],
+  };
+}
+
+/** Matches `letters` from the start of a syllable, between the GLOB patterns `prefix` and `suffix`. */
+function matchSyllables(prefix: string, letters: string, suffix: string): SqlCondition {
+  if (!/^[a-z]+$/.test(letters)) return NO_MATCH;
+  const pattern = [...letters]
+    .map((letter, index) =>
+      index === 0 ? letter.toUpperCase() : `[${letter}${letter.toUpperCase()}]`,
+    )
+    .join("");
+  return { sql: "entry.toneless_jyutping GLOB ?", parameters: [prefix + pattern + suffix] };
+}
+
+/** Ranks exact matches, then whole words or syllables, then their beginnings, then the rest. */
+export function createSearchConditions(query: SearchQuery): SearchConditions {
+  const { hasHanzi, unspacedTerms, spacedTerms, senseKey } = query;
+  const exactHanzi = { sql: "entry.hanzi = ?", parameters: [unspacedTerms] };
+  if (hasHanzi) return { match: matchSubstring("hanzi", unspacedTerms), tiers: [exactHanzi] };
+
+  const exactSyllables = matchSyllables("", unspacedTerms, ".");
+  const wholeSyllables = matchSyllables("*", unspacedTerms, "[A-Z.]*");
+  const syllablePrefix = matchSyllables("*", unspacedTerms, "*");
+  return {
+    match: matchAny(matchSubstring("english", spacedTerms), syllablePrefix),
+    tiers: [
+      matchAny(matchSubstring("english_senses", `|${senseKey}|`), exactSyllables, exactHanzi),
+      matchAny(matchSubstring("english", ` ${spacedTerms} `), wholeSyllables),
+      matchAny(matchSubstring("english", ` ${spacedTerms}`), syllablePrefix),
+    ],
+  };
+}

@@ -1,0 +1,45 @@
+import type { ItemFilter, ItemSearchResult, ItemSummary } from "@/src/domain/content/types";
+import { TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
+import { parseSearchQuery, SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
+import type { SqlReader } from "@/src/platform/database/SqlDatabase";
+
+import { createFilterCondition, ITEM_SUMMARY_COLUMNS } from "./itemSql";
+import { createSearchConditions } from "./searchConditions";
+
+type ResultRow = ItemSummary & { matchedSegment: string | null };
+
+/** Ranks each item by its best entry. Within a tier, a title ranks above a segment. */
+export async function searchItems(
+  database: SqlReader,
+  queryText: string,
+  filter: ItemFilter,
+): Promise<ItemSearchResult[]> {
+  const query = parseSearchQuery(queryText);
+  if (!query) return [];
+
+  const { match, tiers } = createSearchConditions(query);
+  const itemFilter = createFilterCondition(filter);
+  const tierCases = tiers.map((tier, index) => `WHEN ${tier.sql} THEN ${index}`).join(" ");
+
+  // With min(), SQLite takes the bare column segment_index from the row that holds the minimum.
+  const rows = await database.queryRows<ResultRow>(
+    `WITH result AS (
+       SELECT item."order" AS item_order, entry.segment_index,
+         min(2 * CASE ${tierCases} ELSE ${tiers.length} END
+           + (entry.segment_index != ${TITLE_SEGMENT_INDEX})) AS rank
+       FROM content_item AS item
+       CROSS JOIN search_entry AS entry ON entry.item_order = item."order"
+       WHERE ${itemFilter.sql} AND ${match.sql}
+       GROUP BY item."order"
+       ORDER BY rank, item."order"
+       LIMIT ${SEARCH_RESULT_LIMIT}
+     )
+     SELECT ${ITEM_SUMMARY_COLUMNS},
+       (SELECT json_object('index', "index", 'hanzi', hanzi, 'jyutping', jyutping, 'english', english)
+        FROM segment WHERE item_id = item.id AND "index" = result.segment_index) AS matchedSegment
+     FROM result JOIN content_item AS item ON item."order" = result.item_order
+     ORDER BY result.rank, ? NOT IN (item.title, replace(item.jyutping, ' ', '')), item."order"`,
+    [...[...tiers, itemFilter, match].flatMap(({ parameters }) => parameters), query.typedText],
+  );
+  return rows.map((row) => ({ ...row, matchedSegment: JSON.parse(row.matchedSegment ?? "null") }));
+}

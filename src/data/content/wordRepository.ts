@@ -1,0 +1,66 @@
+import type { Segment, Word } from "@/src/domain/content/types";
+import type { SqlReader } from "@/src/platform/database/SqlDatabase";
+
+import { parseSegmentRow, SEGMENT_COLUMNS, type SegmentRow } from "./segmentRows";
+
+export type WordRepository = {
+  /** Returns every reading of each spelling in `headwords`, the default reading first. */
+  findWords(headwords: string[]): Promise<Word[]>;
+  /** Ids that the pack lacks have no entry in the result. */
+  getWords(wordIds: string[]): Promise<Map<string, Word>>;
+  /** Returns the distinct words of an item in order of first use. */
+  listItemWords(itemId: string): Promise<Word[]>;
+  /** Returns the word ids of the mostUsed category, most frequent first. */
+  listMostUsedWordIds(): Promise<string[]>;
+  /** Returns lesson sentences that use the word, easiest first. */
+  listExampleSegments(wordId: string, limit: number): Promise<Segment[]>;
+};
+
+const WORD_COLUMNS = `word.id, word.hanzi, word.jyutping, word.english, word.register, word.note,
+  word.speech_text AS speechText`;
+
+export function createWordRepository(database: SqlReader): WordRepository {
+  return {
+    findWords: (headwords) =>
+      database.queryRows<Word>(
+        `SELECT ${WORD_COLUMNS} FROM word WHERE hanzi IN (SELECT value FROM json_each(?))
+         ORDER BY hanzi, is_default DESC, use_count DESC, number`,
+        [JSON.stringify(headwords)],
+      ),
+
+    async getWords(wordIds) {
+      const words = await database.queryRows<Word>(
+        `SELECT ${WORD_COLUMNS} FROM word WHERE id IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(wordIds)],
+      );
+      return new Map(words.map((word) => [word.id, word]));
+    },
+
+    listItemWords: (itemId) =>
+      database.queryRows<Word>(
+        `SELECT ${WORD_COLUMNS} FROM content_item AS item
+         JOIN item_word ON item_word.item_order = item."order"
+         JOIN word ON word.number = item_word.word_number
+         WHERE item.id = ? ORDER BY item_word.word_index`,
+        [itemId],
+      ),
+
+    async listMostUsedWordIds() {
+      const rows = await database.queryRows<{ id: string }>(
+        "SELECT id FROM word WHERE most_used_rank IS NOT NULL ORDER BY most_used_rank",
+      );
+      return rows.map((row) => row.id);
+    },
+
+    async listExampleSegments(wordId, limit) {
+      const rows = await database.queryRows<SegmentRow>(
+        `SELECT ${SEGMENT_COLUMNS} FROM word
+         JOIN word_example ON word_example.word_number = word.number
+         JOIN segment ON segment.example_rank = word_example.example_rank
+         WHERE word.id = ? ORDER BY word_example.example_rank LIMIT ?`,
+        [wordId, limit],
+      );
+      return rows.map(parseSegmentRow);
+    },
+  };
+}

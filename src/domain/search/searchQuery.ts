@@ -1,0 +1,35 @@
+import { containsHanzi } from "@/src/domain/text/hanzi";
+
+import { getSenseKey, splitTerms } from "./searchEntry";
+
+export const SEARCH_RESULT_LIMIT = 200;
+
+/** Longer than any lesson sentence or its translation, in UTF-16 code units. */
+const MAX_QUERY_LENGTH = 500;
+
+/** A learner's query, normalised like the fields of a SearchEntry. */
+export type SearchQuery = {
+  hasHanzi: boolean;
+  /** The terms without spaces, for hanzi and Jyutping. */
+  unspacedTerms: string;
+  /** The terms with one space between them, for English. */
+  spacedTerms: string;
+  senseKey: string;
+  /** The unspaced query with its tone digits and characters as typed, which orders equal matches. */
+  typedText: string;
+};
+
+/** Returns null for a query that can match nothing: blank, punctuation only, or too long. */
+export function parseSearchQuery(text: string): SearchQuery | null {
+  const terms = text.length > MAX_QUERY_LENGTH ? [] : splitTerms(text);
+  if (terms.length === 0) return null;
+
+  const unspacedTerms = terms.join("");
+  return {
+    hasHanzi: containsHanzi(unspacedTerms),
+    unspacedTerms,
+    spacedTerms: terms.join(" "),
+    senseKey: getSenseKey(terms),
+    typedText: text.normalize("NFKC").toLowerCase().replace(/\s/g, ""),
+  };
+}
