@@ -42,7 +42,7 @@ function createPhoneProject({ watchPlugins: _watchPlugins, ...preset }, name, di
   };
 }
 
-const CROSS_PLATFORM_DIRECTORIES = ["src/platform", "test/acceptance"];
+const CROSS_PLATFORM_DIRECTORIES = ["src/platform", "test/native", "test/acceptance"];
 
 module.exports = {
   testTimeout: 60_000,
