@@ -1,79 +1,78 @@
-import groupBy from "lodash/groupBy";
-import sortBy from "lodash/sortBy";
 import uniq from "lodash/uniq";
-import type { Database } from "sql.js";
 
 import { loadSqlJsDatabase } from "@/scripts/shared/sqlJsDatabase";
-import { listEnglishTerms, removeParentheses } from "@/src/domain/dictionary/englishTerms";
-import { createReadingKey, createSpellingKey } from "@/src/domain/dictionary/wordKeys";
-import type { SqlValue } from "@/src/platform/database/SqlDatabase";
+import { insertTables, type Row, type Tables } from "@/scripts/shared/tables";
+import { createWordIndexTables, WORD_INDEX_SCHEMA } from "@/scripts/shared/wordIndex";
+import { parseGloss, type SenseTerms } from "@/src/domain/dictionary/englishTerms";
+import { foldText } from "@/src/domain/text/foldText";
+import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import type { SourceEntry } from "./createEntries";
 
+/** A longer sense names its subject first and then describes it. */
+const MAX_INDEXED_TERMS_PER_SENSE = 7;
+
 const SCHEMA = `
-  CREATE TABLE entry (
-    id INTEGER PRIMARY KEY, -- Ascends from the commonest word.
-    hanzi TEXT NOT NULL,
-    jyutping TEXT NOT NULL,
-    alternative_readings TEXT NOT NULL, -- One per line.
-    senses TEXT NOT NULL -- One per line.
-  );
-  CREATE TABLE entry_key (
-    key TEXT NOT NULL, -- A spelling key or a reading key.
-    entry_id INTEGER NOT NULL,
-    PRIMARY KEY (key, entry_id)
-  ) WITHOUT ROWID;
-  CREATE TABLE english_term (
-    term TEXT PRIMARY KEY,
-    entry_ids TEXT NOT NULL -- JSON array, best match first.
-  ) WITHOUT ROWID;
+CREATE TABLE word (
+  number INTEGER PRIMARY KEY, -- ascends from the commonest word
+  hanzi TEXT NOT NULL,
+  jyutping TEXT NOT NULL,
+  alternative_readings TEXT NOT NULL, -- one a line
+  english TEXT NOT NULL -- one sense a line
+);
+${WORD_INDEX_SCHEMA}
+-- Precomputed, so that annotation does not wait for OpenCC to build its tables.
+CREATE TABLE folded_character (character TEXT PRIMARY KEY, folded TEXT NOT NULL) WITHOUT ROWID;
 `;
 
-function listKeys(entry: SourceEntry): string[] {
-  const spellingKeys = [entry.hanzi, ...entry.simplifiedSpellings].map(createSpellingKey);
-  // Characters without senses would crowd the results for every syllable.
-  const readingKeys = entry.senses.length > 0 ? [createReadingKey(entry.jyutping)] : [];
-  return uniq([...spellingKeys, ...readingKeys]);
+/** Omits notes such as "(idiom)", unless a note is the whole sense. */
+function listIndexedSenses({ senses, isReference }: SourceEntry): SenseTerms[] {
+  if (isReference) return [];
+  return parseGloss(senses.join("\n")).map(({ terms, noteTerms }) => ({
+    terms: terms.slice(0, MAX_INDEXED_TERMS_PER_SENSE),
+    noteTerms: terms.length > 0 ? [] : noteTerms,
+  }));
 }
 
-function createTermRows(entries: SourceEntry[]): SqlValue[][] {
-  const postings = entries.flatMap((entry, id) => {
-    if (entry.isReference) return [];
-    const senses = entry.senses.flatMap((sense) => (removeParentheses(sense) || sense).split(";"));
-    return senses
-      .map(listEnglishTerms)
-      .flatMap((terms) => terms.map((term) => ({ term, id, termCount: terms.length })));
-  });
-  return Object.entries(groupBy(postings, "term")).map(([term, termPostings]) => [
-    term,
-    JSON.stringify(uniq(sortBy(termPostings, "termCount").map(({ id }) => id))),
-  ]);
+function createFoldedCharacterRows(entries: SourceEntry[]): Row[] {
+  const spellings = entries.flatMap((entry) => [entry.hanzi, ...entry.simplifiedSpellings]);
+  return uniq(Array.from(spellings.join("")))
+    .filter(containsHanzi)
+    .map((character) => ({ character, folded: foldText(character) }))
+    .filter(({ character, folded }) => character !== folded);
 }
 
-function insertRows(database: Database, table: string, rows: SqlValue[][]): void {
-  const statement = database.prepare(`INSERT INTO ${table} VALUES (${rows[0].map(() => "?")})`);
-  for (const row of rows) statement.run(row);
-  statement.free();
+function createTables(entries: SourceEntry[]): Tables {
+  return {
+    word: entries.map((entry, index) => ({
+      number: index + 1,
+      hanzi: entry.hanzi,
+      jyutping: entry.jyutping,
+      alternative_readings: entry.alternativeReadings.join("\n"),
+      english: entry.senses.join("\n"),
+    })),
+    ...createWordIndexTables(
+      entries.map((entry, index) => ({
+        number: index + 1,
+        spellings: [entry.hanzi, ...entry.simplifiedSpellings],
+        // Characters without senses would crowd the results for every syllable.
+        readings: entry.senses.length > 0 ? [entry.jyutping] : [],
+        senses: listIndexedSenses(entry),
+      })),
+    ),
+    folded_character: createFoldedCharacterRows(entries),
+  };
 }
 
-/** Returns the bytes of a SQLite file that holds `entries` and their search indexes. */
+/** Returns the SQLite file of the dictionary. The same `entries` always give the same bytes. */
 export async function serializeDictionary(entries: SourceEntry[]): Promise<Uint8Array> {
-  const entryRows = entries.map((entry, id) => [
-    id,
-    entry.hanzi,
-    entry.jyutping,
-    entry.alternativeReadings.join("\n"),
-    entry.senses.join("\n"),
-  ]);
-  const keyRows = entries.flatMap((entry, id) => listKeys(entry).map((key) => [key, id]));
-
   const database = await loadSqlJsDatabase();
-  database.exec(`${SCHEMA} BEGIN;`);
-  insertRows(database, "entry", entryRows);
-  insertRows(database, "entry_key", keyRows);
-  insertRows(database, "english_term", createTermRows(entries));
-  database.exec("COMMIT; VACUUM;");
-  const bytes = database.export();
-  database.close();
-  return bytes;
+  try {
+    database.exec(`BEGIN; ${SCHEMA}`);
+    insertTables(database, createTables(entries));
+    database.exec("COMMIT; VACUUM");
+    return database.export();
+  } finally {
+    database.close();
+  }
 }

@@ -1,13 +1,11 @@
-import type { Database } from "sql.js";
-
 import type { Course } from "@/scripts/content/source/Course";
 import { loadSqlJsDatabase } from "@/scripts/shared/sqlJsDatabase";
+import { insertTables, type Tables } from "@/scripts/shared/tables";
 import { CONTENT_SCHEMA_VERSION } from "@/src/data/content/packInfo";
 
 import { createItemTables } from "./itemTables";
 import { createPronunciationTables } from "./pronunciationTables";
 import { CONTENT_SCHEMA } from "./schema";
-import type { Row, Tables } from "./Tables";
 import { createWordTables, rankExampleSegments } from "./wordTables";
 
 function createTables(course: Course): Tables {
@@ -20,17 +18,6 @@ function createTables(course: Course): Tables {
   };
 }
 
-function insertRows(database: Database, tableName: string, rows: Row[]): void {
-  if (rows.length === 0) return;
-  const columns = Object.keys(rows[0]);
-  const statement = database.prepare(
-    `INSERT INTO ${tableName} (${columns.map((column) => `"${column}"`).join()})
-     VALUES (${columns.map(() => "?").join()})`,
-  );
-  for (const row of rows) statement.run(columns.map((column) => row[column]));
-  statement.free();
-}
-
 /** Returns the SQLite file of a content pack. The same `course` always gives the same bytes. */
 export async function buildPack(course: Course): Promise<Uint8Array> {
   const database = await loadSqlJsDatabase();
@@ -38,9 +25,7 @@ export async function buildPack(course: Course): Promise<Uint8Array> {
     // A pack in WAL mode would leave sidecar files that outlive a swap of the database file.
     database.exec(`PRAGMA journal_mode = DELETE; PRAGMA user_version = ${CONTENT_SCHEMA_VERSION}`);
     database.exec(`BEGIN; ${CONTENT_SCHEMA}`);
-    for (const [tableName, rows] of Object.entries(createTables(course))) {
-      insertRows(database, tableName, rows);
-    }
+    insertTables(database, createTables(course));
     database.exec("COMMIT; VACUUM");
     return database.export();
   } finally {

@@ -1,8 +1,7 @@
 import type { CourseItem, CourseSegment } from "@/scripts/content/source/Course";
+import type { Row, Tables } from "@/scripts/shared/tables";
 import { CATEGORIES, HEADWORD_CATEGORIES } from "@/src/domain/content/types";
 import { createSearchEntry, TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
-
-import type { Row, Tables } from "./Tables";
 
 function createItemRow(item: CourseItem, order: number): Row {
   return {

@@ -1,10 +1,10 @@
 import type { Course } from "@/scripts/content/source/Course";
+import type { Row, Tables } from "@/scripts/shared/tables";
 import type { JyutpingUnit } from "@/src/domain/content/types";
 import { TONE_CONTOURS } from "@/src/domain/jyutping/tones";
 import { TONE_STROKES } from "@/src/theme/colors";
 
 import { listCharacterReadings } from "./characterReadings";
-import type { Row, Tables } from "./Tables";
 
 function createUnitRow(unit: JyutpingUnit, order: number): Row {
   const { id, kind, symbol, hint, examples, toneNumber } = unit;

@@ -1,3 +1,5 @@
+import { WORD_INDEX_SCHEMA } from "@/scripts/shared/wordIndex";
+
 /**
  * Increment CONTENT_SCHEMA_VERSION with any change that the app's queries depend on.
  * Link tables refer to `content_item."order"` and `word.number`, which are smaller than the text
@@ -50,7 +52,7 @@ CREATE TABLE search_entry (
 ) WITHOUT ROWID;
 
 CREATE TABLE word (
-  number INTEGER PRIMARY KEY,
+  number INTEGER PRIMARY KEY, -- ascends from the commonest word
   id TEXT NOT NULL UNIQUE,
   hanzi TEXT NOT NULL,
   jyutping TEXT NOT NULL,
@@ -63,7 +65,7 @@ CREATE TABLE word (
   most_used_rank INTEGER UNIQUE -- from 1; NULL outside the mostUsed category
 );
 CREATE INDEX word_by_hanzi ON word (hanzi);
-
+${WORD_INDEX_SCHEMA}
 CREATE TABLE item_word (
   item_order INTEGER NOT NULL,
   word_index INTEGER NOT NULL,

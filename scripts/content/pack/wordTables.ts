@@ -11,8 +11,9 @@ import {
   listMostUsedWords,
   listWordUses,
 } from "@/scripts/content/source/Course";
-
-import type { Tables } from "./Tables";
+import type { Tables } from "@/scripts/shared/tables";
+import { createWordIndexTables } from "@/scripts/shared/wordIndex";
+import { parseGloss } from "@/src/domain/dictionary/englishTerms";
 
 const SENTENCE_END = /[。？！…][」』]?$/;
 
@@ -42,9 +43,13 @@ export function createWordTables(
   { words, items }: Course,
   rankedExamples: CourseSegment[],
 ): Tables {
-  const wordNumbers = numberWords(words);
   const mostUsedRanks = numberWords(listMostUsedWords(items));
   const useCounts = countBy(listWordUses(items), "id");
+  const rankedWords = sortBy(words, [
+    (word) => mostUsedRanks[word.id] ?? Infinity,
+    (word) => -(useCounts[word.id] ?? 0),
+  ]);
+  const wordNumbers = numberWords(rankedWords);
 
   function listWordNumbers(segments: CourseSegment[]): number[] {
     return uniq(segments.flatMap((segment) => segment.words.map((word) => wordNumbers[word.id])));
@@ -64,6 +69,14 @@ export function createWordTables(
       use_count: useCounts[word.id] ?? 0,
       most_used_rank: mostUsedRanks[word.id] ?? null,
     })),
+    ...createWordIndexTables(
+      words.map((word) => ({
+        number: wordNumbers[word.id],
+        spellings: [word.hanzi],
+        readings: [word.jyutping],
+        senses: parseGloss(word.english),
+      })),
+    ),
     item_word: items.flatMap((item, order) =>
       listWordNumbers(item.segments).map((wordNumber, wordIndex) => ({
         item_order: order,
