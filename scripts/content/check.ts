@@ -1,0 +1,51 @@
+import path from "node:path";
+
+import { CONTENT_SOURCE_DIRECTORY } from "@/scripts/shared/paths";
+
+import { createCourseScope, createFileScope } from "./audit/auditScope";
+import { EXCEPTION_COLUMNS, parseReadingExceptions } from "./audit/readingExceptions";
+import { createReadingReport, formatUnusedExceptions } from "./audit/readingReport";
+import { createReferenceLookup, readReferenceEntries } from "./audit/referenceLists";
+import {
+  formatItemCounts,
+  formatLevelOneCoverage,
+  formatUnusedWords,
+} from "./audit/statisticsReport";
+import { runCommand } from "./runCommand";
+import { assertNoDiagnostics, type Diagnostic } from "./source/diagnostics";
+import { readCourseSources, readSourceFile, readSourceFiles } from "./source/sourceFiles";
+
+const USAGE = "Usage: npm run content:check -- <reference directory> [<lesson or lexicon file>...]";
+const FAILURE_MESSAGE = `Correct each disagreement, or add its row and a reason to content/reading-exceptions/<name>.tsv (tab-separated, with the header: ${EXCEPTION_COLUMNS.join(" ")}).`;
+const EXCEPTION_DIRECTORY = path.join(CONTENT_SOURCE_DIRECTORY, "reading-exceptions");
+
+void runCommand(() => {
+  const [referenceDirectory, ...filePaths] = process.argv.slice(2);
+  if (!referenceDirectory) throw new Error(USAGE);
+
+  const isWholeCourse = filePaths.length === 0;
+  const sources = readCourseSources(CONTENT_SOURCE_DIRECTORY);
+  const scope = isWholeCourse
+    ? createCourseScope(sources)
+    : createFileScope(sources, filePaths.map(readSourceFile));
+
+  const diagnostics: Diagnostic[] = [];
+  const exceptions = parseReadingExceptions(
+    readSourceFiles(EXCEPTION_DIRECTORY, ".tsv"),
+    diagnostics,
+  );
+  const getReferenceReadings = createReferenceLookup(readReferenceEntries(referenceDirectory));
+  const report = createReadingReport(scope, getReferenceReadings, exceptions);
+
+  const sections = [
+    formatItemCounts(scope),
+    formatLevelOneCoverage(scope),
+    formatUnusedWords(scope),
+    report.lines,
+  ];
+  if (isWholeCourse) sections.push(formatUnusedExceptions(report.unusedExceptions));
+  console.log(sections.map((lines) => lines.join("\n")).join("\n\n"));
+
+  assertNoDiagnostics(diagnostics);
+  if (!report.hasPassed) throw new Error(FAILURE_MESSAGE);
+});
