@@ -302,8 +302,8 @@
   title: 嘛
   level: 1
   examples:
-    - words: 今日 星期日 嘛 ， 梗係 多 人 啦 。
-      english: It's Sunday, you know. Of course it's busy.
+    - words: 我 唔 知 㗎 嘛 。
+      english: Well, I didn't know, did I?
 - id: word-gwo3
   title: 過
   level: 1

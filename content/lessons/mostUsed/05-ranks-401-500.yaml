@@ -560,8 +560,8 @@
   title: 跟
   level: 2
   examples:
-    - words: 跟 我 嚟 吖 。
-      english: Follow me.
+    - words: 呢邊 ， 跟 我 嚟 吖 。
+      english: This way. Follow me.
 - id: word-gwaa3-hang
   title: 掛
   level: 2

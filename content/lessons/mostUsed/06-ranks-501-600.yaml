@@ -272,8 +272,8 @@
   title: 啩
   level: 2
   examples:
-    - words: 唔 係 啩 ？
-      english: Surely not!
+    - words: 吓 ？ 唔 係 啩 ？
+      english: What? Surely not!
 - id: word-so2jau5
   title: 所有
   level: 2

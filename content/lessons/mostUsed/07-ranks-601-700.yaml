@@ -68,8 +68,8 @@
   title: 顏色
   level: 2
   examples:
-    - words: 你 鍾意 咩 顏色 呀[aa3] ？
-      english: What colour do you like?
+    - words: 你 鍾唔鍾意 呢個 顏色 呀[aa3] ？
+      english: Do you like this colour?
 - id: word-teng1gong2
   title: 聽講
   level: 2
@@ -434,8 +434,8 @@
   title: 查
   level: 2
   examples:
-    - words: 我 幫 你 查 下[haa5] 。
-      english: I'll check for you.
+    - words: 等 我 查 下[haa5] 字典 。
+      english: Let me look it up in the dictionary.
 - id: word-ziu3
   title: 照
   level: 2

@@ -128,8 +128,8 @@
   title: 日子
   level: 3
   examples:
-    - words: 今日 係 咩 大 日子 呀[aa3] ？
-      english: What's the big occasion today?
+    - words: 今日 係 你 嘅 大 日子 吖嘛 。
+      english: It's your big day, after all.
 - id: word-sou3hok6
   title: 數學
   level: 3

@@ -128,8 +128,8 @@
   title: 咖啡
   level: 3
   examples:
-    - words: 我 夜晚 唔 飲 咖啡 。
-      english: I don't drink coffee in the evening.
+    - words: 呢度 啲 咖啡 好 好飲 。
+      english: The coffee here is really good.
 - id: word-wan4
   title: 雲
   level: 3
@@ -464,7 +464,7 @@
   title: 閂
   level: 3
   examples:
-    - words: 出街 記得 閂 冷氣 。
+    - words: 出街 記住 閂 冷氣 。
       english: Remember to turn off the air conditioning when you go out.
 - id: word-hoi1wui2
   title: 開會
