@@ -1,0 +1,61 @@
+import { v4 as createUuid } from "uuid";
+
+import { listSpokenCharacters } from "@/src/domain/scoring/characters";
+import type { FileStore } from "@/src/platform/files/FileStore";
+import type {
+  RecognitionFailure,
+  RecognitionOptions,
+  Recognizer,
+} from "@/src/platform/speech/Recognizer";
+
+export const MAX_RECORDING_MS = 15_000;
+const MAX_SHORT_TARGET_LENGTH = 2;
+
+type RecordingDependencies = { recognizer: Recognizer; files: FileStore };
+
+export type RecordingRequest = Omit<RecognitionOptions, "isShortTarget" | "recordingPath"> & {
+  /** Only its length reaches the recogniser. */
+  targetText: string;
+};
+
+export type RecordingOutcome =
+  | {
+      status: "recognized";
+      transcript: string;
+      /** A FileStore path that the caller now owns, or null when the phone wrote no audio. */
+      recordingPath: string | null;
+    }
+  | { status: RecognitionFailure };
+
+/** Records one attempt of at most `MAX_RECORDING_MS`. Never rejects. */
+export async function recordSpeech(
+  { recognizer, files }: RecordingDependencies,
+  { targetText, stopSignal, ...options }: RecordingRequest,
+): Promise<RecordingOutcome> {
+  const stopController = new AbortController();
+  const stopRecording = (): void => stopController.abort();
+  const capTimer = setTimeout(stopRecording, MAX_RECORDING_MS);
+  if (stopSignal.aborted) stopRecording();
+  stopSignal.addEventListener("abort", stopRecording);
+
+  const recordingPath = `recordings/${createUuid()}.wav`;
+  const outcome = await recognizer.recognizeSpeech({
+    ...options,
+    stopSignal: stopController.signal,
+    isShortTarget: listSpokenCharacters(targetText).length <= MAX_SHORT_TARGET_LENGTH,
+    recordingPath,
+  });
+  clearTimeout(capTimer);
+  stopSignal.removeEventListener("abort", stopRecording);
+
+  const hasRecording = outcome.status === "recognized" && outcome.hasRecording;
+  // A leftover file must not cost the learner the outcome.
+  if (!hasRecording) await files.deleteFile(recordingPath).catch(() => undefined);
+
+  if (outcome.status !== "recognized") return outcome;
+  return {
+    status: "recognized",
+    transcript: outcome.transcript,
+    recordingPath: hasRecording ? recordingPath : null,
+  };
+}
