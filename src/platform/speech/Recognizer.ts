@@ -40,7 +40,10 @@ export type Recognizer = MicrophonePermission & {
    * `recognizeSpeech` can still resolve with "unavailable". Never rejects.
    */
   isAvailable(): Promise<boolean>;
-  /** Listens until a signal aborts or the recogniser ends. Never prompts and never rejects. */
+  /**
+   * Listens until a signal aborts or the recogniser ends, and resolves once playback is possible
+   * again. Calls must not overlap. Never prompts for permission and never rejects.
+   */
   recognizeSpeech(options: RecognitionOptions): Promise<RecognitionOutcome>;
   /** True when the phone lists an offline Cantonese model that is not installed. Never rejects. */
   canDownloadOfflineModel(): Promise<boolean>;

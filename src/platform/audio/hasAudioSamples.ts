@@ -1,0 +1,8 @@
+import type { File } from "expo-file-system";
+
+const WAV_HEADER_BYTES = 44;
+
+/** False for a missing file and for a WAV file that has only its header. */
+export function hasAudioSamples(file: File): boolean {
+  return file.exists && file.size > WAV_HEADER_BYTES;
+}
