@@ -10,6 +10,9 @@ type SearchConditions = {
   tiers: SqlCondition[];
 };
 
+/** A shorter query occurs inside a word of nearly every sentence. */
+const MIN_INFIX_LENGTH = 3;
+
 const NO_MATCH: SqlCondition = { sql: "FALSE", parameters: [] };
 
 function matchAny(...conditions: SqlCondition[]): SqlCondition {
@@ -46,12 +49,16 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
   const exactSyllables = matchSyllables("", unspacedTerms, ".");
   const wholeSyllables = matchSyllables("*", unspacedTerms, "[A-Z.]*");
   const syllablePrefix = matchSyllables("*", unspacedTerms, "*");
-  return {
-    match: matchAny(matchSubstring("english", spacedTerms), syllablePrefix),
-    tiers: [
-      matchAny(matchSubstring("english_senses", `|${senseKey}|`), exactSyllables, exactHanzi),
-      matchAny(matchSubstring("english", ` ${spacedTerms} `), wholeSyllables),
-      matchAny(matchSubstring("english", ` ${spacedTerms}`), syllablePrefix),
-    ],
-  };
+  const exactMatch = matchAny(
+    matchSubstring("english_senses", `|${senseKey}|`),
+    exactSyllables,
+    exactHanzi,
+  );
+  const wordMatch = matchAny(matchSubstring("english", ` ${spacedTerms} `), wholeSyllables);
+  const prefixMatch = matchAny(syllablePrefix, matchSubstring("english", ` ${spacedTerms}`));
+  const infixMatch = matchAny(syllablePrefix, matchSubstring("english", spacedTerms));
+
+  return spacedTerms.length < MIN_INFIX_LENGTH
+    ? { match: prefixMatch, tiers: [exactMatch, wordMatch] }
+    : { match: infixMatch, tiers: [exactMatch, wordMatch, prefixMatch] };
 }

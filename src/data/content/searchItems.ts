@@ -3,10 +3,17 @@ import { TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
 import { parseSearchQuery, SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
-import { createFilterCondition, ITEM_SUMMARY_COLUMNS } from "./itemSql";
+import { createFilterCondition, ITEM_SUMMARY_COLUMNS, type SqlCondition } from "./itemSql";
 import { createSearchConditions } from "./searchConditions";
 
 type ResultRow = ItemSummary & { matchedSegment: string | null };
+
+/** An empty `filter` adds no subquery: one scan of the entries is faster than a seek per item. */
+function createEntryFilter(filter: ItemFilter): SqlCondition {
+  const { sql, parameters } = createFilterCondition(filter);
+  const subquery = `entry.item_order IN (SELECT "order" FROM content_item AS item WHERE ${sql})`;
+  return { sql: parameters.length > 0 ? subquery : sql, parameters };
+}
 
 /** Ranks each item by its best entry. Within a tier, a title ranks above a segment. */
 export async function searchItems(
@@ -18,20 +25,19 @@ export async function searchItems(
   if (!query) return [];
 
   const { match, tiers } = createSearchConditions(query);
-  const itemFilter = createFilterCondition(filter);
+  const itemFilter = createEntryFilter(filter);
   const tierCases = tiers.map((tier, index) => `WHEN ${tier.sql} THEN ${index}`).join(" ");
 
   // With min(), SQLite takes the bare column segment_index from the row that holds the minimum.
   const rows = await database.queryRows<ResultRow>(
     `WITH result AS (
-       SELECT item."order" AS item_order, entry.segment_index,
+       SELECT entry.item_order, entry.segment_index,
          min(2 * CASE ${tierCases} ELSE ${tiers.length} END
            + (entry.segment_index != ${TITLE_SEGMENT_INDEX})) AS rank
-       FROM content_item AS item
-       CROSS JOIN search_entry AS entry ON entry.item_order = item."order"
+       FROM search_entry AS entry
        WHERE ${itemFilter.sql} AND ${match.sql}
-       GROUP BY item."order"
-       ORDER BY rank, item."order"
+       GROUP BY entry.item_order
+       ORDER BY rank, entry.item_order
        LIMIT ${SEARCH_RESULT_LIMIT}
      )
      SELECT ${ITEM_SUMMARY_COLUMNS},

@@ -102,7 +102,7 @@ export type ItemFilter = {
 };
 
 export type ItemSearchResult = ItemSummary & {
-  /** The first matching segment, or null when the title matched. */
+  /** The first of the best-matching segments, or null when the title matches as well. */
   matchedSegment: Pick<Segment, "index" | "hanzi" | "jyutping" | "english"> | null;
 };
 
