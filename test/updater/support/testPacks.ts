@@ -1,25 +1,20 @@
-import once from "lodash/once";
-import path from "node:path";
-
-import { buildPack } from "@/scripts/content/pack/buildPack";
-import { parseCourse } from "@/scripts/content/source/parseCourse";
-import { readCourseSources } from "@/scripts/content/source/sourceFiles";
-import { PROJECT_DIRECTORY } from "@/scripts/shared/paths";
+import { CONTENT_SCHEMA } from "@/scripts/content/pack/schema";
 import { loadSqlJsDatabase } from "@/scripts/shared/sqlJsDatabase";
 import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
+import { CONTENT_SCHEMA_VERSION } from "@/src/data/content/packInfo";
 
 export const LABELLED_ITEM_ID = "sentence-hello";
 
-const buildFixturePack = once(() =>
-  buildPack(parseCourse(readCourseSources(path.join(PROJECT_DIRECTORY, "test/fixtures/content")))),
-);
-
-/** Returns the fixture course as pack `version`, labelled "pack <version>" and altered by `sql`. */
+/** Returns a two-item pack that is labelled "pack <version>" and then altered by `sql`. */
 export async function buildTestPack(version: number, sql = "") {
-  const database = await loadSqlJsDatabase(await buildFixturePack());
+  const database = await loadSqlJsDatabase();
   database.exec(`
-    UPDATE pack_info SET version = ${version};
-    UPDATE content_item SET english = 'pack ${version}' WHERE id = '${LABELLED_ITEM_ID}';
+    PRAGMA user_version = ${CONTENT_SCHEMA_VERSION};
+    ${CONTENT_SCHEMA}
+    INSERT INTO pack_info (version, item_count) VALUES (${version}, 2);
+    INSERT INTO content_item (id, category, title, jyutping, english, level) VALUES
+      ('${LABELLED_ITEM_ID}', 'sentence', '你好', 'nei5 hou2', 'pack ${version}', 1),
+      ('sentence-good-morning', 'sentence', '早晨', 'zou2 san4', 'Good morning', 1);
     ${sql}`);
   const bytes = database.export();
   database.close();
