@@ -1,0 +1,43 @@
+import type { Word } from "@/src/domain/content/types";
+import type { IndexedWord, SpellingMatch } from "@/src/domain/dictionary/types";
+import type { SqlReader } from "@/src/platform/database/SqlDatabase";
+
+import {
+  createWordIndex,
+  INDEXED_WORD_COLUMNS,
+  SPELLING_MATCH_SQL,
+  type WordIndex,
+} from "./wordIndex";
+
+export type LexiconRow = IndexedWord & Pick<Word, "register">;
+
+export type LexiconRepository = WordIndex<LexiconRow> & {
+  /** Returns the words whose folded spelling contains `key`: equal first, then by frequency. */
+  findContaining(key: string, limit: number): Promise<LexiconRow[]>;
+  /** Returns the words that start any of `foldedTexts`, default readings first. */
+  matchSpellings(foldedTexts: string[]): Promise<SpellingMatch[]>;
+};
+
+const COLUMNS = `${INDEXED_WORD_COLUMNS}, word.register`;
+
+/** Searches the lexicon in the content pack `database`. */
+export function createLexiconRepository(database: SqlReader): LexiconRepository {
+  return {
+    ...createWordIndex<LexiconRow>(database, COLUMNS),
+
+    findContaining: (key, limit) =>
+      database.queryRows<LexiconRow>(
+        `SELECT ${COLUMNS} FROM word_spelling CROSS JOIN word ON word.number = word_number
+         WHERE instr(key, ?) ORDER BY key = ? DESC, word_number LIMIT ?`,
+        [key, key, limit],
+      ),
+
+    async matchSpellings(foldedTexts) {
+      const rows = await database.queryRows<Omit<SpellingMatch, "source">>(
+        `${SPELLING_MATCH_SQL} ORDER BY word.is_default DESC, word.number`,
+        [JSON.stringify(foldedTexts)],
+      );
+      return rows.map((row) => ({ ...row, source: "lexicon" }));
+    },
+  };
+}

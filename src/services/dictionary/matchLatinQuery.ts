@@ -1,0 +1,78 @@
+import compact from "lodash/compact";
+import partition from "lodash/partition";
+import sortBy from "lodash/sortBy";
+import zip from "lodash/zip";
+
+import type { DictionaryRepository } from "@/src/data/dictionary/dictionaryRepository";
+import type { WordIndex } from "@/src/data/dictionary/wordIndex";
+import { parseEnglishQuery } from "@/src/domain/dictionary/englishQuery";
+import {
+  getEnglishMatchCost,
+  parseGloss,
+  type TermForms,
+} from "@/src/domain/dictionary/englishTerms";
+import type { IndexedWord } from "@/src/domain/dictionary/types";
+import { listToneOffsets } from "@/src/domain/dictionary/wordKeys";
+import type { SearchQuery } from "@/src/domain/search/searchQuery";
+
+/** A query without hanzi, which may be Jyutping, English or a loanword's spelling. */
+type LatinQuery = { key: string; toneOffsets: string[]; english: TermForms[] };
+
+/** Per database, so that the lexicon's partial matches leave room for the dictionary's exact ones. */
+export const PARTIAL_MATCH_LIMIT = 50;
+const RERANKED_MATCH_COUNT = 20;
+const MIN_COMPLETED_TERM_LENGTH = 4;
+const COMPLETION_LIMIT = 10;
+
+/** Adds "restaurant" to the forms of "restau", a last word that is still being typed. */
+async function completeLastTerm(
+  dictionary: DictionaryRepository,
+  query: TermForms[],
+): Promise<TermForms[]> {
+  const lastForms = query.at(-1);
+  if (!lastForms || lastForms[0].length < MIN_COMPLETED_TERM_LENGTH) return query;
+  const completions = await dictionary.listTerms(lastForms[0], COMPLETION_LIMIT);
+  if (completions[0] === lastForms[0]) return query;
+  return [...query.slice(0, -1), [...lastForms, ...completions]];
+}
+
+export async function parseLatinQuery(
+  dictionary: DictionaryRepository,
+  query: SearchQuery,
+): Promise<LatinQuery> {
+  return {
+    key: query.unspacedTerms,
+    toneOffsets: listToneOffsets(query.typedText),
+    english: await completeLastTerm(dictionary, parseEnglishQuery(query.spacedTerms)),
+  };
+}
+
+/** The index is ordered for one term at a time, so phrases and inflections need a second pass. */
+function rerankTranslations<Row extends IndexedWord>(rows: Row[], query: TermForms[]): Row[] {
+  const leadingRows = sortBy(rows.slice(0, RERANKED_MATCH_COUNT), (row) =>
+    getEnglishMatchCost(parseGloss(row.english), row.rank, query),
+  );
+  return [...leadingRows, ...rows.slice(RERANKED_MATCH_COUNT)];
+}
+
+/** Returns the matches in one database, best first. A word may occur more than once. */
+export async function matchLatinQuery<Row extends IndexedWord>(
+  index: WordIndex<Row>,
+  { key, toneOffsets, english }: LatinQuery,
+): Promise<Row[]> {
+  const [loanwords, readings, longerReadings, englishRows] = await Promise.all([
+    index.findByKey("spelling", key),
+    index.findByKey("reading", key),
+    index.findByPrefix("reading", key, PARTIAL_MATCH_LIMIT),
+    index.findByEnglish(english),
+  ]);
+  const hasTypedTones = (row: Row): boolean =>
+    toneOffsets.every((toneOffset) => listToneOffsets(row.jyutping).includes(toneOffset));
+  const [exactReadings, otherToneReadings] = partition(readings, hasTypedTones);
+  const partialReadings = [...longerReadings.filter(hasTypedTones), ...otherToneReadings];
+  const translations = [...loanwords, ...rerankTranslations(englishRows, english)];
+  if (toneOffsets.length > 0) return [...exactReadings, ...partialReadings, ...translations];
+
+  // "man" and "sing" are both Jyutping and English, so the two kinds of match alternate.
+  return [...compact(zip(exactReadings, translations).flat()), ...partialReadings];
+}
