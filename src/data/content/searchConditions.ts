@@ -1,3 +1,4 @@
+import { TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
 import type { SearchQuery } from "@/src/domain/search/searchQuery";
 
 import type { SqlCondition } from "./itemSql";
@@ -40,6 +41,10 @@ function matchSyllables(prefix: string, letters: string, suffix: string): SqlCon
   return { sql: "entry.toneless_jyutping GLOB ?", parameters: [prefix + pattern + suffix] };
 }
 
+function restrictToTitles({ sql, parameters }: SqlCondition): SqlCondition {
+  return { sql: `(entry.segment_index = ${TITLE_SEGMENT_INDEX} AND ${sql})`, parameters };
+}
+
 /** Ranks exact matches, then whole words or syllables, then their beginnings, then the rest. */
 export function createSearchConditions(query: SearchQuery): SearchConditions {
   const { hasHanzi, unspacedTerms, spacedTerms, senseKey } = query;
@@ -58,7 +63,10 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
   const prefixMatch = matchAny(syllablePrefix, matchSubstring("english", ` ${spacedTerms}`));
   const infixMatch = matchAny(syllablePrefix, matchSubstring("english", spacedTerms));
 
-  return spacedTerms.length < MIN_INFIX_LENGTH
-    ? { match: prefixMatch, tiers: [exactMatch, wordMatch] }
-    : { match: infixMatch, tiers: [exactMatch, wordMatch, prefixMatch] };
+  if (spacedTerms.length >= MIN_INFIX_LENGTH) {
+    return { match: infixMatch, tiers: [exactMatch, wordMatch, prefixMatch] };
+  }
+  // One letter starts a word in most segments, and ranking them all would exceed a frame.
+  const match = /^[a-z]$/.test(spacedTerms) ? restrictToTitles(prefixMatch) : prefixMatch;
+  return { match, tiers: [exactMatch, wordMatch] };
 }

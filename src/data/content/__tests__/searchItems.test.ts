@@ -59,6 +59,10 @@ test("does not match one or two letters inside an English word", async () => {
   expect(await searchIds("ok")).toEqual(["dialogue-cafe"]);
 });
 
+test("one letter searches titles only", async () => {
+  expect(await searchIds("w")).toEqual(["word-tin1-hei3"]);
+});
+
 test("a typed tone puts its word before the other tones", async () => {
   expect(await searchIds("maai6")).toEqual(["character-maai6", "character-maai5"]);
 });
