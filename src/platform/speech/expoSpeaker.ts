@@ -21,15 +21,10 @@ export function createExpoSpeaker(): Speaker {
     return selectedVoice ? "available" : "missing";
   }
 
-  async function prepareVoice(): Promise<Voice | null> {
-    if (!selectedVoice) await detectVoice();
-    await Promise.all([stopSpeech(), restorePlaybackMode()]);
-    return selectedVoice;
-  }
-
   async function speakText(text: string, options: SpeechOptions): Promise<PlaybackOutcome> {
-    if (options.signal.aborted) return "cancelled";
-    const voice = await waitUnlessAborted(prepareVoice(), options.signal);
+    if (!selectedVoice) await waitUnlessAborted(detectVoice(), options.signal);
+    const voice = selectedVoice;
+    if (voice) await Promise.all([stopSpeech(), restorePlaybackMode()]);
     if (options.signal.aborted) return "cancelled";
     if (!voice) return "failed";
 
