@@ -1,6 +1,6 @@
 import type { FileStore } from "@/src/platform/files/FileStore";
 
-/** Never rejects: a file that cannot be deleted now is tried again at the next launch. */
+/** Never rejects: a stale file only wastes space, so it must not fail a launch or an update. */
 export async function deleteStaleFiles(
   files: FileStore,
   directory: string,
