@@ -50,7 +50,7 @@
   note: It praises thoughtfulness rather than looks.
   register: slang
   examples:
-    - words: 佢 見 我 咳 就 沖 蜜糖 水 畀 我 ， 正[zing3] 暖男 。
+    - words: 佢 見 我 咳 就 沖 蜜糖 水 畀 我 ， 真係 暖男 。
       english: He heard me cough and made me a honey drink. What a sweetheart.
 
 - id: gen-z-zaa-naam

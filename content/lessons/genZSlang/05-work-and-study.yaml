@@ -94,7 +94,7 @@
   note: Students use it of a timetable with one early class, one late class and hours to kill between.
   register: slang
   examples:
-    - words: 今個 學期 有 兩 日 天地堂 ， 中間 要 呆 等 六 個 鐘 。
+    - words: 今個 學期 有 兩 日 天地堂 ， 中間 要 等 成[seng4] 六 個 鐘 。
       english: This term I've two days with a class at each end and six hours of hanging about between.
 
 - id: gen-z-baau-gon

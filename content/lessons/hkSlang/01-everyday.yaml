@@ -21,11 +21,11 @@
       english: Don't worry, I'll sort it out for you.
 
 - id: slang-zeng
-  title: 正[zeng3]
+  title: 好 正[zeng3]
   english: brilliant; great
   level: 1
   topic: everyday
-  literal: right on; dead centre
+  literal: very straight; dead centre
   note: It praises food, films, views and bargains alike. Said of a person, it is a blunt comment on their looks.
   register: slang
   examples:
@@ -208,7 +208,7 @@
   note: Say it with a sigh when you give up on someone else's mess.
   register: slang
   examples:
-    - words: 你 間 房 亂 成[seng4] 咁[gam2] ， 我 真係 冇眼睇 。
+    - words: 你 間 房 亂 成[sing4] 咁[gam2] ， 我 真係 冇眼睇 。
       english: Your room's such a tip, I can't bear to look.
 
 - id: slang-mou-dak-ding

@@ -128,7 +128,7 @@
   note: A 鑊 is a mess or a disaster in many expressions. Whoever carries it answers for it.
   register: slang
   examples:
-    - words: 搞 錯 咗 嘅話 ， 邊個 孭鑊 先 ？
+    - words: 搞錯 咗 嘅話 ， 邊個 孭鑊 先 ？
       english: And who carries the can if it goes wrong?
 
 - id: slang-bei-lou

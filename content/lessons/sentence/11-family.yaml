@@ -20,7 +20,7 @@
   note: 'The word always shows who is older: 哥哥 and 家姐 are older than you, 細佬 and 細妹 younger.'
 
 - id: sentence-are-you-married
-  title: 你 結婚 未 呀[aa3] ？
+  title: 你 結 咗 婚 未 呀[aa3] ？
   english: Are you married?
   level: 1
   topic: family

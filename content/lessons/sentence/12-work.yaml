@@ -80,7 +80,7 @@
   note: Offer and accept business cards with both hands.
 
 - id: sentence-calling-in-sick
-  title: 經理 ， 我 今日 想 請[cing2] 一 日 病假 。
+  title: 經理 ， 我 今日 想 請[ceng2] 一 日 病假 。
   english: I'd like to take today off sick.
   level: 2
   topic: work
