@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readFileSync } from "node:fs";
 import initSqlJs, { type Database } from "sql.js";
 
 import { createSerialDatabase } from "@/src/platform/database/createSerialDatabase";
@@ -40,5 +40,7 @@ export async function openMemoryDatabase(bytes?: Uint8Array): Promise<SqlDatabas
 
 /** Loads the SQLite file at `filePath` into memory. Writes do not reach the file. */
 export async function openDatabaseFile(filePath: string): Promise<SqlDatabase> {
-  return openMemoryDatabase(await readFile(filePath));
+  const sqlJs = await initSqlJs();
+  // Nothing else holds the buffer, so it needs no copy.
+  return createSerialDatabase(createSqlJsConnection(new sqlJs.Database(readFileSync(filePath))));
 }
