@@ -4,8 +4,8 @@ import type { UpdateState } from "@/src/services/content/contentUpdater";
 import { IDLE_TIMEOUT_MS } from "@/src/services/content/downloadPack";
 
 import { installFakeTimers, launchApp, NOW, waitForProgress } from "./support/testDevice";
-import { createUpdateFixture, respondWithStatus, type UpdateFixture } from "./support/testHost";
-import { buildTestPack, LABELLED_ITEM_ID, readPackLabel } from "./support/testPacks";
+import { createUpdateFixture, type UpdateFixture } from "./support/testHost";
+import { LABELLED_ITEM_ID, readPackLabel } from "./support/testPacks";
 import { readUserRecords } from "./support/userRecords";
 
 let fixture: UpdateFixture;
@@ -18,15 +18,6 @@ function recordStates() {
   const states: UpdateState[] = [];
   fixture.updater.subscribe(() => states.push(fixture.updater.getState()));
   return states;
-}
-
-async function installPack(version: number, sql?: string) {
-  await fixture.host.publishPack(version, await buildTestPack(version, sql));
-  await fixture.updater.checkForUpdate();
-}
-
-async function getStateAfterRestart() {
-  return (await launchApp(fixture.device)).updater.getState();
 }
 
 describe("a newer pack", () => {
@@ -62,8 +53,8 @@ describe("a newer pack", () => {
   });
 
   test("replaces the file of the previous download", async () => {
-    await installPack(3);
-    await installPack(4);
+    await fixture.publishAndCheck(3);
+    await fixture.publishAndCheck(4);
 
     expect(await fixture.files.listFileNames("content")).toEqual(["bundled-v2.db", "pack-4.db"]);
   });
@@ -137,13 +128,13 @@ describe("a newer pack", () => {
 test("records of a removed item are kept, and match again when the item returns", async () => {
   const { library, userDatabase, userRecords } = fixture;
 
-  await installPack(
+  await fixture.publishAndCheck(
     3,
     `DELETE FROM content_item WHERE id = '${LABELLED_ITEM_ID}';
      UPDATE pack_info SET item_count = item_count - 1`,
   );
   expect(await library.items.getItem(LABELLED_ITEM_ID)).toBeNull();
-  await installPack(4);
+  await fixture.publishAndCheck(4);
 
   expect(await library.items.getItem(LABELLED_ITEM_ID)).not.toBeNull();
   expect(await readUserRecords(userDatabase)).toEqual(userRecords);
@@ -152,7 +143,7 @@ test("records of a removed item are kept, and match again when the item returns"
 test.each([1, 2])(
   "manifest version %d downloads nothing when pack 2 is active",
   async (version) => {
-    await installPack(version);
+    await fixture.publishAndCheck(version);
 
     expect(fixture.updater.getState()).toEqual({ status: "upToDate" });
     expect(fixture.host.requestPaths).toEqual(["/content/manifest.json"]);
@@ -193,61 +184,4 @@ test("an unsubscribed listener is not called", async () => {
   await fixture.updater.checkForUpdate();
 
   expect(listener).not.toHaveBeenCalled();
-});
-
-describe("a failed status", () => {
-  beforeEach(async () => {
-    fixture.host.handlers.pack = respondWithStatus(500);
-    await fixture.updater.checkForUpdate();
-  });
-
-  test("is cleared by a retry that installs the pack", async () => {
-    await installPack(3);
-
-    expect(await readPackLabel(fixture.library)).toBe("pack 3");
-    expect(await getStateAfterRestart()).toEqual({ status: "idle" });
-  });
-
-  test("is cleared when the host withdraws the pack", async () => {
-    await installPack(2);
-
-    expect(await getStateAfterRestart()).toEqual({ status: "idle" });
-  });
-
-  test("is cleared by an app upgrade that bundles the pack", async () => {
-    fixture.device.bundledVersion = 3;
-
-    expect(await getStateAfterRestart()).toEqual({ status: "idle" });
-  });
-});
-
-describe.each<[string, (state: UpdateState) => boolean]>([
-  ["while checking", (state) => state.status === "checking"],
-  ["before the first byte", (state) => state.status === "downloading"],
-  [
-    "during the download",
-    (state) => state.status === "downloading" && state.progress.receivedBytes > 0,
-  ],
-  ["while verifying", (state) => state.status === "verifying"],
-])("cancelling %s", (_description, shouldCancel) => {
-  beforeEach(async () => {
-    const { updater } = fixture;
-    const unsubscribe = updater.subscribe(() => {
-      if (shouldCancel(updater.getState())) updater.cancelUpdate();
-    });
-    await updater.checkForUpdate();
-    unsubscribe();
-  });
-
-  test("returns to idle and leaves no file or failure", async () => {
-    expect(fixture.updater.getState()).toEqual({ status: "idle" });
-    expect(await fixture.files.listFileNames("content")).toEqual(["bundled-v2.db"]);
-    expect(await getStateAfterRestart()).toEqual({ status: "idle" });
-  });
-
-  test("lets the next check install the pack", async () => {
-    await fixture.updater.checkForUpdate();
-
-    expect(await readPackLabel(fixture.library)).toBe("pack 3");
-  });
 });

@@ -58,5 +58,12 @@ export async function createUpdateFixture() {
   const device = createTestDevice({ manifestUrl: `${host.origin}/content/manifest.json` });
   const app = await launchApp(device);
   await app.userDatabase.runScript(INSERT_USER_RECORDS);
-  return { ...app, host, device, packBytes, userRecords: await readUserRecords(app.userDatabase) };
+  const userRecords = await readUserRecords(app.userDatabase);
+
+  async function publishAndCheck(version: number, sql?: string) {
+    await host.publishPack(version, await buildTestPack(version, sql));
+    await app.updater.checkForUpdate();
+  }
+
+  return { ...app, host, device, packBytes, userRecords, publishAndCheck };
 }
