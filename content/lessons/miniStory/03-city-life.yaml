@@ -8,7 +8,7 @@
       english: A tourist bought a pineapple bun at a bakery.
     - words: 佢 咬 咗 幾 啖 ， 就 返轉頭 投訴 ： 「 入面 一 粒 菠蘿 都 冇 ！ 」
       english: After a few bites he came back to complain. "There isn't a scrap of pineapple in it!"
-    - words: 店員 解釋 ， 個 名 係 形容 上面 嗰 層 脆 皮 嘅 。
+    - words: 店員 解釋 ， 個 名 係 形容 上面 嗰 層 脆皮 嘅 。
       english: The assistant explained that the name describes the crisp crust on top.
     - words: 遊客 唔 服氣 ， 話[waa6] 咁樣 即係 呃 人 。
       english: The tourist wasn't having it, and said that was cheating.

@@ -139,7 +139,7 @@
   title: 尾班 電車
   english: The last tram
   level: 3
-  note: Trams are nicknamed 叮叮 after their bells. 舉手之勞 is a modest way to say that a kindness cost you nothing.
+  note: Trams are nicknamed 叮叮 after their bells. A verb repeated around 一, as in 抹一抹, makes the action brief and casual.
   segments:
     - words: 阿強 揸 咗 三 十 年 電車 ， 長期 負責 去 筲箕灣 嘅 尾班車 。
       english: Keung drove trams for thirty years, mostly the last one of the night to Shau Kei Wan.
@@ -223,7 +223,7 @@
   title: 完美 嘅 演講
   english: The perfect speech
   level: 3
-  note: 甩轆, "to lose a wheel", is to slip up in public. 人算不如天算 says that the best plans are no match for chance.
+  note: 人算不如天算 says that the best plans are no match for chance.
   segments:
     - words: 校長 為咗 退休 前 最後 一 次 畢業禮 ， 花 咗 兩 個 月 寫 演講稿 。
       english: The head teacher spent two months writing a speech for his last graduation ceremony before retiring.
