@@ -47,8 +47,8 @@ function createTables(entries: SourceEntry[]): Tables {
     word: entries.map((entry, index) => ({
       number: index + 1,
       hanzi: entry.hanzi,
-      jyutping: entry.jyutping,
-      alternative_readings: entry.alternativeReadings.join("\n"),
+      jyutping: entry.readings[0] ?? "",
+      alternative_readings: entry.readings.slice(1).join("\n"),
       english: entry.senses.join("\n"),
     })),
     ...createWordIndexTables(
@@ -56,7 +56,7 @@ function createTables(entries: SourceEntry[]): Tables {
         number: index + 1,
         spellings: [entry.hanzi, ...entry.simplifiedSpellings],
         // Characters without senses would crowd the results for every syllable.
-        readings: entry.senses.length > 0 ? [entry.jyutping] : [],
+        readings: entry.senses.length > 0 ? entry.readings.slice(0, 1) : [],
         senses: listIndexedSenses(entry),
       })),
     ),

@@ -4,6 +4,7 @@ import uniq from "lodash/uniq";
 
 import { getEnglishMatchCost, type SenseTerms } from "@/src/domain/dictionary/englishTerms";
 import { getReadingKey, getSpellingKey } from "@/src/domain/dictionary/wordKeys";
+import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import type { Row, Tables } from "./tables";
 
@@ -24,7 +25,7 @@ CREATE TABLE word_spelling (
 ) WITHOUT ROWID;
 
 CREATE TABLE word_reading (
-  key TEXT NOT NULL, -- Jyutping without tones or spaces
+  key TEXT NOT NULL, -- Jyutping without tones or spaces, or a Latin spelling such as "chur"
   word_number INTEGER NOT NULL,
   PRIMARY KEY (key, word_number)
 ) WITHOUT ROWID;
@@ -53,14 +54,17 @@ function createKeyRows(wordNumber: number, keys: string[]): Row[] {
   return uniq(keys).map((key) => ({ key, word_number: wordNumber }));
 }
 
+function listReadingKeys({ readings, spellings }: WordIndexInput): string[] {
+  const loanwords = spellings.filter((spelling) => !containsHanzi(spelling));
+  return [...readings.map(getReadingKey), ...loanwords.map(getSpellingKey)];
+}
+
 export function createWordIndexTables(words: WordIndexInput[]): Tables {
   return {
     word_spelling: words.flatMap(({ number, spellings }) =>
       createKeyRows(number, spellings.map(getSpellingKey)),
     ),
-    word_reading: words.flatMap(({ number, readings }) =>
-      createKeyRows(number, readings.map(getReadingKey)),
-    ),
+    word_reading: words.flatMap((word) => createKeyRows(word.number, listReadingKeys(word))),
     word_term: createTermRows(words),
   };
 }

@@ -11,6 +11,7 @@ import {
   listMostUsedWords,
   listWordUses,
 } from "@/scripts/content/source/Course";
+import { listInformalSpellings } from "@/scripts/dictionary/informalSpellings";
 import type { Tables } from "@/scripts/shared/tables";
 import { createWordIndexTables } from "@/scripts/shared/wordIndex";
 import { parseGloss } from "@/src/domain/dictionary/englishTerms";
@@ -72,7 +73,7 @@ export function createWordTables(
     ...createWordIndexTables(
       words.map((word) => ({
         number: wordNumbers[word.id],
-        spellings: [word.hanzi],
+        spellings: [word.hanzi, ...listInformalSpellings(word)],
         readings: [word.jyutping],
         senses: parseGloss(word.english),
       })),

@@ -5,7 +5,7 @@ import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 import {
   createWordIndex,
   INDEXED_WORD_COLUMNS,
-  SPELLING_MATCH_SQL,
+  querySpellingMatches,
   type WordIndex,
 } from "./wordIndex";
 
@@ -14,7 +14,7 @@ export type LexiconRow = IndexedWord & Pick<Word, "register">;
 export type LexiconRepository = WordIndex<LexiconRow> & {
   /** Returns the words whose folded spelling contains `key`: equal first, then by frequency. */
   findContaining(key: string, limit: number): Promise<LexiconRow[]>;
-  /** Returns the words that start any of `foldedTexts`, default readings first. */
+  /** Returns the words that start any of `foldedTexts`. */
   matchSpellings(foldedTexts: string[]): Promise<SpellingMatch[]>;
 };
 
@@ -32,12 +32,6 @@ export function createLexiconRepository(database: SqlReader): LexiconRepository 
         [key, key, limit],
       ),
 
-    async matchSpellings(foldedTexts) {
-      const rows = await database.queryRows<Omit<SpellingMatch, "source">>(
-        `${SPELLING_MATCH_SQL} ORDER BY word.is_default DESC, word.number`,
-        [JSON.stringify(foldedTexts)],
-      );
-      return rows.map((row) => ({ ...row, source: "lexicon" }));
-    },
+    matchSpellings: (foldedTexts) => querySpellingMatches(database, foldedTexts, "lexicon"),
   };
 }

@@ -2,20 +2,18 @@ import intersection from "lodash/intersection";
 import sortBy from "lodash/sortBy";
 
 import type { TermForms } from "@/src/domain/dictionary/englishTerms";
-import type { IndexedWord } from "@/src/domain/dictionary/types";
-import { SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
+import type { IndexedWord, SpellingMatch, WordSource } from "@/src/domain/dictionary/types";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
-export type KeyKind = "spelling" | "reading";
+type KeyKind = "spelling" | "reading";
+type KeyMatch<Row> = Row & { isExact: 0 | 1 };
 
 /** Queries over the search tables that content.db and dictionary.db both have. */
 export type WordIndex<Row extends IndexedWord> = {
-  /** Returns the words with exactly `key`, commonest first. */
-  findByKey(kind: KeyKind, key: string): Promise<Row[]>;
-  /** Returns the `limit` commonest words whose key starts with `prefix` and is longer. */
-  findByPrefix(kind: KeyKind, prefix: string, limit: number): Promise<Row[]>;
-  /** Returns at most SEARCH_RESULT_LIMIT words whose gloss has a form of every term in `query`. */
-  findByEnglish(query: TermForms[]): Promise<Row[]>;
+  /** Returns every word with exactly `key`, then the `limit` commonest whose key continues it. */
+  findByPrefix(kind: KeyKind, key: string, limit: number): Promise<KeyMatch<Row>[]>;
+  /** Returns the `limit` best words whose gloss has a form of every term in `query`. */
+  findByEnglish(query: TermForms[], limit: number): Promise<Row[]>;
 };
 
 /** Appended to a prefix, sorts after every text that starts with it. */
@@ -24,16 +22,29 @@ export const LAST_CODE_POINT = "\u{10FFFF}";
 export const INDEXED_WORD_COLUMNS = "word.number AS rank, word.hanzi, word.jyutping, word.english";
 
 /**
- * Selects the words that start any text in a JSON array, with one index range scan a text. Only a
- * one-character text selects one-character words.
+ * Finds the words that start any of `foldedTexts`, with one index range scan a text. Only a
+ * one-character text finds one-character words.
  */
-export const SPELLING_MATCH_SQL = `
-  SELECT DISTINCT spelling.key, word.number AS rank, word.hanzi, word.jyutping
-  FROM json_each(?) AS text
-  CROSS JOIN word_spelling AS spelling
-    ON spelling.key BETWEEN substr(text.value, 1, 2) AND text.value
-    AND instr(text.value, spelling.key) = 1
-  CROSS JOIN word ON word.number = spelling.word_number`;
+export async function querySpellingMatches(
+  database: SqlReader,
+  foldedTexts: string[],
+  source: WordSource,
+): Promise<SpellingMatch[]> {
+  // One JSON value crosses the SQLite binding faster than hundreds of rows.
+  const [{ matches }] = await database.queryRows<{ matches: string }>(
+    `SELECT json_group_array(json_object(
+       'key', spelling.key, 'rank', number, 'hanzi', hanzi, 'jyutping', jyutping,
+       'isDefault', ${source === "lexicon" ? "is_default" : 1}, 'source', ?
+     )) AS matches
+     FROM json_each(?) AS text
+     CROSS JOIN word_spelling AS spelling
+       ON spelling.key BETWEEN substr(text.value, 1, 2) AND text.value
+       AND instr(text.value, spelling.key) = 1
+     CROSS JOIN word ON word.number = spelling.word_number`,
+    [source, JSON.stringify(foldedTexts)],
+  );
+  return JSON.parse(matches);
+}
 
 export function createWordIndex<Row extends IndexedWord>(
   database: SqlReader,
@@ -54,29 +65,23 @@ export function createWordIndex<Row extends IndexedWord>(
   }
 
   return {
-    findByKey: (kind, key) =>
-      database.queryRows<Row>(
-        `SELECT ${columns} FROM word_${kind} JOIN word ON word.number = word_number
-         WHERE key = ? ORDER BY word_number`,
-        [key],
+    findByPrefix: (kind, key, limit) =>
+      database.queryRows<KeyMatch<Row>>(
+        `SELECT ${columns}, isExact FROM (
+           SELECT word_number, key = ?1 AS isExact FROM word_${kind} WHERE key >= ?1 AND key < ?2
+           ORDER BY isExact DESC, word_number
+           LIMIT ?3 + (SELECT count(*) FROM word_${kind} WHERE key = ?1)
+         ) CROSS JOIN word ON word.number = word_number ORDER BY isExact DESC, word_number`,
+        [key, key + LAST_CODE_POINT, limit],
       ),
 
-    findByPrefix: (kind, prefix, limit) =>
-      database.queryRows<Row>(
-        `SELECT ${columns} FROM word WHERE number IN (
-           SELECT word_number FROM word_${kind} WHERE key > ? AND key < ?
-           ORDER BY word_number LIMIT ?
-         ) ORDER BY number`,
-        [prefix, prefix + LAST_CODE_POINT, limit],
-      ),
-
-    async findByEnglish(query) {
+    async findByEnglish(query, limit) {
       const wordNumbers = await listWordNumbers(query);
       if (wordNumbers.length === 0) return [];
       return database.queryRows<Row>(
         `SELECT ${columns} FROM json_each(?) AS posting
          CROSS JOIN word ON word.number = posting.value ORDER BY posting.key`,
-        [JSON.stringify(wordNumbers.slice(0, SEARCH_RESULT_LIMIT))],
+        [JSON.stringify(wordNumbers.slice(0, limit))],
       );
     },
   };

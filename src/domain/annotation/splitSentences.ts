@@ -1,61 +1,72 @@
+import findLastIndex from "lodash/findLastIndex";
 import minBy from "lodash/minBy";
 import range from "lodash/range";
+import sumBy from "lodash/sumBy";
 
 import type { Segment, Token } from "@/src/domain/content/types";
 
 export type AnnotatedSentence = Pick<Segment, "hanzi" | "jyutping" | "tokens">;
 
 /** What a learner can say, at two syllables a second, within one 15-second recording. */
-export const MAX_SENTENCE_LENGTH = 30;
+export const MAX_SENTENCE_SYLLABLE_COUNT = 30;
 
-const SPOKEN_UNIT = /\p{Script=Han}|(?:(?!\p{Script=Han})[\p{L}\p{N}])+/gu;
-const STARTS_PHRASE = /^[\p{Script=Han}\p{L}\p{N}\p{Ps}\p{Pi}\p{Sc}]/u;
+const SPOKEN_TEXT = /^[\p{L}\p{N}]/u;
+const OPENING_MARK = /^[\p{Ps}\p{Pi}\p{Sc}]/u;
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
-/** A full stop counts only before a space, unlike the one in 3.5 or example.com. */
-const ENDS_SENTENCE = /(?:[。！？；!?]|\.[\p{Pe}\p{Pf}"]*\s)[^\p{L}\p{N}\p{Ps}\p{Pi}\p{Sc}]*$/u;
+/** A full stop counts only before a space, unlike the one in 1.蛋撻. */
+const SENTENCE_END = /[。！？；!?]|\.\S*\s/;
 const ENDS_CLAUSE = /[，、：,;:…⋯—]\s*$/;
 
 function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.text).join("");
 }
 
-/** Counts hanzi, Latin words and numbers. */
-export function countSpokenUnits(text: string): number {
-  return text.match(SPOKEN_UNIT)?.length ?? 0;
+function isSpoken(token: Token): boolean {
+  return token.headword !== null || SPOKEN_TEXT.test(token.text);
 }
 
+function startsPhrase(token: Token): boolean {
+  return isSpoken(token) || OPENING_MARK.test(token.text);
+}
+
+/** A Latin word or a number counts as one syllable. */
+function countSyllables(token: Token): number {
+  return isSpoken(token) ? token.jyutping.split(" ").length : 0;
+}
+
+/** Closing quotes, emoji and spaces stay with the sentence that they follow. */
 function splitAtSentenceEnds(tokens: Token[]): Token[][] {
   const sentences: Token[][] = [[]];
-  let text = "";
-  let isAfterLineBreak = false;
+  let textSinceWord = "";
   for (const token of tokens) {
-    const isBoundary = isAfterLineBreak
-      ? text.trim() !== ""
-      : STARTS_PHRASE.test(token.text) && ENDS_SENTENCE.test(text);
-    if (isBoundary) {
-      sentences.push([]);
-      text = "";
-    }
+    const isBoundary =
+      LINE_BREAK.test(textSinceWord) || (SENTENCE_END.test(textSinceWord) && startsPhrase(token));
+    if (isBoundary && joinTokens(sentences[sentences.length - 1]).trim() !== "") sentences.push([]);
+    if (isBoundary) textSinceWord = "";
     sentences[sentences.length - 1].push(token);
-    text += token.text;
-    isAfterLineBreak = LINE_BREAK.test(token.text);
+    textSinceWord = isSpoken(token) ? "" : textSinceWord + token.text;
   }
   return sentences;
 }
 
 /** Halves a long sentence at a comma, else at a space, else between two words. */
 function splitLongSentence(tokens: Token[]): Token[][] {
-  if (countSpokenUnits(joinTokens(tokens)) <= MAX_SENTENCE_LENGTH) return [tokens];
+  if (sumBy(tokens, countSyllables) <= MAX_SENTENCE_SYLLABLE_COUNT) return [tokens];
 
-  const getTextBefore = (index: number): string =>
-    joinTokens(tokens.slice(Math.max(0, index - 2), index));
-  const boundaries = range(1, tokens.length).filter((index) =>
-    STARTS_PHRASE.test(tokens[index].text),
-  );
-  const preferredBoundaries = [ENDS_CLAUSE, /\s$/, /[^\p{Ps}\p{Pi}\p{Sc}]$/u]
-    .map((pattern) => boundaries.filter((index) => pattern.test(getTextBefore(index))))
+  const boundaries = range(
+    tokens.findIndex(isSpoken) + 1,
+    findLastIndex(tokens, isSpoken) + 1,
+  ).filter((index) => startsPhrase(tokens[index]) && !OPENING_MARK.test(tokens[index - 1].text));
+  const preferredBoundaries = [ENDS_CLAUSE, /\s$/]
+    .map((pattern) =>
+      boundaries.filter((index) =>
+        pattern.test(joinTokens(tokens.slice(Math.max(0, index - 2), index))),
+      ),
+    )
     .find((indexes) => indexes.length > 0);
-  const splitIndex = minBy(preferredBoundaries, (index) => Math.abs(index - tokens.length / 2));
+  const splitIndex = minBy(preferredBoundaries ?? boundaries, (index) =>
+    Math.abs(index - tokens.length / 2),
+  );
   if (splitIndex === undefined) return [tokens];
   return [tokens.slice(0, splitIndex), tokens.slice(splitIndex)].flatMap(splitLongSentence);
 }

@@ -40,4 +40,9 @@ export type IndexedWord = {
 };
 
 /** A word whose folded spelling, `key`, occurs in a text. */
-export type SpellingMatch = Omit<IndexedWord, "english"> & { key: string; source: WordSource };
+export type SpellingMatch = Omit<IndexedWord, "english"> & {
+  key: string;
+  source: WordSource;
+  /** 1 for the reading that the spelling has unless its context calls for another. */
+  isDefault: 0 | 1;
+};

@@ -1,5 +1,5 @@
 import type { Token } from "@/src/domain/content/types";
-import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
+import type { WordDetails } from "@/src/domain/dictionary/types";
 import { alignReading, type RubyCell } from "@/src/domain/jyutping/alignReading";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 

@@ -20,7 +20,7 @@ type LatinQuery = { key: string; toneOffsets: string[]; english: TermForms[] };
 
 /** Per database, so that the lexicon's partial matches leave room for the dictionary's exact ones. */
 export const PARTIAL_MATCH_LIMIT = 50;
-const RERANKED_MATCH_COUNT = 20;
+const RERANKED_MATCH_COUNT = 12;
 const MIN_COMPLETED_TERM_LENGTH = 4;
 const COMPLETION_LIMIT = 10;
 
@@ -60,19 +60,19 @@ export async function matchLatinQuery<Row extends IndexedWord>(
   index: WordIndex<Row>,
   { key, toneOffsets, english }: LatinQuery,
 ): Promise<Row[]> {
-  const [loanwords, readings, longerReadings, englishRows] = await Promise.all([
-    index.findByKey("spelling", key),
-    index.findByKey("reading", key),
+  const [readingRows, englishRows] = await Promise.all([
     index.findByPrefix("reading", key, PARTIAL_MATCH_LIMIT),
-    index.findByEnglish(english),
+    index.findByEnglish(english, PARTIAL_MATCH_LIMIT),
   ]);
   const hasTypedTones = (row: Row): boolean =>
     toneOffsets.every((toneOffset) => listToneOffsets(row.jyutping).includes(toneOffset));
+  const [readings, longerReadings] = partition(readingRows, "isExact");
   const [exactReadings, otherToneReadings] = partition(readings, hasTypedTones);
   const partialReadings = [...longerReadings.filter(hasTypedTones), ...otherToneReadings];
-  const translations = [...loanwords, ...rerankTranslations(englishRows, english)];
+  const translations = rerankTranslations(englishRows, english);
   if (toneOffsets.length > 0) return [...exactReadings, ...partialReadings, ...translations];
 
   // "man" and "sing" are both Jyutping and English, so the two kinds of match alternate.
-  return [...compact(zip(exactReadings, translations).flat()), ...partialReadings];
+  const pairs = zip(exactReadings, translations).map((pair) => sortBy(compact(pair), "rank"));
+  return [...pairs.flat(), ...partialReadings];
 }

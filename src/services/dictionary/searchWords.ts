@@ -34,15 +34,11 @@ async function findMatches(
     ]);
   }
 
-  const [lexiconRows, exactRows, longerRows] = await Promise.all([
+  const [lexiconRows, dictionaryRows] = await Promise.all([
     lexicon.findContaining(query.unspacedTerms, PARTIAL_MATCH_LIMIT),
-    dictionary.findByKey("spelling", query.unspacedTerms),
     dictionary.findByPrefix("spelling", query.unspacedTerms, SEARCH_RESULT_LIMIT),
   ]);
-  return [
-    preferTypedSpelling(lexiconRows, query),
-    [...preferTypedSpelling(exactRows, query), ...longerRows],
-  ];
+  return [preferTypedSpelling(lexiconRows, query), preferTypedSpelling(dictionaryRows, query)];
 }
 
 /** A dictionary word that the lexicon also has takes the lexicon's reading. */

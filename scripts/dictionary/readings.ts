@@ -1,0 +1,40 @@
+import uniq from "lodash/uniq";
+import { getJyutpingCandidates, getJyutpingList } from "to-jyutping";
+
+/** The end of Unicode's last ideographic plane. */
+const MAX_IDEOGRAPH_CODE_POINT = 0x3ffff;
+/** to-jyutping ranks its candidates, and later ones belong to single rare words. */
+const MAX_READING_COUNT = 5;
+
+function listCandidates(character: string): string[] {
+  return getJyutpingCandidates(character)[0][1];
+}
+
+/** Undoes the casual mergers of n- into l- (匿 lik1) and of ng- into no initial (我 o5). */
+function restoreInitial(character: string, syllable: string): string {
+  const candidates = listCandidates(character);
+  const commonerReadings = candidates.slice(0, candidates.indexOf(syllable));
+  const standardReading = commonerReadings.find(
+    (reading) => reading.replace(/^ng(?=[aeiou])/, "").replace(/^n(?!g)/, "l") === syllable,
+  );
+  return standardReading ?? syllable;
+}
+
+export function listReadableCharacters(): string[] {
+  return Array.from({ length: MAX_IDEOGRAPH_CODE_POINT + 1 }, (_value, codePoint) =>
+    String.fromCodePoint(codePoint),
+  ).filter((character) => listCandidates(character).length > 0);
+}
+
+/** Returns to-jyutping's reading of `hanzi`, followed by its alternatives if it is one character. */
+export function listReadings(hanzi: string): string[] {
+  const pairs = getJyutpingList(hanzi);
+  if (pairs.length === 1) {
+    const readings = listCandidates(hanzi).map((syllable) => restoreInitial(hanzi, syllable));
+    return uniq(readings).slice(0, MAX_READING_COUNT);
+  }
+  const syllables = pairs.flatMap(([character, syllable]) =>
+    syllable ? restoreInitial(character, syllable) : [],
+  );
+  return [syllables.join(" ")];
+}

@@ -1,0 +1,1 @@
+export const SPOKEN_READINGS: Partial<Record<string, string>> = {};
