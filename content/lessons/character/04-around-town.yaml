@@ -222,6 +222,7 @@
 
 - id: character-toi4-platform
   title: 台
+  english: platform; station
   level: 2
   topic: places
   examples:

@@ -295,6 +295,7 @@
 
 - id: character-zyun1-special
   title: 專
+  english: special; reserved for
   level: 3
   topic: signs
   examples:
@@ -889,6 +890,7 @@
 
 - id: character-lei6-benefit
   title: 利
+  english: benefit; profit
   level: 3
   topic: news
   note: It is lai6 in 利是, the red packet of lucky money.

@@ -119,7 +119,7 @@
   pattern: ABB
   note: It describes a group doing something for fun, without much planning.
   examples:
-    - words: 我哋 當初 柴娃娃 組 樂隊 ， 估 唔 到[dou2] 玩 足 十 年 。
+    - words: 我哋 當初 柴娃娃 組 樂隊 ， 估唔到 玩 足 十 年 。
       english: We started the band for a laugh and never thought we'd last ten years.
 
 - id: reduplication-do1-do1-seng1
