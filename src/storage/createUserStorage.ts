@@ -1,0 +1,33 @@
+import type { Clock } from "@/src/domain/Clock";
+import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
+
+import { type ContentPackRepository, createContentPackRepository } from "./contentPackRepository";
+import { createFavoriteRepository, type FavoriteRepository } from "./favoriteRepository";
+import {
+  createGuideProgressRepository,
+  type GuideProgressRepository,
+} from "./guideProgressRepository";
+import { createNoteRepository, type NoteRepository } from "./noteRepository";
+import { createProgressRepository, type ProgressRepository } from "./progressRepository";
+import { createSettingsRepository, type SettingsRepository } from "./settingsRepository";
+
+export type UserStorage = {
+  contentPacks: ContentPackRepository;
+  favorites: FavoriteRepository;
+  guideProgress: GuideProgressRepository;
+  notes: NoteRepository;
+  progress: ProgressRepository;
+  settings: SettingsRepository;
+};
+
+/** `database` must already be migrated. */
+export function createUserStorage(database: SqlDatabase, clock: Clock): UserStorage {
+  return {
+    contentPacks: createContentPackRepository(database, clock),
+    favorites: createFavoriteRepository(database),
+    guideProgress: createGuideProgressRepository(database),
+    notes: createNoteRepository(database),
+    progress: createProgressRepository(database, clock),
+    settings: createSettingsRepository(database),
+  };
+}
