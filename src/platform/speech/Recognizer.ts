@@ -21,8 +21,8 @@ export type RecognitionOptions = {
   signal: AbortSignal;
   /** Stops listening and delivers the result. */
   stopSignal: AbortSignal;
-  /** Selects the recogniser's mode for one or two syllables, which dictation often drops. */
-  isShortTarget: boolean;
+  /** What the learner is asked to say. Only its length may influence a real recogniser. */
+  targetText: string;
   /** The FileStore path of the WAV file to write. The caller deletes the file if it discards it. */
   recordingPath: string;
   /** Receives the whole transcript so far. */

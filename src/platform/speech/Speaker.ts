@@ -1,5 +1,7 @@
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 
+export const SPEECH_LANGUAGE = "zh-HK";
+
 /** "unknown" means that the speech engine did not answer. */
 export type VoiceAvailability = "available" | "missing" | "unknown";
 

@@ -3,7 +3,7 @@ import once from "lodash/once";
 
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 
-import type { SpeechOptions } from "./Speaker";
+import { SPEECH_LANGUAGE, type SpeechOptions } from "./Speaker";
 
 /** iOS never reports an error, and an Android engine can accept an utterance and stay silent. */
 const START_TIMEOUT_MS = 5000;
@@ -46,7 +46,7 @@ export function speakUtterance(
     signal.addEventListener("abort", handleAbort);
 
     Speech.speak(text, {
-      language: "zh-HK",
+      language: SPEECH_LANGUAGE,
       // Android does not resolve the tag zh-HK, and without a voice would speak Mandarin.
       voice: voice.identifier,
       rate,

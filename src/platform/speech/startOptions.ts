@@ -6,12 +6,15 @@ import {
 } from "expo-speech-recognition";
 import { Platform } from "react-native";
 
+import { listSpokenCharacters } from "@/src/domain/scoring/characters";
 import { prepareDestinationFile } from "@/src/platform/files/documentFiles";
 
 import type { RecognitionOptions } from "./Recognizer";
 import type { RecognizerCandidate } from "./recognizerCandidates";
 
 const ANDROID_13_API_LEVEL = 33;
+/** Dictation mode often drops one or two syllables. */
+const MAX_SHORT_TARGET_LENGTH = 2;
 const LEVEL_INTERVAL_MS = 100;
 const RECORDING_SAMPLE_RATE_HZ = 16_000;
 
@@ -42,8 +45,9 @@ function createIntentOptions(isShortTarget: boolean): Partial<AndroidIntentOptio
 /** Omits `contextualStrings`: biasing the recogniser towards the target would inflate scores. */
 export function prepareStartOptions(
   candidate: RecognizerCandidate,
-  { isShortTarget, recordingPath }: RecognitionOptions,
+  { targetText, recordingPath }: RecognitionOptions,
 ): ExpoSpeechRecognitionOptions {
+  const isShortTarget = listSpokenCharacters(targetText).length <= MAX_SHORT_TARGET_LENGTH;
   return {
     ...candidate,
     interimResults: true,

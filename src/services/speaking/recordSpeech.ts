@@ -1,6 +1,5 @@
 import { v4 as createUuid } from "uuid";
 
-import { listSpokenCharacters } from "@/src/domain/scoring/characters";
 import type { FileStore } from "@/src/platform/files/FileStore";
 import type {
   RecognitionFailure,
@@ -9,14 +8,10 @@ import type {
 } from "@/src/platform/speech/Recognizer";
 
 export const MAX_RECORDING_MS = 15_000;
-const MAX_SHORT_TARGET_LENGTH = 2;
 
 type RecordingDependencies = { recognizer: Recognizer; files: FileStore };
 
-export type RecordingRequest = Omit<RecognitionOptions, "isShortTarget" | "recordingPath"> & {
-  /** Only its length reaches the recogniser. */
-  targetText: string;
-};
+export type RecordingRequest = Omit<RecognitionOptions, "recordingPath">;
 
 export type RecordingOutcome =
   | {
@@ -30,7 +25,7 @@ export type RecordingOutcome =
 /** Records one attempt of at most `MAX_RECORDING_MS`. Never rejects. */
 export async function recordSpeech(
   { recognizer, files }: RecordingDependencies,
-  { targetText, stopSignal, ...options }: RecordingRequest,
+  { stopSignal, ...options }: RecordingRequest,
 ): Promise<RecordingOutcome> {
   const stopController = new AbortController();
   const stopRecording = (): void => stopController.abort();
@@ -42,7 +37,6 @@ export async function recordSpeech(
   const outcome = await recognizer.recognizeSpeech({
     ...options,
     stopSignal: stopController.signal,
-    isShortTarget: listSpokenCharacters(targetText).length <= MAX_SHORT_TARGET_LENGTH,
     recordingPath,
   });
   clearTimeout(capTimer);

@@ -81,10 +81,11 @@ describe("start options", () => {
   });
 
   test.each([
-    [true, "confirmation", "web_search"],
-    [false, "dictation", "free_form"],
-  ])("map isShortTarget %s to %s and %s", async (isShortTarget, iosTaskHint, languageModel) => {
-    await completeAttempt({ isShortTarget });
+    ["好！", "confirmation", "web_search"],
+    ["搭𨋢。", "confirmation", "web_search"],
+    ["唔該晒", "dictation", "free_form"],
+  ])("map target %s to %s and %s", async (targetText, iosTaskHint, languageModel) => {
+    await completeAttempt({ targetText });
 
     expect(nativeRecognition.startCalls).toMatchObject([
       { iosTaskHint, androidIntentOptions: { EXTRA_LANGUAGE_MODEL: languageModel } },

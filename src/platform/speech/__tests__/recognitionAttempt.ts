@@ -25,7 +25,7 @@ export function createRecognizer() {
 export async function startAttempt({
   recognizer = createRecognizer(),
   holdMs = START_WAIT_MS,
-  isShortTarget = false,
+  targetText = "唔該晒",
   recordingPath = RECORDING_PATH,
 } = {}) {
   const cancelController = new AbortController();
@@ -35,7 +35,7 @@ export async function startAttempt({
     ...callbacks,
     signal: cancelController.signal,
     stopSignal: stopController.signal,
-    isShortTarget,
+    targetText,
     recordingPath,
   });
   await jest.advanceTimersByTimeAsync(holdMs);

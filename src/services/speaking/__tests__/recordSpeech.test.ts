@@ -132,13 +132,3 @@ test("forwards the live transcript and level", async () => {
   expect(callbacks.onTranscript).toHaveBeenCalledWith("你好");
   expect(callbacks.onLevel).toHaveBeenCalledWith(0.5);
 });
-
-test.each([
-  ["好！", true],
-  ["搭𨋢。", true],
-  ["唔該晒", false],
-])("passes target %s with isShortTarget %s", async (targetText, expected) => {
-  await recordAndRelease({ targetText });
-
-  expect(recognizer.requests[0].isShortTarget).toBe(expected);
-});

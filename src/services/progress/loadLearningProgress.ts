@@ -1,0 +1,45 @@
+import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
+import type { ContentItem } from "@/src/domain/content/types";
+import type { ProgressCounts } from "@/src/domain/progress/learningPath";
+import type { UserStorage } from "@/src/storage/createUserStorage";
+
+export type ResumePoint = { item: ContentItem; segmentIndex: number };
+
+export type LearningProgress = ProgressCounts & { resumePoint: ResumePoint | null };
+
+/** How far back to look when a content update has removed the last opened items. */
+const RESUME_CANDIDATE_COUNT = 20;
+
+async function findResumePoint(
+  content: ContentRepositories,
+  storage: UserStorage,
+): Promise<ResumePoint | null> {
+  for (const position of await storage.progress.listReadingPositions(RESUME_CANDIDATE_COUNT)) {
+    const item = await content.items.getItem(position.itemId);
+    if (item)
+      return { item, segmentIndex: Math.min(position.segmentIndex, item.segments.length - 1) };
+  }
+  return null;
+}
+
+export async function loadLearningProgress(
+  content: ContentRepositories,
+  storage: UserStorage,
+): Promise<LearningProgress> {
+  const [resumePoint, heardUnitIds, identifiedNumberCount, studiedItemIds, itemCounts] =
+    await Promise.all([
+      findResumePoint(content, storage),
+      storage.guideProgress.listHeardUnitIds(),
+      storage.guideProgress.countIdentifiedNumbers(),
+      storage.progress.listStudiedItemIds(),
+      content.items.getCategoryCounts(),
+    ]);
+
+  return {
+    resumePoint,
+    heardUnitCount: heardUnitIds.length,
+    identifiedNumberCount,
+    studiedCounts: await content.items.countItemsByCategory(studiedItemIds),
+    itemCounts,
+  };
+}
