@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { CategoryListScreen } from "@/src/components/category-list/CategoryListScreen";
+import { ItemDetailScreen } from "@/src/components/item-detail/ItemDetailScreen";
+import type { RootStackParamList } from "@/src/components/navigation/routes";
+import { ShowLargeScreen } from "@/src/components/reader/ShowLargeScreen";
+import { SheetHost } from "@/src/components/ui/SheetHost";
+
+import { DrawerNavigator } from "./DrawerNavigator";
+import { GuideNavigator } from "./GuideNavigator";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+      screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
+    >
+      <Stack.Screen name="Main" component={DrawerNavigator} />
+      <Stack.Screen name="Guide" component={GuideNavigator} />
+      <Stack.Screen name="CategoryList" component={CategoryListScreen} />
+      <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="ShowLarge" component={ShowLargeScreen} />
+    </Stack.Navigator>
+  );
+}

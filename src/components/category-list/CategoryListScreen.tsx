@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ItemDetail } from "@/src/components/item-detail/ItemDetail";
+import { CATEGORY_LABELS, STEP_TITLES } from "@/src/components/labels";
+import type { RootScreenProps, RootStackParamList } from "@/src/components/navigation/routes";
+import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
+import { Divider } from "@/src/components/ui/Divider";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { Screen } from "@/src/components/ui/Screen";
+import { SearchField } from "@/src/components/ui/SearchField";
+import { SplitView } from "@/src/components/ui/SplitView";
+import { getStepCategories } from "@/src/domain/progress/learningPath";
+import type { ListedItem } from "@/src/hooks/useContent";
+import { useLayout } from "@/src/hooks/useLayout";
+import { PAGE_MARGIN } from "@/src/theme/metrics";
+
+import { type CategoryFilter, FilterChips } from "./FilterChips";
+import { ItemList } from "./ItemList";
+
+export function CategoryListScreen({
+  route: { params },
+  navigation,
+}: RootScreenProps<"CategoryList">): ReactNode {
+  const { isWide } = useLayout();
+  const categories = "step" in params ? getStepCategories(params.step) : [params.category];
+  const title =
+    "step" in params ? STEP_TITLES[params.step] : CATEGORY_LABELS[params.category].title;
+  const [filter, setFilter] = useState<CategoryFilter>({ category: categories[0] });
+  const [query, setQuery] = useState("");
+  const [selection, setSelection] = useState<RootStackParamList["ItemDetail"] | null>(null);
+
+  function openItem(item: ListedItem): void {
+    const detailParams = { itemId: item.id, segmentIndex: item.matchedSegment?.index, filter };
+    if (isWide) setSelection(detailParams);
+    else navigation.navigate("ItemDetail", detailParams);
+  }
+
+  const detail = selection ? (
+    <ItemDetail
+      {...selection}
+      navigationButton="none"
+      onOpenItem={(itemId) => setSelection({ itemId, filter: selection.filter })}
+    />
+  ) : (
+    <EmptyState
+      art={filter.category}
+      title={CATEGORY_LABELS[filter.category].title}
+      message="Choose one from the list to read and hear it here."
+    />
+  );
+
+  return (
+    <CategoryTheme category={filter.category}>
+      <SplitView detail={detail}>
+        <Screen title={title} background="surface">
+          <View style={styles.search}>
+            <SearchField label={`Search ${title}`} onSearch={setQuery} />
+          </View>
+          <FilterChips categories={categories} filter={filter} onChange={setFilter} />
+          <Divider />
+          <ItemList
+            filter={filter}
+            query={query}
+            selectedItemId={isWide ? selection?.itemId : undefined}
+            onOpenItem={openItem}
+            onClearFilters={() => setFilter({ category: filter.category })}
+          />
+        </Screen>
+      </SplitView>
+    </CategoryTheme>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 10 },
+});

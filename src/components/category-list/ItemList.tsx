@@ -1,0 +1,128 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { describeResultCount } from "@/src/components/labels";
+import { Hanzi } from "@/src/components/text/Hanzi";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { List } from "@/src/components/ui/List";
+import { ListCaption } from "@/src/components/ui/ListCaption";
+import { QueryFallback } from "@/src/components/ui/QueryFallback";
+import { ScrollPage } from "@/src/components/ui/ScrollPage";
+import { Text } from "@/src/components/ui/Text";
+import { insertKeyCharHeadings } from "@/src/domain/content/insertKeyCharHeadings";
+import { formatNumber } from "@/src/domain/formatCount";
+import { type ListedItem, useItemList } from "@/src/hooks/useContent";
+import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/useFavorites";
+import { useStudiedItemIds } from "@/src/hooks/useProgress";
+import { useTheme } from "@/src/hooks/useTheme";
+import { PAGE_MARGIN } from "@/src/theme/metrics";
+
+import type { CategoryFilter } from "./FilterChips";
+import { ItemRow } from "./ItemRow";
+import { StarButton } from "./StarButton";
+
+type Props = {
+  filter: CategoryFilter;
+  query: string;
+  selectedItemId: string | undefined;
+  onOpenItem(item: ListedItem): void;
+  onClearFilters(): void;
+};
+
+function KeyCharHeading({ keyChar }: { keyChar: string }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={`Phrases with ${keyChar}`}
+      style={[styles.heading, { backgroundColor: colors.primarySoft }]}
+    >
+      <Text variant="overline" color="primary">
+        Phrases with
+      </Text>
+      <Hanzi size={22} color="primary">
+        {keyChar}
+      </Hanzi>
+    </View>
+  );
+}
+
+export function ItemList({
+  filter,
+  query,
+  selectedItemId,
+  onOpenItem,
+  onClearFilters,
+}: Props): ReactNode {
+  const itemsQuery = useItemList(filter, query);
+  const studiedItemIds = useStudiedItemIds();
+  const favoriteItemIds = useFavoriteItemIds();
+  const setFavorite = useSetFavorite();
+
+  const items = itemsQuery.data;
+  if (!items) return <QueryFallback query={itemsQuery} />;
+
+  if (items.length === 0) {
+    const hasFilters = Boolean(filter.level ?? filter.pattern ?? filter.topic);
+    return (
+      <ScrollPage>
+        <EmptyState
+          art={filter.category}
+          title="No matches"
+          message={
+            query
+              ? "Try fewer words. You can type 你好, nei hou or hello."
+              : "Nothing here fits these filters."
+          }
+          action={hasFilters ? { label: "Clear filters", onPress: onClearFilters } : undefined}
+        />
+      </ScrollPage>
+    );
+  }
+
+  const studiedCount = items.filter((item) => studiedItemIds?.has(item.id)).length;
+  const caption = query
+    ? describeResultCount(items.length)
+    : `${formatNumber(studiedCount)} of ${formatNumber(items.length)} studied`;
+
+  return (
+    <List
+      // A new filter or query starts from the top.
+      key={JSON.stringify([filter, query])}
+      data={query ? items : insertKeyCharHeadings(items)}
+      keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+      getItemType={(row) => typeof row}
+      ListHeaderComponent={<ListCaption>{caption}</ListCaption>}
+      renderItem={({ item: row }) =>
+        typeof row === "string" ? (
+          <KeyCharHeading keyChar={row} />
+        ) : (
+          <ItemRow
+            item={row}
+            isStudied={studiedItemIds?.has(row.id)}
+            isSelected={row.id === selectedItemId}
+            action={
+              <StarButton
+                item={row}
+                isFavorite={favoriteItemIds?.has(row.id)}
+                onChange={setFavorite}
+              />
+            }
+            onPress={onOpenItem}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingVertical: 4,
+  },
+});

@@ -1,0 +1,80 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import { type ComponentRef, type ReactNode, type RefObject, useRef } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { Button } from "@/src/components/ui/Button";
+import { CharacterCounter } from "@/src/components/ui/CharacterCounter";
+import { Sheet } from "@/src/components/ui/Sheet";
+import { Text } from "@/src/components/ui/Text";
+import { MAX_NOTE_LENGTH } from "@/src/domain/records/types";
+import { useAppStateChange } from "@/src/hooks/useAppStateChange";
+import { useAppDispatch } from "@/src/hooks/useAppStore";
+import { useLimitedTextInput } from "@/src/hooks/useLimitedTextInput";
+import { useItemNotes } from "@/src/hooks/useNotes";
+import { useTextInputAppearance } from "@/src/hooks/useTextInputAppearance";
+import { useTheme } from "@/src/hooks/useTheme";
+import { type NoteDraft, storeNoteDraft } from "@/src/state/noteDraftsSlice";
+import { CARD_RADIUS } from "@/src/theme/metrics";
+
+type Props = { note: NoteDraft; onClose(): void };
+
+type InputRef = RefObject<ComponentRef<typeof BottomSheetTextInput> | null>;
+
+function NoteForm({ note, inputRef, onClose }: Props & { inputRef: InputRef }): ReactNode {
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const appearance = useTextInputAppearance(16);
+  const { text, inputProps } = useLimitedTextInput({
+    initialText: note.text,
+    maxLength: MAX_NOTE_LENGTH,
+    onChangeText: (editedText) => dispatch(storeNoteDraft({ ...note, text: editedText })),
+  });
+
+  return (
+    <>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          Your note
+        </Text>
+        <CharacterCounter text={text} maxLength={MAX_NOTE_LENGTH} />
+      </View>
+      <BottomSheetTextInput
+        {...appearance}
+        {...inputProps}
+        aria-label="Note"
+        placeholder="A memory trick, or a question to ask…"
+        ref={inputRef}
+        multiline
+        style={[appearance.style, styles.input, { backgroundColor: colors.page }]}
+      />
+      <Button label="Save note" onPress={onClose} />
+    </>
+  );
+}
+
+/** Saves the note however the sheet closes, and when the learner leaves the app. */
+export function NoteSheet({ note, onClose }: Props): ReactNode {
+  const { commitDraft } = useItemNotes(note.itemId);
+  const inputRef: InputRef = useRef(null);
+
+  useAppStateChange((isActive) => {
+    if (!isActive) commitDraft(note.id);
+  });
+
+  function saveAndClose(): void {
+    Keyboard.dismiss();
+    commitDraft(note.id);
+    onClose();
+  }
+
+  return (
+    <Sheet onOpen={() => inputRef.current?.focus()} onClose={saveAndClose}>
+      <NoteForm note={note} inputRef={inputRef} onClose={saveAndClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  input: { height: 120, padding: 12, borderRadius: CARD_RADIUS, textAlignVertical: "top" },
+});

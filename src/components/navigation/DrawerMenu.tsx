@@ -1,0 +1,74 @@
+import { type DrawerContentComponentProps, useDrawerStatus } from "@react-navigation/drawer";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+
+import { Logo } from "@/src/components/art/Logo";
+import { Jyutping } from "@/src/components/text/Jyutping";
+import { Divider } from "@/src/components/ui/Divider";
+import { Icon } from "@/src/components/ui/Icon";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+
+const ENTRIES = [
+  { label: "Home", icon: "home", route: "Tabs", params: { screen: "Home" } },
+  { label: "History", icon: "history", route: "History" },
+  { label: "Settings", icon: "cog", route: "Settings" },
+  { label: "About", icon: "info-circle", route: "About" },
+];
+
+export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNode {
+  const isClosed = useDrawerStatus() === "closed";
+  return (
+    <SafeAreaView aria-hidden={isClosed} edges={["top", "bottom", "left"]} style={styles.menu}>
+      <ScrollView>
+        <View style={styles.brand}>
+          <Logo size={72} />
+          <Text variant="title">Hoi Hau</Text>
+          <View style={styles.reading}>
+            <Text>開口</Text>
+            <Jyutping>hoi1 hau2</Jyutping>
+          </View>
+          <Text variant="small" color="textMuted">
+            “Start speaking”
+          </Text>
+        </View>
+        <Divider />
+        <View style={styles.entries}>
+          {ENTRIES.map(({ label, icon, route, params }) => (
+            <Touchable
+              key={route}
+              role="menuitem"
+              label={label}
+              style={styles.entry}
+              onPress={() => {
+                navigation.closeDrawer();
+                navigation.navigate(route, params);
+              }}
+            >
+              <View style={styles.icon}>
+                <Icon name={icon} color="textMuted" />
+              </View>
+              <Text variant="bodyStrong">{label}</Text>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { flex: 1 },
+  brand: { alignItems: "center", gap: 2, paddingTop: 32, paddingBottom: 24 },
+  reading: { flexDirection: "row", alignItems: "center", gap: 8 },
+  entries: { paddingVertical: 8 },
+  entry: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 16,
+    minHeight: 54,
+    paddingHorizontal: 24,
+  },
+  icon: { width: 22, alignItems: "center" },
+});

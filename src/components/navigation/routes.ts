@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { Category, Expression, ItemFilter } from "@/src/domain/content/types";
+import type { LessonStep } from "@/src/domain/progress/learningPath";
+
+export type TabParamList = {
+  Home: undefined;
+  Practice: undefined;
+  Search: undefined;
+  Listen: undefined;
+  Favorites: undefined;
+};
+
+export type DrawerParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+};
+
+type LinePracticeParams = { lines: ReaderLine[]; initialIndex: number; category?: Category };
+
+export type RootStackParamList = {
+  Main: NavigatorScreenParams<DrawerParamList>;
+  Guide: undefined;
+  CategoryList: { category: Category } | { step: LessonStep };
+  /** `filter` selects the items that Previous and Next step through; by default, the category. */
+  ItemDetail: { itemId: string; segmentIndex?: number; filter?: ItemFilter };
+  ShowLarge: { line: ReaderLine };
+  SpeakingPractice: LinePracticeParams;
+  RecordAndCompare: LinePracticeParams;
+  /** With `word`, coaches that one-syllable word instead of offering the drills. */
+  ToneCoach: { word: Expression } | undefined;
+  TonePractice: undefined;
+  History: undefined;
+  Settings: undefined;
+  About: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

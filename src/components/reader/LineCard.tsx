@@ -1,0 +1,126 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RubyText } from "@/src/components/text/RubyText";
+import { Card } from "@/src/components/ui/Card";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { LetterDisc } from "@/src/components/ui/LetterDisc";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
+import type { ReaderLine } from "@/src/domain/content/expressions";
+import { countCodePoints } from "@/src/domain/input/limitText";
+import type { RomanizationMode } from "@/src/domain/settings/settings";
+import { useLayout } from "@/src/hooks/useLayout";
+import { useTheme } from "@/src/hooks/useTheme";
+import { getHeadwordFontSize } from "@/src/theme/typography";
+
+import { LINE_ACTION_BUTTONS, type LineAction, LineActions, type LineStatus } from "./LineActions";
+
+type Props = {
+  line: ReaderLine;
+  index: number;
+  /** Null unless this is the player's current line. */
+  status: LineStatus | null;
+  romanizationMode: RomanizationMode;
+  showsEnglish: boolean;
+  headwordDetails?: ReactNode;
+  onAction(action: LineAction, index: number): void;
+};
+
+function describeLine({ speaker, hanzi, english }: ReaderLine, showsEnglish: boolean): string {
+  return [speaker, hanzi, showsEnglish && english].filter(Boolean).join(": ");
+}
+
+export const LineCard = memo(function LineCard({
+  line,
+  index,
+  status,
+  romanizationMode,
+  showsEnglish,
+  headwordDetails,
+  onAction,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  const voiceButtonProps = useVoiceButtonProps();
+  const isHeadword = headwordDetails !== undefined;
+
+  function handlePress(): void {
+    if (romanizationMode === "onTap") onAction("reveal", index);
+    onAction("select", index);
+  }
+
+  return (
+    <Card style={[styles.card, status && { borderColor: colors.primary }]}>
+      <Touchable
+        testID={`line-${index}`}
+        label={describeLine(line, showsEnglish)}
+        accessibilityLanguage="zh-HK"
+        accessibilityState={{ selected: status !== null }}
+        accessibilityActions={LINE_ACTION_BUTTONS}
+        style={[styles.line, !isCompact && styles.speakerBeside, isHeadword && styles.headword]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onAction(nativeEvent.actionName as LineAction, index)
+        }
+        onPress={handlePress}
+      >
+        {line.speaker && (
+          <View style={!isCompact && styles.speaker}>
+            <LetterDisc text={line.speaker} fillColor={status ? colors.primary : undefined} />
+          </View>
+        )}
+        <View style={[styles.text, !isCompact && styles.fill]}>
+          <RubyText
+            tokens={line.tokens}
+            showsJyutping={romanizationMode === "always"}
+            hanziSize={isHeadword ? getHeadwordFontSize(countCodePoints(line.hanzi)) : undefined}
+            isCentered={isHeadword}
+          />
+          {showsEnglish && line.english ? (
+            <Text
+              variant={isHeadword ? "heading" : "small"}
+              color={isHeadword ? "text" : "textMuted"}
+              isCentered={isHeadword}
+            >
+              {line.english}
+            </Text>
+          ) : null}
+        </View>
+      </Touchable>
+      <IconButton
+        {...voiceButtonProps}
+        label={`Play line ${index + 1}`}
+        // A screen reader plays the line by activating it.
+        accessibilityElementsHidden
+        importantForAccessibility="no-hide-descendants"
+        icon="volume-up"
+        size={17}
+        color={status?.isPlaying ? "primary" : "textMuted"}
+        style={[styles.playButton, (isCompact || isHeadword) && styles.cornerPlayButton]}
+        onPress={() => onAction("play", index)}
+      />
+      {headwordDetails}
+      {status && <LineActions status={status} onAction={(action) => onAction(action, index)} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { borderWidth: 2, borderColor: "transparent" },
+  line: {
+    columnGap: 10,
+    rowGap: 4,
+    paddingLeft: 12,
+    paddingRight: 40,
+    paddingVertical: 10,
+    borderRadius: 10,
+  },
+  speakerBeside: { flexDirection: "row" },
+  headword: { paddingLeft: 16, paddingRight: 16, paddingTop: 36, paddingBottom: 20 },
+  speaker: { paddingTop: 22 },
+  text: { gap: 2 },
+  fill: { flex: 1 },
+  playButton: { position: "absolute", top: 24, right: 0 },
+  cornerPlayButton: { top: 2 },
+});

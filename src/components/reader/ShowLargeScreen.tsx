@@ -1,0 +1,70 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from "react-native";
+
+import type { RootScreenProps } from "@/src/components/navigation/routes";
+import { Hanzi } from "@/src/components/text/Hanzi";
+import { Button } from "@/src/components/ui/Button";
+import { Screen } from "@/src/components/ui/Screen";
+import { Text } from "@/src/components/ui/Text";
+import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
+import { countCodePoints } from "@/src/domain/input/limitText";
+import { useBottomInset } from "@/src/hooks/useBottomInset";
+import { useServices } from "@/src/hooks/useServices";
+import { useSpeech } from "@/src/hooks/useSpeech";
+import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
+import { fitHanziFontSize, HANZI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
+
+export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactNode {
+  const { line } = route.params;
+  const { device } = useServices().platform;
+  const { startSpeech } = useSpeech();
+  const [area, setArea] = useState<LayoutRectangle | null>(null);
+  const fontSize = area && fitHanziFontSize(countCodePoints(line.hanzi), area.width, area.height);
+
+  useEffect(() => device.keepScreenAwake(), [device]);
+
+  return (
+    <Screen title="Show large" navigationButton="close" background="surface">
+      <ScrollView
+        style={styles.area}
+        contentContainerStyle={styles.areaContent}
+        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+      >
+        {fontSize !== null && (
+          <Hanzi
+            isCentered
+            allowFontScaling={false}
+            style={{ fontSize, lineHeight: fontSize * HANZI_LINE_HEIGHT_RATIO }}
+          >
+            {line.hanzi}
+          </Hanzi>
+        )}
+      </ScrollView>
+      <View style={[styles.footer, { marginBottom: useBottomInset() }]}>
+        {line.english ? (
+          <Text color="textMuted" isCentered hasLimitedScale>
+            {line.english}
+          </Text>
+        ) : null}
+        <Button
+          {...useVoiceButtonProps()}
+          icon="volume-up"
+          label="Play aloud"
+          onPress={() => startSpeech(line)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1, marginHorizontal: PAGE_MARGIN },
+  areaContent: { flexGrow: 1, justifyContent: "center" },
+  footer: {
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: MAX_PLAYER_WIDTH,
+    gap: 12,
+    padding: PAGE_MARGIN,
+  },
+});

@@ -1,0 +1,21 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactNode } from "react";
+
+import { useBottomInset } from "@/src/hooks/useBottomInset";
+
+import { Divider } from "./Divider";
+
+/** A virtualised list of full-width rows that fills the rest of its screen. */
+export function List<Row>(props: FlashListProps<Row>): ReactNode {
+  return (
+    <FlashList
+      ItemSeparatorComponent={Divider}
+      contentContainerStyle={{ paddingBottom: useBottomInset() }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      // By default, a row that is added or restored at the top would stay out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

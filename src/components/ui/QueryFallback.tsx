@@ -1,0 +1,48 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import { type ReactNode, useEffect, useState } from "react";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { useTheme } from "@/src/hooks/useTheme";
+
+import { EmptyState } from "./EmptyState";
+import { ScrollPage } from "./ScrollPage";
+
+/** Local reads usually finish within a frame, when a spinner would only flicker. */
+const SPINNER_DELAY_MS = 200;
+
+type Props = { query: Pick<UseQueryResult, "isError"> & { refetch(): unknown } };
+
+function DelayedSpinner(): ReactNode {
+  const { colors } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View style={styles.spinner}>
+      {isVisible && <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />}
+    </View>
+  );
+}
+
+/** The loading or error state of a query that has no data. */
+export function QueryFallback({ query }: Props): ReactNode {
+  if (!query.isError) return <DelayedSpinner />;
+  return (
+    <ScrollPage>
+      <EmptyState
+        art="miniStory"
+        title="This didn’t load"
+        message="Nothing has been lost. Try again, or close and reopen the app."
+        action={{ label: "Retry", onPress: () => query.refetch() }}
+      />
+    </ScrollPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  spinner: { flexGrow: 1, justifyContent: "center", minHeight: 120 },
+});

@@ -1,0 +1,86 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useScreenReaderEnabled } from "@/src/hooks/useScreenReaderEnabled";
+import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
+import { type Toast, ToastContext } from "@/src/hooks/useToast";
+import { createTheme } from "@/src/theme/createTheme";
+import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
+
+import { Card } from "./Card";
+import { Text } from "./Text";
+import { TextButton } from "./TextButton";
+
+const DURATION_MS = 6000;
+const SCREEN_READER_DURATION_MS = 20_000;
+/** Clears the tab bar and the reader's playback bar. */
+const BOTTOM_OFFSET = 92;
+
+type ToastBarProps = { toast: Toast; onHide(): void };
+
+function ToastBar({ toast: { message, action }, onHide }: ToastBarProps): ReactNode {
+  const { scheme, textScale } = useTheme();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(message);
+
+  return (
+    <ThemeContext value={createTheme(scheme === "light" ? "dark" : "light", textScale)}>
+      <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <Card role="alert" style={styles.toast}>
+          <Text variant="small" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              onPress={() => {
+                onHide();
+                action.onPress();
+              }}
+            />
+          )}
+        </Card>
+      </View>
+    </ThemeContext>
+  );
+}
+
+/** Shows one toast at a time, in the opposite colour scheme so that it stands out. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const durationMs = useScreenReaderEnabled() ? SCREEN_READER_DURATION_MS : DURATION_MS;
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, durationMs]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastBar toast={toast} onHide={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {
+    position: "absolute",
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    width: "100%",
+    maxWidth: MAX_PLAYER_WIDTH,
+    minHeight: 52,
+    paddingHorizontal: 8,
+  },
+  message: { flex: 1, padding: 8 },
+});

@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+
+import { Icon } from "@/src/components/ui/Icon";
+import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+
+/** Marks a row that speaks when tapped. */
+export function SpeakerIcon(): ReactNode {
+  return useIsVoiceMissing() ? (
+    <Icon name="volume-mute" color="textMuted" />
+  ) : (
+    <Icon name="volume-up" color="primary" />
+  );
+}

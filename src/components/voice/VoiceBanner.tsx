@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/src/components/ui/Notice";
+import { useAppDispatch } from "@/src/hooks/useAppStore";
+import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { openVoiceHelp } from "@/src/state/voiceSlice";
+
+export function VoiceBanner(): ReactNode {
+  const dispatch = useAppDispatch();
+  const { isVisible, dismissNotice } = useOneTimeNotice("voiceBannerShown", useIsVoiceMissing());
+  if (!isVisible) return null;
+
+  return (
+    <Notice
+      icon="volume-mute"
+      title="No Cantonese voice on this phone"
+      message="Install one to hear the lessons. It’s free and works offline."
+      action={{ label: "Show me how", onPress: () => dispatch(openVoiceHelp()) }}
+      onDismiss={dismissNotice}
+    />
+  );
+}

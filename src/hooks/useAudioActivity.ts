@@ -1,0 +1,34 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+
+import type { AudioActivity } from "@/src/services/audio/audioCoordinator";
+
+import { useServices } from "./useServices";
+
+export type AudioActivityControls<Key> = {
+  /** The key of this component's running activity, or null. */
+  activeKey: Key | null;
+  startActivity<Result>(key: Key, activity: AudioActivity<Result>): Promise<Result>;
+  cancelActivity(): void;
+};
+
+/** Runs audio one activity at a time, and cancels it when the screen blurs or the component unmounts. */
+export function useAudioActivity<Key>(): AudioActivityControls<Key> {
+  const { audio } = useServices();
+  const [activeKey, setActiveKey] = useState<Key | null>(null);
+  const cancelRef = useRef<(() => void) | null>(null);
+
+  const cancelActivity = useCallback(() => cancelRef.current?.(), []);
+  useFocusEffect(useCallback(() => cancelActivity, [cancelActivity]));
+
+  function startActivity<Result>(key: Key, activity: AudioActivity<Result>): Promise<Result> {
+    const { result, cancel } = audio.startActivity(activity);
+    cancelRef.current = cancel;
+    setActiveKey(key);
+    return result.finally(() => {
+      if (cancelRef.current === cancel) setActiveKey(null);
+    });
+  }
+
+  return { activeKey, startActivity, cancelActivity };
+}

@@ -1,0 +1,73 @@
+import { useQuery } from "@tanstack/react-query";
+import unionBy from "lodash/unionBy";
+
+import type { Note } from "@/src/domain/records/types";
+import { type NoteDraft, removeNoteDraft } from "@/src/state/noteDraftsSlice";
+
+import { useAppSelector, useAppStore } from "./useAppStore";
+import { useServices } from "./useServices";
+import { useStorageMutation } from "./useStorageMutation";
+import { useToast } from "./useToast";
+
+function useSaveNote(): (note: Note) => void {
+  const { notes } = useServices().storage;
+  const store = useAppStore();
+  return useStorageMutation({
+    write: notes.saveNote,
+    scopes: ["notes"],
+    errorMessage: "Couldn’t save your note.",
+    onSuccess(_result, note) {
+      const isDraftSaved = store.getState().noteDrafts[note.id]?.text === note.text;
+      if (isDraftSaved) store.dispatch(removeNoteDraft(note.id));
+    },
+  }).mutate;
+}
+
+/** Returns a function that deletes a note and offers Undo. */
+export function useDeleteNote(): (note: Note) => void {
+  const { notes } = useServices().storage;
+  const showToast = useToast();
+  const saveNote = useSaveNote();
+  return useStorageMutation({
+    write: (note: Note) => notes.deleteNote(note.id),
+    scopes: ["notes"],
+    errorMessage: "Couldn’t delete your note.",
+    onSuccess: (_result, note) =>
+      showToast({
+        message: "Note deleted.",
+        action: { label: "Undo", onPress: () => saveNote(note) },
+      }),
+  }).mutate;
+}
+
+type ItemNotes = {
+  /** The item's notes, with unsaved edits applied. */
+  notes: NoteDraft[];
+  /** Stores the note's draft, if it has one. An emptied note is deleted. */
+  commitDraft(noteId: string): void;
+};
+
+export function useItemNotes(itemId: string): ItemNotes {
+  const { storage, platform } = useServices();
+  const store = useAppStore();
+  const drafts = useAppSelector((state) => state.noteDrafts);
+  const saveNote = useSaveNote();
+  const deleteNote = useDeleteNote();
+  const { data: savedNotes = [] } = useQuery({
+    queryKey: ["notes", "item", itemId],
+    queryFn: () => storage.notes.listItemNotes(itemId),
+  });
+
+  function commitDraft(noteId: string): void {
+    const draft = store.getState().noteDrafts[noteId];
+    if (!draft) return;
+    if (draft.text.trim()) return saveNote({ ...draft, updatedAt: platform.clock().toISOString() });
+
+    store.dispatch(removeNoteDraft(noteId));
+    const savedNote = savedNotes.find((note) => note.id === noteId);
+    if (savedNote) deleteNote(savedNote);
+  }
+
+  const itemDrafts = Object.values(drafts).filter((draft) => draft.itemId === itemId);
+  return { notes: unionBy(itemDrafts, savedNotes, "id"), commitDraft };
+}
