@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
+const SOURCE_FILE_PATTERN = "\\.[jt]sx?$";
+
 const sharedOptions = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   modulePathIgnorePatterns: ["<rootDir>/artifacts/"],
@@ -30,11 +32,22 @@ function createTestPatterns(directories) {
   return directories.map((directory) => `<rootDir>/${directory}/**/*.test.{ts,tsx}`);
 }
 
+/** Runs React Compiler as the app's build does, so that tests see the same memoisation. */
+function enableReactCompiler(transform) {
+  const [transformer, options] = transform[SOURCE_FILE_PATTERN];
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return {
+    [`^(?!.*node_modules).*${SOURCE_FILE_PATTERN}`]: [transformer, { ...options, caller }],
+    ...transform,
+  };
+}
+
 function createPhoneProject({ watchPlugins: _watchPlugins, ...preset }, name, directories) {
   return {
     ...preset,
     ...sharedOptions,
     displayName: name,
+    transform: enableReactCompiler(preset.transform),
     moduleNameMapper: { ...preset.moduleNameMapper, ...sharedOptions.moduleNameMapper },
     setupFiles: [...preset.setupFiles, "react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setupPhoneEnvironment.ts"],

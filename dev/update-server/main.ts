@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { readFile } from "node:fs/promises";
 
-import { runCommand } from "@/scripts/content/runCommand";
 import { CONTENT_DATABASE_PATH } from "@/scripts/shared/paths";
+import { runCommand } from "@/scripts/shared/runCommand";
 
 import { createUpdateServer } from "./createUpdateServer";
 import { getManifestUrl, UPDATE_SERVER_HOST, UPDATE_SERVER_PORT } from "./scenarios";

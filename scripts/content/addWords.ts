@@ -1,9 +1,9 @@
 import { text as readStreamText } from "node:stream/consumers";
 
 import { CONTENT_SOURCE_DIRECTORY } from "@/scripts/shared/paths";
+import { runCommand } from "@/scripts/shared/runCommand";
 
 import { addLexiconRows } from "./lexicon-editing/addLexiconRows";
-import { runCommand } from "./runCommand";
 import { assertNoDiagnostics } from "./source/diagnostics";
 
 const USAGE = `Usage: npm run -s content:add-words -- <name> < rows.tsv

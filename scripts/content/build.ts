@@ -1,10 +1,10 @@
 import { parseArgs } from "node:util";
 
 import { CONTENT_DATABASE_PATH, CONTENT_SOURCE_DIRECTORY } from "@/scripts/shared/paths";
+import { runCommand } from "@/scripts/shared/runCommand";
 import { writeFileAtomically } from "@/scripts/shared/writeFileAtomically";
 
 import { buildPack } from "./pack/buildPack";
-import { runCommand } from "./runCommand";
 import { assertNoDiagnostics, type Diagnostic } from "./source/diagnostics";
 import { parseLessons } from "./source/lessons";
 import { parseLexicon } from "./source/lexicon";

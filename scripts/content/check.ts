@@ -1,6 +1,7 @@
 import path from "node:path";
 
 import { CONTENT_SOURCE_DIRECTORY } from "@/scripts/shared/paths";
+import { runCommand } from "@/scripts/shared/runCommand";
 
 import { createCourseScope, createFileScope } from "./audit/auditScope";
 import { EXCEPTION_COLUMNS, parseReadingExceptions } from "./audit/readingExceptions";
@@ -11,7 +12,6 @@ import {
   formatLevelOneCoverage,
   formatUnusedWords,
 } from "./audit/statisticsReport";
-import { runCommand } from "./runCommand";
 import { assertNoDiagnostics, type Diagnostic } from "./source/diagnostics";
 import { readCourseSources, readSourceFile, readSourceFiles } from "./source/sourceFiles";
 

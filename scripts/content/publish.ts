@@ -3,10 +3,10 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 
 import { ARTIFACTS_DIRECTORY, CONTENT_DATABASE_PATH } from "@/scripts/shared/paths";
+import { runCommand } from "@/scripts/shared/runCommand";
 
 import { MANIFEST_FILE_NAME } from "./release/createManifest";
 import { publishPack } from "./release/publishPack";
-import { runCommand } from "./runCommand";
 
 const USAGE = "Usage: npm run content:publish [-- <output directory>]";
 

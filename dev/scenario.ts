@@ -1,0 +1,38 @@
+import mapValues from "lodash/mapValues";
+
+import { UPDATE_SCENARIOS } from "./update-server/scenarios";
+
+/** The phone states that the stand-ins can simulate. The first option of each is the default. */
+export const SCENARIO_OPTIONS = {
+  voice: ["installed", "missing", "failing"],
+  permission: ["granted", "undetermined", "denied"],
+  recognizer: [
+    "exactMatch",
+    "toneMistake",
+    "halfHeard",
+    "nothingHeard",
+    "noRecording",
+    "offline",
+    "unavailable",
+    "failing",
+  ],
+  update: [...UPDATE_SCENARIOS, "noSource"],
+  screenReader: ["off", "on"],
+  startup: ["normal", "failing", "largestText"],
+} as const;
+
+export type Scenario = {
+  [Name in keyof typeof SCENARIO_OPTIONS]: (typeof SCENARIO_OPTIONS)[Name][number];
+};
+
+/** Local storage is shared by the control panel, the app's frame and the screenshot script. */
+export const SCENARIO_STORAGE_KEY = "scenario";
+
+export function readScenario(): Scenario {
+  const defaults = mapValues(SCENARIO_OPTIONS, (options) => options[0]);
+  return { ...defaults, ...JSON.parse(localStorage.getItem(SCENARIO_STORAGE_KEY) ?? "{}") };
+}
+
+export function writeScenario(scenario: Scenario): void {
+  localStorage.setItem(SCENARIO_STORAGE_KEY, JSON.stringify(scenario));
+}

@@ -1,0 +1,102 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState, type AppStateStatus, BackHandler } from "react-native";
+
+import { App } from "@/app/App";
+
+import { createTestPlatform, type TestPlatform } from "./createTestPlatform";
+
+type Label = string | RegExp;
+
+/** React commits between rounds, so each round lets one more dependent query or effect finish. */
+const SETTLE_ROUND_COUNT = 5;
+const SETTLE_ROUND_MS = 10;
+const SEARCH_DEBOUNCE_MS = 250;
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+const backListeners = new Set<() => boolean>();
+
+function trackListeners(emitter, listeners) {
+  jest.spyOn(emitter, "addEventListener").mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: new Date("2027-01-08T09:00:00"),
+    doNotFake: ["nextTick", "queueMicrotask"],
+  });
+  trackListeners(AppState, appStateListeners);
+  trackListeners(BackHandler, backListeners);
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+});
+
+/** Advances the fake clock by `durationMs`, then lets queries and renders finish. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  for (let round = 0; round < SETTLE_ROUND_COUNT; round++) {
+    await act(() => jest.advanceTimersByTimeAsync(SETTLE_ROUND_MS));
+  }
+}
+
+/** Launches a fresh install. `configurePlatform` runs before the launch. */
+export async function launchApp(configurePlatform?: (platform: TestPlatform) => unknown) {
+  const platform = await createTestPlatform();
+  await configurePlatform?.(platform);
+  render(<App platform={platform} />);
+  await advanceTime();
+  return platform;
+}
+
+export async function restartApp(platform: TestPlatform) {
+  screen.unmount();
+  render(<App platform={platform} />);
+  await advanceTime();
+}
+
+export async function sendEvent(element, eventName: string, ...eventData: unknown[]) {
+  fireEvent(element, eventName, ...eventData);
+  await advanceTime();
+}
+
+export function pressControl(label: Label) {
+  return sendEvent(screen.getByLabelText(label), "press");
+}
+
+export function typeText(label: Label, text: string) {
+  return sendEvent(screen.getByLabelText(label), "changeText", text);
+}
+
+export async function searchFor(query: string) {
+  await sendEvent(screen.getByRole("searchbox"), "changeText", query);
+  await advanceTime(SEARCH_DEBOUNCE_MS);
+}
+
+export function openCategory(title: string) {
+  return pressControl(new RegExp(`^${title}, `));
+}
+
+/** Opens a category from Home, then the row at `rowIndex`. */
+export async function openItem(categoryTitle: string, rowIndex = 0) {
+  await openCategory(categoryTitle);
+  await sendEvent(screen.getAllByTestId("item-row")[rowIndex], "press");
+}
+
+export async function openDrawerScreen(name: string) {
+  await pressControl("Menu");
+  await sendEvent(screen.getByRole("menuitem", { name }), "press");
+}
+
+export async function changeAppState(state: AppStateStatus) {
+  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+  await advanceTime();
+}
+
+export async function pressAndroidBack() {
+  await act(async () => [...backListeners].reverse().some((listener) => listener()));
+  await advanceTime();
+}
