@@ -10,6 +10,10 @@ import {
 import { createNoteRepository, type NoteRepository } from "./noteRepository";
 import { createProgressRepository, type ProgressRepository } from "./progressRepository";
 import { createSettingsRepository, type SettingsRepository } from "./settingsRepository";
+import {
+  createSpeakingAttemptRepository,
+  type SpeakingAttemptRepository,
+} from "./speakingAttemptRepository";
 
 export type UserStorage = {
   contentPacks: ContentPackRepository;
@@ -18,6 +22,7 @@ export type UserStorage = {
   notes: NoteRepository;
   progress: ProgressRepository;
   settings: SettingsRepository;
+  speakingAttempts: SpeakingAttemptRepository;
 };
 
 /** `database` must already be migrated. */
@@ -29,5 +34,6 @@ export function createUserStorage(database: SqlDatabase, clock: Clock): UserStor
     notes: createNoteRepository(database),
     progress: createProgressRepository(database, clock),
     settings: createSettingsRepository(database),
+    speakingAttempts: createSpeakingAttemptRepository(database),
   };
 }
