@@ -29,6 +29,8 @@ export type LinePlayer = {
   playAll(): void;
   /** Makes `index` the current line and speaks it, if there is a voice. Play all continues from it. */
   selectLine(index: number): void;
+  /** Stops playback and makes `index` the current line. */
+  stopAtLine(index: number): void;
 };
 
 export function useLinePlayer({
@@ -72,6 +74,11 @@ export function useLinePlayer({
     else startPlayback(mode === "all" ? "all" : "single", index);
   }
 
+  function stopAtLine(index: number): void {
+    cancelActivity();
+    setSelectedIndex(index);
+  }
+
   // A content update can shorten the item that is open.
   const lastIndex = lines.length - 1;
   const currentIndex = Math.min(selectedIndex, lastIndex);
@@ -85,5 +92,6 @@ export function useLinePlayer({
     stopPlayback: cancelActivity,
     playAll: () => startPlayback("all", currentIndex === lastIndex ? 0 : currentIndex),
     selectLine,
+    stopAtLine,
   };
 }

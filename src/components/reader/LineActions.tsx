@@ -6,7 +6,7 @@ import { Divider } from "@/src/components/ui/Divider";
 import { TextButton } from "@/src/components/ui/TextButton";
 
 export type LineAction =
-  "reveal" | "select" | "play" | "repeat" | "stop" | "practise" | "showLarge";
+  "reveal" | "select" | "play" | "repeat" | "stop" | "practise" | "showLarge" | "listWords";
 
 export type LineStatus = { isPlaying: boolean; isRepeating: boolean; isPausedAfterLine: boolean };
 

@@ -9,6 +9,7 @@ import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { Token } from "@/src/domain/content/types";
 import { countCodePoints } from "@/src/domain/input/limitText";
 import type { RomanizationMode } from "@/src/domain/settings/settings";
 import { useLayout } from "@/src/hooks/useLayout";
@@ -25,7 +26,15 @@ type Props = {
   romanizationMode: RomanizationMode;
   showsEnglish: boolean;
   headwordDetails?: ReactNode;
+  /** The underlined word, if it is in this line. */
+  selectedToken: Token | null;
   onAction(action: LineAction, index: number): void;
+  onPressWord(token: Token, index: number): void;
+};
+
+const LIST_WORDS_ACTION: { name: LineAction; label: string } = {
+  name: "listWords",
+  label: "Look up words",
 };
 
 function describeLine({ speaker, hanzi, english }: ReaderLine, showsEnglish: boolean): string {
@@ -39,12 +48,15 @@ export const LineCard = memo(function LineCard({
   romanizationMode,
   showsEnglish,
   headwordDetails,
+  selectedToken,
   onAction,
+  onPressWord,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { isCompact } = useLayout();
   const voiceButtonProps = useVoiceButtonProps();
   const isHeadword = headwordDetails !== undefined;
+  const hasWords = line.tokens.some((token) => token.headword !== null);
 
   function handlePress(): void {
     if (romanizationMode === "onTap") onAction("reveal", index);
@@ -58,7 +70,9 @@ export const LineCard = memo(function LineCard({
         label={describeLine(line, showsEnglish)}
         accessibilityLanguage="zh-HK"
         accessibilityState={{ selected: status !== null }}
-        accessibilityActions={LINE_ACTION_BUTTONS}
+        accessibilityActions={
+          hasWords ? [LIST_WORDS_ACTION, ...LINE_ACTION_BUTTONS] : LINE_ACTION_BUTTONS
+        }
         style={[styles.line, !isCompact && styles.speakerBeside, isHeadword && styles.headword]}
         onAccessibilityAction={({ nativeEvent }) =>
           onAction(nativeEvent.actionName as LineAction, index)
@@ -76,6 +90,11 @@ export const LineCard = memo(function LineCard({
             showsJyutping={romanizationMode === "always"}
             hanziSize={isHeadword ? getHeadwordFontSize(countCodePoints(line.hanzi)) : undefined}
             isCentered={isHeadword}
+            selectedToken={selectedToken}
+            // In "onTap" mode, the press reaches the line and reveals its Jyutping.
+            onPressWord={
+              romanizationMode === "onTap" ? undefined : (token) => onPressWord(token, index)
+            }
           />
           {showsEnglish && line.english ? (
             <Text

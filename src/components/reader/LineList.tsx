@@ -3,10 +3,12 @@ import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { ReaderLine } from "@/src/domain/content/expressions";
-import type { Category } from "@/src/domain/content/types";
+import { WordSheet } from "@/src/components/word-sheet/WordSheet";
+import { listTokenWords, type ReaderLine } from "@/src/domain/content/expressions";
+import type { Category, Token } from "@/src/domain/content/types";
 import type { LinePlayer } from "@/src/hooks/useLinePlayer";
 import { useSettings } from "@/src/hooks/useSettings";
+import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 import type { LineAction, LineStatus } from "./LineActions";
@@ -23,6 +25,9 @@ type Props = {
   headwordDetails?: ReactNode;
 };
 
+/** A null `token` selects every word of the line. */
+type WordSelection = { lineIndex: number; token: Token | null; words: WordReading[] };
+
 function getCurrentLineStatus({ mode, isPausedAfterLine }: LinePlayer): LineStatus {
   return { isPlaying: mode !== null, isRepeating: mode === "repeat", isPausedAfterLine };
 }
@@ -38,8 +43,15 @@ export function LineList({
   const navigation = useNavigation();
   const { romanizationMode, showsEnglish } = useSettings();
   const [revealedIndexes, setRevealedIndexes] = useState<number[]>([]);
+  const [selection, setSelection] = useState<WordSelection | null>(null);
   const { listRef, scrollToInitialLine } = useLineScrolling(player);
-  const { currentIndex, startPlayback, stopPlayback, selectLine } = player;
+  const { currentIndex, startPlayback, stopPlayback, selectLine, stopAtLine } = player;
+
+  function openWordSheet(token: Token | null, lineIndex: number): void {
+    stopAtLine(lineIndex);
+    const words = listTokenWords(token ? [token] : lines[lineIndex].tokens);
+    setSelection({ lineIndex, token, words });
+  }
 
   function handleAction(action: LineAction, index: number): void {
     switch (action) {
@@ -57,35 +69,42 @@ export function LineList({
         return navigation.navigate("SpeakingPractice", { lines, initialIndex: index, category });
       case "showLarge":
         return navigation.navigate("ShowLarge", { line: lines[index] });
+      case "listWords":
+        return openWordSheet(null, index);
     }
   }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={lines}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
-      ListFooterComponent={<View style={[styles.column, styles.footer]}>{footer}</View>}
-      onLoad={scrollToInitialLine}
-      renderItem={({ item: line, index }) => (
-        <View style={[styles.column, styles.line]}>
-          <LineCard
-            line={line}
-            index={index}
-            status={index === currentIndex ? getCurrentLineStatus(player) : null}
-            romanizationMode={
-              romanizationMode === "onTap" && revealedIndexes.includes(index)
-                ? "always"
-                : romanizationMode
-            }
-            showsEnglish={showsEnglish}
-            headwordDetails={index === 0 ? headwordDetails : undefined}
-            onAction={handleAction}
-          />
-        </View>
-      )}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={lines}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<View style={[styles.column, styles.header]}>{header}</View>}
+        ListFooterComponent={<View style={[styles.column, styles.footer]}>{footer}</View>}
+        onLoad={scrollToInitialLine}
+        renderItem={({ item: line, index }) => (
+          <View style={[styles.column, styles.line]}>
+            <LineCard
+              line={line}
+              index={index}
+              status={index === currentIndex ? getCurrentLineStatus(player) : null}
+              romanizationMode={
+                romanizationMode === "onTap" && revealedIndexes.includes(index)
+                  ? "always"
+                  : romanizationMode
+              }
+              showsEnglish={showsEnglish}
+              headwordDetails={index === 0 ? headwordDetails : undefined}
+              selectedToken={index === selection?.lineIndex ? selection.token : null}
+              onAction={handleAction}
+              onPressWord={openWordSheet}
+            />
+          </View>
+        )}
+      />
+      {selection && <WordSheet words={selection.words} onClose={() => setSelection(null)} />}
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLayout } from "@/src/hooks/useLayout";
 import { useRequiredContext } from "@/src/hooks/useRequiredContext";
 import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
 import { MAX_PLAYER_WIDTH } from "@/src/theme/metrics";
@@ -18,11 +19,17 @@ type Props = {
   onClose(): void;
   /** Called when the opening animation ends. */
   onOpen?(): void;
+  /** For long content: opens at a fixed part of the screen's height, and expands when dragged. */
+  isExpandable?: boolean;
+  /** A new value remounts `children` and resets the scroll offset. */
+  contentKey?: number;
   children: ReactNode;
 };
 
 /** Leaves room to tap the backdrop above a sheet of full height. */
 const TOP_MARGIN = 44;
+const EXPANDABLE_SNAP_POINTS = ["62%", "100%"];
+const COMPACT_SNAP_POINTS = ["100%"];
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   return (
@@ -37,10 +44,17 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 }
 
 /** A bottom sheet that is open while it is mounted. Unmount it before navigating elsewhere. */
-export function Sheet({ onClose, onOpen, children }: Props): ReactNode {
+export function Sheet({
+  onClose,
+  onOpen,
+  isExpandable = false,
+  contentKey,
+  children,
+}: Props): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const snapPoints = useLayout().isCompact ? COMPACT_SNAP_POINTS : EXPANDABLE_SNAP_POINTS;
   const registerSheet = useRequiredContext(SheetHostContext, "SheetHostContext");
   const modalRef = useRef<BottomSheetModal>(null);
 
@@ -63,6 +77,8 @@ export function Sheet({ onClose, onOpen, children }: Props): ReactNode {
       ref={modalRef}
       accessible={false}
       stackBehavior="push"
+      enableDynamicSizing={!isExpandable}
+      snapPoints={isExpandable ? snapPoints : undefined}
       keyboardBlurBehavior="restore"
       topInset={insets.top + TOP_MARGIN}
       backdropComponent={Backdrop}
@@ -72,7 +88,7 @@ export function Sheet({ onClose, onOpen, children }: Props): ReactNode {
       onChange={(snapIndex) => snapIndex === 0 && onOpen?.()}
       onDismiss={onClose}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView key={contentKey} keyboardShouldPersistTaps="handled">
         {/* The sheet is drawn by its host, outside any category theme around this component. */}
         <ThemeContext value={theme}>
           <View

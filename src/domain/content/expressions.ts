@@ -10,6 +10,13 @@ export function getSpeechText({ hanzi, speechText }: Speakable): string {
   return speechText ?? hanzi;
 }
 
+/** Returns the dictionary spelling and the reading of each token that is a word. */
+export function listTokenWords(tokens: Token[]): Pick<Expression, "hanzi" | "jyutping">[] {
+  return tokens.flatMap(({ headword, jyutping }) =>
+    headword ? { hanzi: headword, jyutping } : [],
+  );
+}
+
 export function createWordToken({
   hanzi,
   jyutping,

@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/src/components/ui/Button";
+import { createWordToken } from "@/src/domain/content/expressions";
+import type { Expression } from "@/src/domain/content/types";
+import { parseSyllable } from "@/src/domain/jyutping/syllable";
+
+type Props = { expression: Expression; onClose(): void };
+
+export function WordActions({ expression, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
+  // A Word's `id` must not reach a ReaderLine, where it would be taken for a segment id.
+  const { hanzi, jyutping, english, speechText } = expression;
+  const word = { hanzi, jyutping, english, speechText };
+
+  function openSpeakingPractice(): void {
+    onClose();
+    const line = { ...word, tokens: [createWordToken(word)] };
+    navigation.navigate("SpeakingPractice", { lines: [line], initialIndex: 0 });
+  }
+
+  function openToneCoach(): void {
+    onClose();
+    navigation.navigate("ToneCoach", { word });
+  }
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        variant="secondary"
+        icon="microphone"
+        label="Say it"
+        style={styles.button}
+        onPress={openSpeakingPractice}
+      />
+      {parseSyllable(jyutping) && (
+        <Button
+          variant="secondary"
+          icon="wave-square"
+          label="Tone Coach"
+          style={styles.button}
+          onPress={openToneCoach}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: 4 },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

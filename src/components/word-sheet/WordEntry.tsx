@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+
+import type { Expression } from "@/src/domain/content/types";
+import { useLexiconEntry, useWordDetails } from "@/src/hooks/useDictionary";
+import type { WordReading } from "@/src/services/dictionary/wordSummaries";
+
+import { DictionaryStatus } from "./DictionaryStatus";
+import { ExampleRows } from "./ExampleRows";
+import { WordActions } from "./WordActions";
+import { WordHeader } from "./WordHeader";
+import { DictionaryMeaning, LexiconMeaning, WrittenSenses } from "./WordMeanings";
+import { WordRows } from "./WordRows";
+
+type Props = { word: WordReading; onOpenWord(word: WordReading): void; onClose(): void };
+
+export function WordEntry({ word, onOpenWord, onClose }: Props): ReactNode {
+  const { data: entry, isPending: isEntryPending } = useLexiconEntry(word);
+  const detailsQuery = useWordDetails(word);
+  const details = isEntryPending ? undefined : detailsQuery.data;
+  const expression: Expression = entry?.word ?? {
+    hanzi: word.hanzi,
+    jyutping: word.jyutping,
+    english: details?.writtenSenses.at(0) ?? "",
+    speechText: null,
+  };
+
+  return (
+    <>
+      <WordHeader expression={expression} />
+      {entry ? (
+        <LexiconMeaning word={entry.word} />
+      ) : (
+        details && <DictionaryMeaning details={details} />
+      )}
+      <WordActions expression={expression} onClose={onClose} />
+      <DictionaryStatus
+        query={detailsQuery}
+        errorMessage="More meanings and this word’s characters are missing."
+      />
+      {details && (
+        <>
+          <WordRows title="Made of" words={details.componentWords} onOpenWord={onOpenWord} />
+          <WordRows title="Characters" words={details.characters} onOpenWord={onOpenWord} />
+          <WordRows title="Also read" words={details.alternativeReadings} onOpenWord={onOpenWord} />
+          <WrittenSenses details={details} />
+        </>
+      )}
+      {entry && <ExampleRows entry={entry} onClose={onClose} />}
+    </>
+  );
+}
