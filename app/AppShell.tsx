@@ -10,6 +10,7 @@ import { type ReactNode, useEffect } from "react";
 import { SheetHost } from "@/src/components/ui/SheetHost";
 import { VoiceHelpSheet } from "@/src/components/voice/VoiceHelpSheet";
 import { useAudioLifecycle } from "@/src/hooks/useAudioLifecycle";
+import { useContentRefresh } from "@/src/hooks/useContentUpdate";
 import { useTheme } from "@/src/hooks/useTheme";
 import type { Theme } from "@/src/theme/createTheme";
 
@@ -33,6 +34,7 @@ function createNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
 export function AppShell(): ReactNode {
   const theme = useTheme();
   useAudioLifecycle();
+  useContentRefresh();
 
   // The native window shows behind screens while they rotate or slide.
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme.colors.page]);

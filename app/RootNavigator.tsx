@@ -6,6 +6,7 @@ import { CategoryListScreen } from "@/src/components/category-list/CategoryListS
 import { ItemDetailScreen } from "@/src/components/item-detail/ItemDetailScreen";
 import type { RootStackParamList } from "@/src/components/navigation/routes";
 import { ShowLargeScreen } from "@/src/components/reader/ShowLargeScreen";
+import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
 import { SheetHost } from "@/src/components/ui/SheetHost";
 
 import { DrawerNavigator } from "./DrawerNavigator";
@@ -25,6 +26,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="CategoryList" component={CategoryListScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="ShowLarge" component={ShowLargeScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

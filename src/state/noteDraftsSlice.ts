@@ -17,7 +17,8 @@ export const noteDraftsSlice = createSlice({
     removeNoteDraft(state, action: PayloadAction<string>) {
       delete state[action.payload];
     },
+    clearNoteDrafts: () => initialState,
   },
 });
 
-export const { storeNoteDraft, removeNoteDraft } = noteDraftsSlice.actions;
+export const { storeNoteDraft, removeNoteDraft, clearNoteDrafts } = noteDraftsSlice.actions;

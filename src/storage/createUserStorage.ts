@@ -9,6 +9,7 @@ import {
 } from "./guideProgressRepository";
 import { createNoteRepository, type NoteRepository } from "./noteRepository";
 import { createProgressRepository, type ProgressRepository } from "./progressRepository";
+import { createResetRepository, type ResetRepository } from "./resetRepository";
 import { createSettingsRepository, type SettingsRepository } from "./settingsRepository";
 import {
   createSpeakingAttemptRepository,
@@ -21,6 +22,7 @@ export type UserStorage = {
   guideProgress: GuideProgressRepository;
   notes: NoteRepository;
   progress: ProgressRepository;
+  reset: ResetRepository;
   settings: SettingsRepository;
   speakingAttempts: SpeakingAttemptRepository;
 };
@@ -33,6 +35,7 @@ export function createUserStorage(database: SqlDatabase, clock: Clock): UserStor
     guideProgress: createGuideProgressRepository(database),
     notes: createNoteRepository(database),
     progress: createProgressRepository(database, clock),
+    reset: createResetRepository(database),
     settings: createSettingsRepository(database),
     speakingAttempts: createSpeakingAttemptRepository(database),
   };

@@ -23,6 +23,12 @@ export type RomanizationMode = Settings["romanizationMode"];
 
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
+export function getRomanizationModeChanges(mode: RomanizationMode): Partial<Settings> {
+  return mode === "hidden"
+    ? { romanizationMode: mode }
+    : { romanizationMode: mode, lastVisibleRomanizationMode: mode };
+}
+
 export function getJyutpingToggleChanges(settings: Settings): Partial<Settings> {
   return settings.romanizationMode === "hidden"
     ? { romanizationMode: settings.lastVisibleRomanizationMode }

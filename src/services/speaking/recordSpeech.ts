@@ -8,6 +8,7 @@ import type {
 } from "@/src/platform/speech/Recognizer";
 
 export const MAX_RECORDING_MS = 15_000;
+export const RECORDINGS_DIRECTORY = "recordings";
 
 type RecordingDependencies = { recognizer: Recognizer; files: FileStore };
 
@@ -33,7 +34,7 @@ export async function recordSpeech(
   if (stopSignal.aborted) stopRecording();
   stopSignal.addEventListener("abort", stopRecording);
 
-  const recordingPath = `recordings/${createUuid()}.wav`;
+  const recordingPath = `${RECORDINGS_DIRECTORY}/${createUuid()}.wav`;
   const outcome = await recognizer.recognizeSpeech({
     ...options,
     stopSignal: stopController.signal,

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ChoiceGroupProps } from "@/src/components/ui/Choice";
+import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
+import { Text } from "@/src/components/ui/Text";
+
+type Props<Value> = ChoiceGroupProps<Value> & { label: string };
+
+export function ChoiceSetting<Value>(props: Props<Value>): ReactNode {
+  return (
+    <View style={styles.setting}>
+      <Text role="heading" variant="bodyStrong">
+        {props.label}
+      </Text>
+      <SegmentedControl {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  setting: { gap: 8 },
+});

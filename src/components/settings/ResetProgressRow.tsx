@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from "react";
+
+import { CheckboxRow } from "@/src/components/ui/CheckboxRow";
+import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { useResetProgress } from "@/src/hooks/useResetProgress";
+import type { ResetOptions } from "@/src/storage/resetRepository";
+
+import { SettingsRow } from "./SettingsRow";
+
+export function ResetProgressRow(): ReactNode {
+  const resetProgress = useResetProgress();
+  const [pendingReset, setPendingReset] = useState<ResetOptions | null>(null);
+
+  return (
+    <>
+      <SettingsRow
+        title="Reset progress"
+        icon="trash"
+        color="danger"
+        onPress={() => setPendingReset({ includesFavoritesAndNotes: false })}
+      />
+      {pendingReset && (
+        <ConfirmDialog
+          title="Reset your progress?"
+          message="This deletes your progress, attempts, recordings and review schedules. It can’t be undone. Settings and lessons stay."
+          confirmLabel="Reset"
+          onConfirm={() => {
+            setPendingReset(null);
+            resetProgress(pendingReset);
+          }}
+          onCancel={() => setPendingReset(null)}
+        >
+          <CheckboxRow
+            label="Also delete favourites and notes"
+            isChecked={pendingReset.includesFavoritesAndNotes}
+            onChange={(includesFavoritesAndNotes) => setPendingReset({ includesFavoritesAndNotes })}
+          />
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

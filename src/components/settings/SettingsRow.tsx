@@ -1,0 +1,81 @@
+import { Children, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/src/components/ui/Card";
+import { Divider } from "@/src/components/ui/Divider";
+import { Icon } from "@/src/components/ui/Icon";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import type { ColorName } from "@/src/theme/colors";
+
+type Props = {
+  title: string;
+  description?: string;
+  icon: string;
+  color?: ColorName;
+  iconColor?: ColorName;
+  onPress(): void;
+};
+
+export function SettingsRow({
+  title,
+  description,
+  icon,
+  color,
+  iconColor,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Touchable
+      label={description ? `${title}, ${description}` : title}
+      style={styles.row}
+      onPress={onPress}
+    >
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={color}>
+          {title}
+        </Text>
+        {description ? (
+          <Text variant="small" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.icon}>
+        <Icon name={icon} size={17} color={iconColor ?? color} />
+      </View>
+    </Touchable>
+  );
+}
+
+/** A card of SettingsRows with a divider between them. */
+export function SettingsGroup({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Card style={styles.group}>
+      {Children.map(children, (row, index) => (
+        <>
+          {index > 0 && (
+            <View style={styles.divider}>
+              <Divider />
+            </View>
+          )}
+          {row}
+        </>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 14,
+  },
+  text: { flex: 1 },
+  icon: { width: 22, alignItems: "center" },
+  group: { overflow: "hidden" },
+  divider: { paddingHorizontal: 16 },
+});

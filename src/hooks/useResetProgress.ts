@@ -1,0 +1,27 @@
+import { deleteAllRecordings } from "@/src/services/history/deleteAllRecordings";
+import { clearNoteDrafts } from "@/src/state/noteDraftsSlice";
+import type { ResetOptions } from "@/src/storage/resetRepository";
+
+import { useAppDispatch } from "./useAppStore";
+import { useServices } from "./useServices";
+import { useStorageMutation } from "./useStorageMutation";
+import { useToast } from "./useToast";
+
+export function useResetProgress(): (options: ResetOptions) => void {
+  const { storage, platform } = useServices();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+
+  return useStorageMutation({
+    async write(options: ResetOptions) {
+      await storage.reset.resetProgress(options);
+      await deleteAllRecordings(platform.files);
+    },
+    scopes: ["favorites", "history", "notes", "progress", "review"],
+    errorMessage: "Couldn’t reset your progress. Nothing was deleted.",
+    onSuccess(_result, { includesFavoritesAndNotes }) {
+      if (includesFavoritesAndNotes) dispatch(clearNoteDrafts());
+      showToast({ message: "Your progress has been reset." });
+    },
+  }).mutate;
+}
