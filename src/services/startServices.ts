@@ -9,12 +9,14 @@ import { type ContentLibrary, openContentLibrary } from "./content/contentLibrar
 import { type ContentUpdater, createContentUpdater } from "./content/contentUpdater";
 import { openBundledDatabase } from "./content/openBundledDatabase";
 import { createDictionary, type Dictionary } from "./dictionary/dictionary";
+import { createReviewDeck, type ReviewDeck } from "./review/reviewDeck";
 
 export type AppServices = {
   platform: AppPlatform;
   storage: UserStorage;
   content: ContentLibrary;
   dictionary: Dictionary;
+  reviewDeck: ReviewDeck;
   updater: ContentUpdater;
   audio: AudioCoordinator;
 };
@@ -50,6 +52,7 @@ async function createServices(
             asset: platform.dictionaryAsset,
           }),
       }),
+      reviewDeck: createReviewDeck(content, storage.review),
       updater: createContentUpdater({ ...platform, library: content, packRecords }),
       audio: createAudioCoordinator(),
     },

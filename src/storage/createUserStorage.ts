@@ -10,6 +10,7 @@ import {
 import { createNoteRepository, type NoteRepository } from "./noteRepository";
 import { createProgressRepository, type ProgressRepository } from "./progressRepository";
 import { createResetRepository, type ResetRepository } from "./resetRepository";
+import { createReviewRepository, type ReviewRepository } from "./reviewRepository";
 import { createSettingsRepository, type SettingsRepository } from "./settingsRepository";
 import {
   createSpeakingAttemptRepository,
@@ -23,6 +24,7 @@ export type UserStorage = {
   notes: NoteRepository;
   progress: ProgressRepository;
   reset: ResetRepository;
+  review: ReviewRepository;
   settings: SettingsRepository;
   speakingAttempts: SpeakingAttemptRepository;
 };
@@ -36,6 +38,7 @@ export function createUserStorage(database: SqlDatabase, clock: Clock): UserStor
     notes: createNoteRepository(database),
     progress: createProgressRepository(database, clock),
     reset: createResetRepository(database),
+    review: createReviewRepository(database, clock),
     settings: createSettingsRepository(database),
     speakingAttempts: createSpeakingAttemptRepository(database),
   };

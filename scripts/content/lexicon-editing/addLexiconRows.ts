@@ -13,6 +13,7 @@ import {
 import { parseTsv, type SourceEntry } from "@/scripts/content/source/parseFormats";
 import { readLexiconFiles } from "@/scripts/content/source/sourceFiles";
 import { writeFileAtomically } from "@/scripts/shared/writeFileAtomically";
+import { createWordId } from "@/src/domain/content/expressions";
 
 import { runWithLock } from "./runWithLock";
 
@@ -36,8 +37,7 @@ const INPUT_FORMAT = {
 function parseInput(text: string, diagnostics: Diagnostic[]): SourceEntry<LexiconRow>[] {
   const entries = parseTsv({ path: "stdin", text }, INPUT_FORMAT, diagnostics);
   return entries.flatMap(({ value, report }) => {
-    const id = [value.hanzi, value.jyutping.replaceAll(" ", "")].filter(Boolean).join("-");
-    const row = { ...value, id };
+    const row = { ...value, id: createWordId(value) };
     const previousErrorCount = diagnostics.length;
     validateLexiconRow(row, report);
     return diagnostics.length === previousErrorCount ? [{ value: row, report }] : [];

@@ -23,3 +23,8 @@ export function createWordToken({
 }: Pick<Expression, "hanzi" | "jyutping">): Token {
   return { text: hanzi, jyutping, headword: hanzi };
 }
+
+/** The id of a new lexicon row, and of a saved word that only the dictionary lists. */
+export function createWordId({ hanzi, jyutping }: Pick<Expression, "hanzi" | "jyutping">): string {
+  return [hanzi, jyutping.replaceAll(" ", "")].filter(Boolean).join("-");
+}

@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   lastVisibleRomanizationMode: z.enum(["always", "onTap"]).catch("always"),
   showsEnglish: z.boolean().catch(true),
   pausesAfterLine: z.boolean().catch(false),
+  reviewPrompt: z.enum(["sound", "characters", "english"]).catch("sound"),
   speechRate: z.custom<SpeechRate>((value) => SPEECH_RATES.includes(value)).catch(1),
   textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE).catch(1),
   theme: z.enum(["system", "light", "dark"]).catch("system"),

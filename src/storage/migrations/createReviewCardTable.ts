@@ -10,13 +10,13 @@ export const CREATE_REVIEW_CARD_TABLE = `
     state INTEGER NOT NULL DEFAULT 0 CHECK (state BETWEEN 0 AND 3),
     stability REAL NOT NULL DEFAULT 0,
     difficulty REAL NOT NULL DEFAULT 0,
-    learning_step INTEGER NOT NULL DEFAULT 0,
     review_count INTEGER NOT NULL DEFAULT 0,
     lapse_count INTEGER NOT NULL DEFAULT 0,
     due_date TEXT NOT NULL,
     last_review_date TEXT,
     last_reviewed_at TEXT,
-    created_at TEXT NOT NULL
+    created_at TEXT NOT NULL,
+    -- A corrected lexicon row keeps its id, so one word can arrive under two ids.
+    UNIQUE (hanzi, jyutping)
   );
-  CREATE INDEX review_card_by_due_date ON review_card (due_date);
 `;

@@ -1,0 +1,42 @@
+import round from "lodash/round";
+
+import { formatCount } from "@/src/domain/formatCount";
+
+import type { ReviewStatus } from "./types";
+
+const DAYS_PER_YEAR = 365;
+const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
+/** Shorter intervals stay in days, so that neighbouring ratings do not round to the same label. */
+const MIN_MONTH_LABEL_DAYS = 100;
+const QUESTION_SECONDS = 12;
+const INTRODUCTION_SECONDS = 12;
+
+export function formatInterval(dayCount: number): string {
+  if (dayCount === 0) return "Soon";
+  if (dayCount < MIN_MONTH_LABEL_DAYS) return formatCount(dayCount, "day");
+  if (dayCount < DAYS_PER_YEAR) return formatCount(round(dayCount / DAYS_PER_MONTH), "month");
+  return formatCount(round(dayCount / DAYS_PER_YEAR, 1), "year");
+}
+
+export function describeReviewStatus({ dueCount, newCount, daysUntilNextReview }: ReviewStatus): {
+  title: string;
+  detail: string;
+} {
+  if (dueCount > 0) {
+    const seconds = dueCount * QUESTION_SECONDS + newCount * INTRODUCTION_SECONDS;
+    return {
+      title: `${formatCount(dueCount, "word")} due`,
+      detail: `About ${formatCount(Math.ceil(seconds / 60), "minute")}`,
+    };
+  }
+  if (daysUntilNextReview === null) {
+    return { title: "Make words stick", detail: "Start with the most-used ones" };
+  }
+  return {
+    title: "All caught up",
+    detail:
+      daysUntilNextReview === 1
+        ? "Next review tomorrow"
+        : `Next review in ${formatInterval(daysUntilNextReview)}`,
+  };
+}

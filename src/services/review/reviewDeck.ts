@@ -1,0 +1,65 @@
+import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
+import type { Word } from "@/src/domain/content/types";
+import type { CalendarDate } from "@/src/domain/review/calendarDate";
+import { MAX_SESSION_WORD_COUNT } from "@/src/domain/review/session";
+import type { ReviewCard, ReviewEntry, SavedWord, WordSnapshot } from "@/src/domain/review/types";
+import type { ReviewRepository } from "@/src/storage/reviewRepository";
+
+const SUGGESTED_WORD_COUNT = 10;
+
+/** Joins review cards with the installed content. */
+export type ReviewDeck = {
+  /** Returns the words of the next session. */
+  loadDueEntries(today: CalendarDate): Promise<ReviewEntry[]>;
+  loadEntries(wordIds: string[]): Promise<ReviewEntry[]>;
+  /** Most recently added first. */
+  listSavedWords(offset: number, limit: number): Promise<SavedWord[]>;
+  /** Returns the next most-used words that have no card. */
+  suggestNewWords(): Promise<WordSnapshot[]>;
+  listUnsavedItemWords(itemId: string): Promise<WordSnapshot[]>;
+};
+
+function createSnapshotWord({ wordId, hanzi, jyutping, english }: ReviewCard): Word {
+  return { id: wordId, hanzi, jyutping, english, speechText: null, register: null, note: null };
+}
+
+export function createReviewDeck(
+  { words }: ContentRepositories,
+  review: ReviewRepository,
+): ReviewDeck {
+  async function attachWords(cards: ReviewCard[]): Promise<SavedWord[]> {
+    const lexiconWords = await words.getWords(cards.map((card) => card.wordId));
+    return cards.map((card) => ({
+      card,
+      word: lexiconWords.get(card.wordId) ?? createSnapshotWord(card),
+    }));
+  }
+
+  async function attachExample(savedWord: SavedWord): Promise<ReviewEntry> {
+    const [example] = await words.listExampleSegments(savedWord.word.id, 1);
+    return { ...savedWord, example: example ?? null };
+  }
+
+  async function createEntries(cards: ReviewCard[]): Promise<ReviewEntry[]> {
+    return Promise.all((await attachWords(cards)).map(attachExample));
+  }
+
+  return {
+    loadDueEntries: async (today) =>
+      createEntries(await review.listDueCards(today, MAX_SESSION_WORD_COUNT)),
+
+    loadEntries: async (wordIds) => createEntries(await review.getCards(wordIds)),
+
+    listSavedWords: async (offset, limit) => attachWords(await review.listCards(offset, limit)),
+
+    async suggestNewWords() {
+      const wordIds = await words.listMostUsedWordIds();
+      const wordsById = await words.getWords(wordIds);
+      const rankedWords = wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
+      return (await review.filterUnsavedWords(rankedWords)).slice(0, SUGGESTED_WORD_COUNT);
+    },
+
+    listUnsavedItemWords: async (itemId) =>
+      review.filterUnsavedWords(await words.listItemWords(itemId)),
+  };
+}
