@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 
-import { runCommand } from "@/scripts/content/runCommand";
 import { openBuiltDictionary } from "@/scripts/dictionary/openBuiltDictionary";
+import { runCommand } from "@/scripts/shared/runCommand";
 
 import { parsePages, scorePages } from "./jyutping/scorePages";
 

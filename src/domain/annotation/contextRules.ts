@@ -12,7 +12,8 @@ export type ContextRule = {
 /** Punctuation, a space or an emoji. */
 const BOUNDARY = String.raw`[^\u3005-\u3007\u3400-\u9fff\u{20000}-\u{3ffff}\w]`;
 const CLAUSE_START = `(^|${BOUNDARY})`;
-const CLAUSE_END = `[呀啊喇啦㗎嘅呢囉喎咩吖咋啫嘛]*($|${BOUNDARY})`;
+const PARTICLE = "[呀啊喇啦㗎嘅呢囉喎咩吖咋啫嘛]";
+const CLAUSE_END = `${PARTICLE}*($|${BOUNDARY})`;
 const QUESTION = "[？?]";
 const NUMERAL = "[0-9一二兩三四五六七八九十廿卅百千萬幾半]";
 const DETERMINER = `(${NUMERAL}|[呢嗰邊每成各這那某])`;
@@ -20,9 +21,15 @@ const NOUN_MARKER = "[個啲嘅的]";
 const PRONOUN = "[我你妳佢]哋?";
 const ASPECT = "[咗緊住過完晒返埋吓下]";
 const AUXILIARY = "(唔|會|要|想|去|識|可以|鍾意|開始)";
+const REDUPLICATION = String.raw`(..?)\1`;
+const CLASSIFIER = "[個日晚朝年世班間條隻本張碗杯架件塊堆座餐疊排把支部份盒袋箱]";
+const PERIOD = "(一?個(月|星期|禮拜|學期|世紀)|星期|禮拜|半)";
+const COMMON_VERB = "[講話問答叫喊笑做諗睇望聽讀寫食飲行走跑打用搞落]";
+const ADJECTIVE =
+  "([多少好大細耐快慢早夜遲遠近貴平靚高矮長短難易啱熱凍叻忙攰]|奇怪|犀利|緊要|麻煩|方便|開心|得閒)";
 /** Verbs of perceiving and obtaining, after which 到 marks success. */
 const ATTAINMENT_VERB =
-  "([見睇望聽聞搵揾諗估收買攞拎捉執借賺贏考學做幫遇撞碰摸掂搭儲認查影救釣]|感覺|感受|留意|察覺|發現|解決)";
+  "([見睇望聽聞搵揾諗估收買攞拎捉執借賺贏考學做幫遇撞碰摸掂搭儲認查影救釣識慳揀]|體會|感覺|感受|留意|察覺|發現|解決)";
 /** Words that start a description of degree, as in 睇到好攰. */
 const DEGREE = "(好(?!多|似)|咁(?!多)|瞓|喊|攰|入神|最後|而家|依家|一半)";
 
@@ -45,15 +52,16 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   呢: [{ jyutping: "ne1", before: CLAUSE_END }, { jyutping: "ni1" }],
   // "Like this" and "in that case" against "so", which precedes an adjective.
   咁: [
-    { jyutping: "gam2", before: `${CLAUSE_END}|${PRONOUN}|[就都又咪嘅講話問做諗點先即]|不如|如果` },
-    { jyutping: "gam3", before: "[多少好大細耐快慢早夜遲遠近貴平靚高難易啱]" },
-    { jyutping: "gam2", after: String.raw`(.)\1|[哋聲]|${CLAUSE_START}|好(?!似)..` },
+    { jyutping: "gam3", before: ADJECTIVE },
+    { jyutping: "gam3", after: "^", before: "$" },
+    { jyutping: "gam2", before: `${CLAUSE_END}|${PRONOUN}|[就都又咪嘅先點]|${COMMON_VERB}` },
+    { jyutping: "gam2", after: `${REDUPLICATION}|[哋聲]|不[停斷]|${CLAUSE_START}|好(?!似)..` },
     { jyutping: "gam3" },
   ],
   // A position ("on", "under", "last", "next") against a movement or a brief action.
   上: [
     { jyutping: "soeng5", before: "[咗嚟去到得唔返]" },
-    { jyutping: "soeng6", before: "一?(個(月|星期|禮拜|學期|世紀)|[年次集代])|星期|禮拜|半" },
+    { jyutping: "soeng6", before: `${PERIOD}|一?[年次集代屆餐]` },
     { jyutping: "soeng6", after: `[喺在最][^咗緊，。]{0,4}|[手身街山船枱牆樹面]|世界|歷史|社會` },
     { jyutping: "soeng6", before: "[嘅的有]" },
     { jyutping: "soeng5" },
@@ -61,7 +69,7 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   下: [
     {
       jyutping: "haa6",
-      before: "一?個(月|星期|禮拜|學期|世紀)|星期|禮拜|半|一[次站位代步]|[嘅的]",
+      before: `${PERIOD}|一[次站位班代步]|個站|[嘅的]`,
     },
     { jyutping: "haa6", after: `${CLAUSE_START}|${PRONOUN}|[樹山橋最向]|情況` },
     { jyutping: "haa5" },
@@ -82,7 +90,7 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   // "Whole" precedes a quantity; "become" follows a verb.
   成: [
     { jyutping: "sing4", after: `${NUMERAL}|[變整砌切分組換造寫譯當]` },
-    { jyutping: "seng4", before: `${NUMERAL}|[個日晚朝年世身班間條隻本張碗杯地屋村架件塊堆]` },
+    { jyutping: "seng4", before: `${NUMERAL}|${CLASSIFIER}|[身頭手地屋村區]` },
     { jyutping: "sing4" },
   ],
   // "When" starts a clause; "treat as" follows a subject.
@@ -98,7 +106,7 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   話: [{ jyutping: "waa2", after: "[句啲講]|[咩乜]嘢?", before: CLAUSE_END }, { jyutping: "waa6" }],
   會: [{ jyutping: "wui2", after: `開(${ASPECT}|個)` }],
   畫: [{ jyutping: "waa2", after: `[幅張]|${NOUN_MARKER}` }, { jyutping: "waak6" }],
-  數: [{ jyutping: "sou3", after: `[條筆盤計]|${NOUN_MARKER}` }, { jyutping: "sou2" }],
+  數: [{ jyutping: "sou3", after: `[條筆盤計錯]|${NOUN_MARKER}` }, { jyutping: "sou2" }],
   樣: [{ jyutping: "joeng6", after: `${DETERMINER}|[有多]` }, { jyutping: "joeng2" }],
   袋: [
     { jyutping: "doi6", after: DETERMINER },
@@ -134,10 +142,26 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   ],
   掂: [{ jyutping: "dim3", before: "[到下吓住過]" }],
   醒: [{ jyutping: "sing2", after: "[好咁幾夠]" }],
+  度: [
+    { jyutping: "dok6", before: "[咗下]" },
+    { jyutping: "dou2", after: `${NUMERAL}([蚊歲點]|個[字鐘月]|分鐘)` },
+  ],
+  亂: [{ jyutping: "lyun2", before: `咁|${COMMON_VERB}` }],
+  // The suffix of 傻傻哋 against the plural.
+  哋: [{ jyutping: "dei2", after: REDUPLICATION }],
   // Unrelated or literary senses.
+  正: [
+    { jyutping: "zing3", after: "點" },
+    { jyutping: "zing3", before: "[想係是喺]|打算|準備|因為" },
+    { jyutping: "zeng3" },
+  ],
   行: [{ jyutping: "hong4", after: `第${NUMERAL}|[呢嗰每]一?` }, { jyutping: "haang4" }],
   糖: [{ jyutping: "tong4", after: "[加落少走羹克]啲?" }, { jyutping: "tong2" }],
-  女: [{ jyutping: "neoi2", after: `${NOUN_MARKER}|[阿乖大細]` }, { jyutping: "neoi5" }],
+  女: [
+    { jyutping: "neoi2", after: `${NOUN_MARKER}|[阿乖叻大細生]` },
+    { jyutping: "neoi2", before: CLAUSE_END },
+    { jyutping: "neoi5" },
+  ],
   零: [
     { jyutping: "leng4", after: "[十廿百千萬個點]", before: `(?!${NUMERAL})` },
     { jyutping: "ling4" },

@@ -13,9 +13,9 @@ type Candidate = { token: Token; unitCount: number; cost: number };
 // A cost estimates the negative logarithm of a word's probability from its rank (Zipf's law).
 const LEXICON_WORD_COST = 2;
 const LEXICON_RANK_OFFSET = 10;
-const DICTIONARY_WORD_COST = 2;
+const DICTIONARY_WORD_COST = 4;
 /** A word that the lexicon lacks is rarer than the lexicon's words. */
-const DICTIONARY_RANK_OFFSET = 10000;
+const DICTIONARY_RANK_OFFSET = 3000;
 // For each typed character that differs from the headword's. A traditional character may be a
 // variant (裡 for 裏), but more often it is a different word (隻 and 只).
 const SIMPLIFIED_CHARACTER_COST = 2;

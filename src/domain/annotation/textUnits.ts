@@ -6,7 +6,7 @@ export type TextUnit = {
 };
 
 /** Longer headwords are sayings and names, which read correctly as their parts. */
-export const MAX_WORD_UNIT_COUNT = 8;
+const MAX_WORD_UNIT_COUNT = 8;
 
 const HANZI = String.raw`(\p{Script=Han})\p{M}*`;
 const LETTER = String.raw`(?:(?!\p{Script=Han})[\p{L}\p{N}]\p{M}*)`;
@@ -19,14 +19,10 @@ const UNIT = new RegExp(`${HANZI}|${ALPHANUMERIC_WORD}|\\s+|[${OPENING_MARKS}]+|
 
 /** The texts of the result concatenate to `text`. */
 export function splitTextUnits(text: string, foldedCharacters: Map<string, string>): TextUnit[] {
-  return Array.from(text.matchAll(UNIT), ([unitText, hanzi, word = ""]) => ({
-    text: unitText,
-    key: hanzi ? foldHanzi(hanzi.normalize("NFKC")) : word.normalize("NFKC").toLowerCase(),
-  }));
-
-  function foldHanzi(character: string): string {
-    return foldedCharacters.get(character) ?? character;
-  }
+  return Array.from(text.matchAll(UNIT), ([unitText, hanzi, word]) => {
+    const key = (hanzi ?? word ?? "").normalize("NFKC").toLowerCase();
+    return { text: unitText, key: foldedCharacters.get(key) ?? key };
+  });
 }
 
 /** Returns the key of each word that could start at `startIndex`: one unit long, two, and so on. */

@@ -4,6 +4,7 @@ import { listEnglishTerms, type TermForms } from "./englishTerms";
 
 const MIN_STEM_LENGTH = 3;
 
+/** Irregular inflections, then American and casual words, each with the form that glosses use. */
 const IRREGULAR_FORMS = new Map(
   `am:be are:be is:be was:be were:be ate:eat eaten:eat began:begin bought:buy broke:break
    brought:bring came:come caught:catch children:child chose:choose did:do does:do doing:do
@@ -12,7 +13,10 @@ const IRREGULAR_FORMS = new Map(
    kept:keep knew:know knives:knife lost:lose made:make men:man met:meet mice:mouse paid:pay
    ran:run said:say sang:sing sat:sit saw:see seen:see sent:send slept:sleep sold:sell spoke:speak
    stood:stand swam:swim taken:take took:take taught:teach teeth:tooth thought:think told:tell
-   understood:understand woke:wake women:woman won:win wore:wear written:write wrote:write`
+   understood:understand woke:wake women:woman won:win wore:wear written:write wrote:write
+   apartment:flat candy:sweet cellphone:mobile cookie:biscuit eggplant:aubergine elevator:lift
+   gray:grey hi:hello mom:mum movie:film pants:trousers restroom:toilet soccer:football subway:mtr
+   trash:rubbish vacation:holiday`
     .split(/\s+/)
     .map((pair) => pair.split(":") as [string, string]),
 );

@@ -47,8 +47,13 @@ export async function parseLatinQuery(
   };
 }
 
-/** The index is ordered for one term at a time, so phrases and inflections need a second pass. */
+function hasSense(row: IndexedWord, term: string): boolean {
+  return parseGloss(row.english).some(({ terms }) => terms.join(" ") === term);
+}
+
+/** The index is ordered for one form at a time, so phrases and inflections need a second pass. */
 function rerankTranslations<Row extends IndexedWord>(rows: Row[], query: TermForms[]): Row[] {
+  if (rows.length === 0 || (query.length === 1 && hasSense(rows[0], query[0][0]))) return rows;
   const leadingRows = sortBy(rows.slice(0, RERANKED_MATCH_COUNT), (row) =>
     getEnglishMatchCost(parseGloss(row.english), row.rank, query),
   );
