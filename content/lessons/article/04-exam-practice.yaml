@@ -173,7 +173,7 @@
   topic: exam practice
   note: Hold the three level tones apart, and let tone 4 fall below them. Tone 3 is in the middle in 世界 sai3 gaai3, and tone 6 is low in 便利 bin6 lei6. 進步 zeon3 bou6 steps down, 重要 zung6 jiu3 steps up, and 科技 fo1 gei6 drops from top to low.
   segments:
-    - words: 近 幾 十 年 ， 科技 嘅 進步 徹底 改變 咗 世界 嘅 面貌 。
+    - words: 過去 幾 十 年 ， 科技 嘅 進步 徹底 改變 咗 世界 嘅 面貌 。
       english: In recent decades, advances in technology have utterly changed the face of the world.
     - words: 一 部 智能 電話 ， 已經 可以 處理 通訊 、 付款 同 娛樂 等 各 項 事務 。
       english: A single smartphone can now handle communication, payment, entertainment and much else.

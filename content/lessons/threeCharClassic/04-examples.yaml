@@ -53,6 +53,7 @@
       english: When he was old, he still regretted starting late.
     - words: 爾 小生 ， 宜 早 思 。
       english: You young pupils should think of this early.
+      speechText: 爾小笙，宜早思。
     - words: 若 梁灝 ， 八 十 二 。
       english: Or take Liang Hao, who at eighty-two
     - words: 對大廷 ， 魁多士 。
@@ -63,6 +64,7 @@
       speechText: 彼既誠，眾清異。
     - words: 爾 小生 ， 宜 立志 。
       english: You young pupils should set yourselves a goal.
+      speechText: 爾小笙，宜立志。
 
 - id: classic-gifted-children
   title: 瑩 八 歲
