@@ -4,8 +4,12 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { CategoryListScreen } from "@/src/components/category-list/CategoryListScreen";
 import { ItemDetailScreen } from "@/src/components/item-detail/ItemDetailScreen";
+import { TextReaderScreen } from "@/src/components/listen/TextReaderScreen";
 import type { RootStackParamList } from "@/src/components/navigation/routes";
 import { ShowLargeScreen } from "@/src/components/reader/ShowLargeScreen";
+import { ReviewScreen } from "@/src/components/review/ReviewScreen";
+import { ReviewSessionScreen } from "@/src/components/review/ReviewSessionScreen";
+import { SavedWordsScreen } from "@/src/components/review/SavedWordsScreen";
 import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
 import { SheetHost } from "@/src/components/ui/SheetHost";
 
@@ -25,7 +29,11 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="Guide" component={GuideNavigator} />
       <Stack.Screen name="CategoryList" component={CategoryListScreen} />
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+      <Stack.Screen name="TextReader" component={TextReaderScreen} />
       <Stack.Screen name="ShowLarge" component={ShowLargeScreen} />
+      <Stack.Screen name="Review" component={ReviewScreen} />
+      <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
+      <Stack.Screen name="SavedWords" component={SavedWordsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );

@@ -3,5 +3,17 @@ import type { Scene } from "@/scripts/screenshots/Scene";
 import { GUIDE_SCENES } from "./guide";
 import { HOME_SCENES } from "./home";
 import { LESSON_SCENES } from "./lessons";
+import { LISTEN_SCENES } from "./listen";
+import { REVIEW_SCENES } from "./review";
+import { SEARCH_SCENES } from "./search";
+import { WORD_SHEET_SCENES } from "./wordSheet";
 
-export const SCENES: Scene[] = [...GUIDE_SCENES, ...HOME_SCENES, ...LESSON_SCENES];
+export const SCENES: Scene[] = [
+  ...GUIDE_SCENES,
+  ...HOME_SCENES,
+  ...LESSON_SCENES,
+  ...REVIEW_SCENES,
+  ...LISTEN_SCENES,
+  ...SEARCH_SCENES,
+  ...WORD_SHEET_SCENES,
+];

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Logo } from "@/src/components/art/Logo";
+import { DueWordsRow } from "@/src/components/review/DueWordsRow";
 import { Grid } from "@/src/components/ui/Grid";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
@@ -47,6 +48,7 @@ function HomeContent({ progress }: { progress: LearningProgress }): ReactNode {
       <View style={isWide ? styles.overviewRow : styles.overviewColumn}>
         <View style={isWide && styles.continuePane}>
           <ContinueCard progress={progress} />
+          <DueWordsRow />
         </View>
         {!isWide && <SectionTitle>Learning path</SectionTitle>}
         <View style={isWide && styles.pathPane}>

@@ -6,6 +6,7 @@ import { CATEGORY_LABELS } from "@/src/components/labels";
 import { EnglishToggle, JyutpingToggle } from "@/src/components/reader/DisplayToggles";
 import { LineList } from "@/src/components/reader/LineList";
 import { PlaybackBar } from "@/src/components/reader/PlaybackBar";
+import { AddItemWordsButton } from "@/src/components/review/AddItemWordsButton";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
@@ -79,6 +80,7 @@ export function ItemReader({
               <Notice icon="lightbulb" title="Good to know" message={item.note} />
             ) : null}
             <NoteCards itemId={item.id} />
+            <AddItemWordsButton itemId={item.id} />
             {!hasHeadword && <AdjacentItemButtons {...itemSkipControls} />}
           </>
         }

@@ -25,12 +25,17 @@ export type RootStackParamList = {
   CategoryList: { category: Category } | { step: LessonStep };
   /** `filter` selects the items that Previous and Next step through; by default, the category. */
   ItemDetail: { itemId: string; segmentIndex?: number; filter?: ItemFilter };
+  TextReader: { text: string };
   ShowLarge: { line: ReaderLine };
   SpeakingPractice: LinePracticeParams;
   RecordAndCompare: LinePracticeParams;
   /** With `word`, coaches that one-syllable word instead of offering the drills. */
   ToneCoach: { word: Expression } | undefined;
   TonePractice: undefined;
+  Review: undefined;
+  /** Without `wordIds`, reviews the words that are due. */
+  ReviewSession: { wordIds: string[] } | undefined;
+  SavedWords: undefined;
   History: undefined;
   Settings: undefined;
   About: undefined;

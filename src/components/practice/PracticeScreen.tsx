@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
+import { ReviewStatusCard } from "@/src/components/review/ReviewStatusCard";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { RowButton } from "@/src/components/ui/RowButton";
 import { Screen } from "@/src/components/ui/Screen";
@@ -17,6 +18,7 @@ export function PracticeScreen(): ReactNode {
       }
     >
       <ScrollPage>
+        <ReviewStatusCard />
         <RowButton
           title="Jyutping Guide"
           subtitle="Initials, finals and tones"

@@ -2,14 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AddToReviewButton } from "@/src/components/review/AddToReviewButton";
 import { Button } from "@/src/components/ui/Button";
 import { createWordToken } from "@/src/domain/content/expressions";
 import type { Expression } from "@/src/domain/content/types";
 import { parseSyllable } from "@/src/domain/jyutping/syllable";
 
-type Props = { expression: Expression; onClose(): void };
+type Props = { expression: Expression; isLoading: boolean; onClose(): void };
 
-export function WordActions({ expression, onClose }: Props): ReactNode {
+export function WordActions({ expression, isLoading, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   // A Word's `id` must not reach a ReaderLine, where it would be taken for a segment id.
   const { hanzi, jyutping, english, speechText } = expression;
@@ -28,6 +29,7 @@ export function WordActions({ expression, onClose }: Props): ReactNode {
 
   return (
     <View style={styles.buttons}>
+      <AddToReviewButton expression={expression} isLoading={isLoading} style={styles.button} />
       <Button
         variant="secondary"
         icon="microphone"

@@ -14,10 +14,11 @@ import { WordRows } from "./WordRows";
 type Props = { word: WordReading; onOpenWord(word: WordReading): void; onClose(): void };
 
 export function WordEntry({ word, onOpenWord, onClose }: Props): ReactNode {
-  const { data: entry, isPending: isEntryPending } = useLexiconEntry(word);
+  const entry = useLexiconEntry(word).data;
   const detailsQuery = useWordDetails(word);
-  const details = isEntryPending ? undefined : detailsQuery.data;
-  const expression: Expression = entry?.word ?? {
+  const details = detailsQuery.data;
+  const lexiconWord = entry?.word ?? details?.lexiconWord;
+  const expression: Expression = lexiconWord ?? {
     hanzi: word.hanzi,
     jyutping: word.jyutping,
     english: details?.writtenSenses.at(0) ?? "",
@@ -27,12 +28,12 @@ export function WordEntry({ word, onOpenWord, onClose }: Props): ReactNode {
   return (
     <>
       <WordHeader expression={expression} />
-      {entry ? (
-        <LexiconMeaning word={entry.word} />
+      {lexiconWord ? (
+        <LexiconMeaning word={lexiconWord} />
       ) : (
         details && <DictionaryMeaning details={details} />
       )}
-      <WordActions expression={expression} onClose={onClose} />
+      <WordActions expression={expression} isLoading={!lexiconWord && !details} onClose={onClose} />
       <DictionaryStatus
         query={detailsQuery}
         errorMessage="More meanings and this word’s characters are missing."

@@ -1,8 +1,11 @@
 import round from "lodash/round";
+import upperFirst from "lodash/upperFirst";
+import { State } from "ts-fsrs";
 
 import { formatCount } from "@/src/domain/formatCount";
 
-import type { ReviewStatus } from "./types";
+import { type CalendarDate, countDaysBetween } from "./calendarDate";
+import type { ReviewCard, ReviewStatus } from "./types";
 
 const DAYS_PER_YEAR = 365;
 const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
@@ -16,6 +19,17 @@ export function formatInterval(dayCount: number): string {
   if (dayCount < MIN_MONTH_LABEL_DAYS) return formatCount(dayCount, "day");
   if (dayCount < DAYS_PER_YEAR) return formatCount(round(dayCount / DAYS_PER_MONTH), "month");
   return formatCount(round(dayCount / DAYS_PER_YEAR, 1), "year");
+}
+
+function formatFutureDay(dayCount: number): string {
+  return dayCount === 1 ? "tomorrow" : `in ${formatInterval(dayCount)}`;
+}
+
+export function formatDueDate({ state, dueDate }: ReviewCard, today: CalendarDate): string {
+  if (state === State.New) return "New";
+  const dayCount = countDaysBetween(today, dueDate);
+  if (state !== State.Review || dayCount <= 0) return "Due";
+  return upperFirst(formatFutureDay(dayCount));
 }
 
 export function describeReviewStatus({ dueCount, newCount, daysUntilNextReview }: ReviewStatus): {
@@ -34,9 +48,6 @@ export function describeReviewStatus({ dueCount, newCount, daysUntilNextReview }
   }
   return {
     title: "All caught up",
-    detail:
-      daysUntilNextReview === 1
-        ? "Next review tomorrow"
-        : `Next review in ${formatInterval(daysUntilNextReview)}`,
+    detail: `Next review ${formatFutureDay(daysUntilNextReview)}`,
   };
 }

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+
+import { Button } from "@/src/components/ui/Button";
+
+import { PlayerMessage } from "./PlayerMessage";
+import { PlayerBody, PlayerFooter } from "./PlayerScreen";
+
+/** QueryFallback for a PlayerScreen, which shows only its colour while a local read is pending. */
+export function PlayerQueryFallback({ query }: { query: UseQueryResult }): ReactNode {
+  if (!query.isError) return null;
+  return (
+    <>
+      <PlayerBody>
+        <PlayerMessage
+          icon="exclamation"
+          title="This didn’t load"
+          message="Nothing has been lost. Try again, or close and reopen the app."
+        />
+      </PlayerBody>
+      <PlayerFooter>
+        <Button variant="playerPrimary" label="Retry" onPress={() => query.refetch()} />
+      </PlayerFooter>
+    </>
+  );
+}

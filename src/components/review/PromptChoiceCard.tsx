@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { ChoiceSetting } from "@/src/components/settings/ChoiceSetting";
+import { Card } from "@/src/components/ui/Card";
+import type { Choice } from "@/src/components/ui/Choice";
+import { Text } from "@/src/components/ui/Text";
+import type { Settings } from "@/src/domain/settings/settings";
+import { useSettings, useUpdateSettings } from "@/src/hooks/useSettings";
+import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+
+const PROMPT_CHOICES: Choice<Settings["reviewPrompt"]>[] = [
+  { value: "sound", label: "Sound" },
+  { value: "characters", label: "Characters" },
+  { value: "english", label: "English" },
+];
+
+const DESCRIPTIONS = {
+  sound: "Hear a word, then recall what it means.",
+  characters: "Read a word without Jyutping. Best if you already speak Cantonese.",
+  english: "See the meaning, then say it in Cantonese.",
+};
+
+export function PromptChoiceCard(): ReactNode {
+  const { reviewPrompt } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const isVoiceMissing = useIsVoiceMissing();
+
+  return (
+    <Card style={styles.card}>
+      <ChoiceSetting
+        label="Test me with"
+        choices={PROMPT_CHOICES}
+        selectedValue={reviewPrompt}
+        onSelect={(prompt) => updateSettings({ reviewPrompt: prompt })}
+      />
+      <Text variant="small" color="textMuted">
+        {reviewPrompt === "sound" && isVoiceMissing
+          ? "This phone has no Cantonese voice, so you’ll see each word with its Jyutping instead."
+          : DESCRIPTIONS[reviewPrompt]}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: 16 },
+});

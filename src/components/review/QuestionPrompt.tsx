@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Hanzi } from "@/src/components/text/Hanzi";
+import { Text } from "@/src/components/ui/Text";
+import { TextButton } from "@/src/components/ui/TextButton";
+import type { Word } from "@/src/domain/content/types";
+import { countCodePoints } from "@/src/domain/input/limitText";
+import type { Prompt } from "@/src/domain/review/selectPrompt";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { getHeadwordFontSize } from "@/src/theme/typography";
+
+import { LargeControl } from "./LargeControl";
+
+const QUESTIONS: Record<Prompt, string> = {
+  sound: "What does it mean?",
+  jyutping: "What does it mean?",
+  characters: "How do you say it, and what does it mean?",
+  english: "How do you say it in Cantonese?",
+};
+
+const MAX_DISPLAY_GLOSS_LENGTH = 24;
+
+type Props = { word: Word; prompt: Prompt; onListen(): void; onShowText(): void };
+
+export function QuestionPrompt({ word, prompt, onListen, onShowText }: Props): ReactNode {
+  const { hanzi, jyutping, english } = word;
+  // An announcement would be spoken over a sound prompt.
+  useAnnouncement(prompt === "sound" ? null : QUESTIONS[prompt]);
+
+  return (
+    <View style={styles.prompt}>
+      <Text role="heading" color="onPlayer" isCentered style={styles.question}>
+        {QUESTIONS[prompt]}
+      </Text>
+      {prompt === "sound" && (
+        <>
+          <LargeControl icon="volume-up" label="Play again" onPress={onListen} />
+          <TextButton label="Show it in writing" color="onPlayer" onPress={onShowText} />
+        </>
+      )}
+      {(prompt === "characters" || prompt === "jyutping") && (
+        <Hanzi size={getHeadwordFontSize(countCodePoints(hanzi))} color="onPlayer" isCentered>
+          {hanzi}
+        </Hanzi>
+      )}
+      {prompt === "jyutping" && (
+        <Text variant="title" color="onPlayer" isCentered>
+          {jyutping}
+        </Text>
+      )}
+      {prompt === "english" && (
+        <Text
+          variant={english.length > MAX_DISPLAY_GLOSS_LENGTH ? "title" : "display"}
+          color="onPlayer"
+          isCentered
+          hasLimitedScale
+        >
+          {english}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8 },
+  question: { marginBottom: 12 },
+});

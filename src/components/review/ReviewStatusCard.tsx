@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TouchableCard } from "@/src/components/ui/Card";
+import { IconDisc } from "@/src/components/ui/IconDisc";
+import { Text } from "@/src/components/ui/Text";
+import { describeReviewStatus } from "@/src/domain/review/formatReview";
+import { useReviewStatus } from "@/src/hooks/useReview";
+import { useTheme } from "@/src/hooks/useTheme";
+
+/** Keeps the card's height while the status loads. The Review screen reports a failed load. */
+const PENDING_DESCRIPTION = { title: "Your words", detail: "Checking what’s due" };
+
+/** The first card of the Practice tab. */
+export function ReviewStatusCard(): ReactNode {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { data: status } = useReviewStatus();
+  const { title, detail } = status ? describeReviewStatus(status) : PENDING_DESCRIPTION;
+  const isCaughtUp = status?.dueCount === 0 && status.savedCount > 0;
+
+  return (
+    <TouchableCard
+      label={`Review: ${title}. ${detail}`}
+      style={[styles.card, { backgroundColor: colors.player }]}
+      onPress={() => navigation.navigate("Review")}
+    >
+      <View style={styles.text}>
+        <Text variant="overline" color="onPlayer">
+          Review
+        </Text>
+        <Text variant="title" color="onPlayer">
+          {title}
+        </Text>
+        <Text variant="small" color="onPlayer">
+          {detail}
+        </Text>
+      </View>
+      <IconDisc icon={isCaughtUp ? "check" : "play"} background="onPlayer" color="player" />
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 20,
+    paddingVertical: 18,
+  },
+  text: { flex: 1, gap: 2 },
+});

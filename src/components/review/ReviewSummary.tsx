@@ -1,0 +1,86 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { ExpressionRow } from "@/src/components/text/ExpressionRow";
+import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
+import { ProgressRing } from "@/src/components/ui/ProgressRing";
+import { Text } from "@/src/components/ui/Text";
+import { SpeakerIcon } from "@/src/components/voice/SpeakerIcon";
+import { WordSection } from "@/src/components/word-sheet/WordSection";
+import { formatCount } from "@/src/domain/formatCount";
+import { describeReviewStatus } from "@/src/domain/review/formatReview";
+import type { SessionSummary } from "@/src/domain/review/session";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useReviewStatus } from "@/src/hooks/useReview";
+import { useSpeech } from "@/src/hooks/useSpeech";
+
+export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): ReactNode {
+  const navigation = useNavigation();
+  const { startSpeech } = useSpeech();
+  const { data: status } = useReviewStatus();
+  const description = status && describeReviewStatus(status);
+  const hasDueWords = status !== undefined && status.dueCount > 0;
+  const rememberedCount = wordCount - forgottenWords.length;
+  const title = `${formatCount(wordCount, "word")} reviewed`;
+  const result = `${rememberedCount} of ${wordCount} remembered first time`;
+  useAnnouncement(`${title}. ${result}`);
+
+  return (
+    <>
+      <PlayerBody>
+        <View style={styles.cards}>
+          <Card style={styles.result}>
+            <ProgressRing percentage={(100 * rememberedCount) / wordCount} size={112}>
+              <Text variant="title" hasLimitedScale>{`${rememberedCount}/${wordCount}`}</Text>
+            </ProgressRing>
+            <Text role="heading" variant="title" isCentered style={styles.title}>
+              {title}
+            </Text>
+            <Text color="textMuted" isCentered>
+              {result}
+            </Text>
+          </Card>
+          {forgottenWords.length > 0 && (
+            <Card style={styles.words}>
+              <WordSection title="Worth another look">
+                {forgottenWords.map((word) => (
+                  <ExpressionRow
+                    key={word.id}
+                    expression={word}
+                    trailing={<SpeakerIcon />}
+                    onPress={() => startSpeech(word)}
+                  />
+                ))}
+              </WordSection>
+            </Card>
+          )}
+        </View>
+      </PlayerBody>
+      <PlayerFooter>
+        {description && (
+          <Text variant="smallStrong" color="onPlayer" isCentered hasLimitedScale>
+            {`${description.title} · ${description.detail}`}
+          </Text>
+        )}
+        {hasDueWords && (
+          <Button
+            variant="playerSecondary"
+            label="Keep going"
+            onPress={() => navigation.dispatch(StackActions.replace("ReviewSession"))}
+          />
+        )}
+        <Button variant="playerPrimary" label="Done" onPress={() => navigation.goBack()} />
+      </PlayerFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexGrow: 1, justifyContent: "center", gap: 12 },
+  result: { alignItems: "center", gap: 2, paddingHorizontal: 16, paddingVertical: 24 },
+  title: { marginTop: 12 },
+  words: { paddingHorizontal: 16, paddingVertical: 8 },
+});

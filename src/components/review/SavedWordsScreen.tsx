@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { List } from "@/src/components/ui/List";
+import { QueryFallback } from "@/src/components/ui/QueryFallback";
+import { Screen } from "@/src/components/ui/Screen";
+import { ScrollPage } from "@/src/components/ui/ScrollPage";
+import { WordSheet } from "@/src/components/word-sheet/WordSheet";
+import type { Word } from "@/src/domain/content/types";
+import { useRemoveWord, useSavedWords } from "@/src/hooks/useReview";
+import { useToday } from "@/src/hooks/useToday";
+
+import { SavedWordRow } from "./SavedWordRow";
+
+function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactNode {
+  const navigation = useNavigation();
+  const query = useSavedWords();
+  const removeWord = useRemoveWord();
+  const today = useToday();
+  if (!query.data) return <QueryFallback query={query} />;
+
+  if (query.data.length === 0) {
+    return (
+      <ScrollPage>
+        <EmptyState
+          art="mostUsed"
+          title="No saved words"
+          message="Tap any word in a lesson and choose “Add to review”, or start with the most-used words."
+          action={{ label: "Back to review", onPress: () => navigation.goBack() }}
+        />
+      </ScrollPage>
+    );
+  }
+
+  return (
+    <List
+      testID="saved-word-list"
+      data={query.data}
+      keyExtractor={({ card }) => card.wordId}
+      renderItem={({ item }) => (
+        <SavedWordRow {...item} today={today} onOpen={onOpenWord} onRemove={removeWord} />
+      )}
+      onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+    />
+  );
+}
+
+export function SavedWordsScreen(): ReactNode {
+  const [openedWord, setOpenedWord] = useState<Word | null>(null);
+  return (
+    <Screen title="Saved words" background="surface">
+      <SavedWordList onOpenWord={setOpenedWord} />
+      {openedWord && <WordSheet words={[openedWord]} onClose={() => setOpenedWord(null)} />}
+    </Screen>
+  );
+}
