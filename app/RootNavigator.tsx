@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { AboutScreen } from "@/src/components/about/AboutScreen";
 import { CategoryListScreen } from "@/src/components/category-list/CategoryListScreen";
+import { HistoryScreen } from "@/src/components/history/HistoryScreen";
 import { ItemDetailScreen } from "@/src/components/item-detail/ItemDetailScreen";
 import { TextReaderScreen } from "@/src/components/listen/TextReaderScreen";
 import type { RootStackParamList } from "@/src/components/navigation/routes";
@@ -10,7 +12,10 @@ import { ShowLargeScreen } from "@/src/components/reader/ShowLargeScreen";
 import { ReviewScreen } from "@/src/components/review/ReviewScreen";
 import { ReviewSessionScreen } from "@/src/components/review/ReviewSessionScreen";
 import { SavedWordsScreen } from "@/src/components/review/SavedWordsScreen";
+import { DialoguePickerScreen } from "@/src/components/role-play/DialoguePickerScreen";
+import { RolePlayScreen } from "@/src/components/role-play/RolePlayScreen";
 import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
+import { SpeakingPracticeScreen } from "@/src/components/speaking/SpeakingPracticeScreen";
 import { SheetHost } from "@/src/components/ui/SheetHost";
 
 import { DrawerNavigator } from "./DrawerNavigator";
@@ -31,10 +36,15 @@ export function RootNavigator(): ReactNode {
       <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
       <Stack.Screen name="TextReader" component={TextReaderScreen} />
       <Stack.Screen name="ShowLarge" component={ShowLargeScreen} />
+      <Stack.Screen name="SpeakingPractice" component={SpeakingPracticeScreen} />
+      <Stack.Screen name="DialoguePicker" component={DialoguePickerScreen} />
+      <Stack.Screen name="RolePlay" component={RolePlayScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="ReviewSession" component={ReviewSessionScreen} />
       <Stack.Screen name="SavedWords" component={SavedWordsScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

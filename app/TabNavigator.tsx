@@ -1,10 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
+import { FavoritesScreen } from "@/src/components/favorites/FavoritesScreen";
 import { HomeScreen } from "@/src/components/home/HomeScreen";
+import { ListenScreen } from "@/src/components/listen/ListenScreen";
 import type { TabParamList } from "@/src/components/navigation/routes";
 import { createTabOptions, useTabNavigatorOptions } from "@/src/components/navigation/tabOptions";
 import { PracticeScreen } from "@/src/components/practice/PracticeScreen";
+import { SearchScreen } from "@/src/components/search/SearchScreen";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -16,6 +19,21 @@ export function TabNavigator(): ReactNode {
         name="Practice"
         component={PracticeScreen}
         options={createTabOptions("Practice", "microphone")}
+      />
+      <Tab.Screen
+        name="Search"
+        component={SearchScreen}
+        options={createTabOptions("Search", "search")}
+      />
+      <Tab.Screen
+        name="Listen"
+        component={ListenScreen}
+        options={createTabOptions("Listen", "headphones")}
+      />
+      <Tab.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        options={createTabOptions("Favourites", "star")}
       />
     </Tab.Navigator>
   );

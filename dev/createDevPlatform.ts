@@ -1,3 +1,4 @@
+import appConfig from "@/app.json";
 import contentDatabase from "@/assets/generated/content.db";
 import dictionaryDatabase from "@/assets/generated/dictionary.db";
 import type { AppPlatform } from "@/src/platform/AppPlatform";
@@ -13,6 +14,7 @@ import { createBrowserDevice } from "./stand-ins/browserDevice";
 import { createBrowserFileStore } from "./stand-ins/browserFileStore";
 import { createBrowserMicrophone } from "./stand-ins/browserMicrophone";
 import { createBrowserSpeaker } from "./stand-ins/browserSpeaker";
+import { applyDictionaryScenario } from "./stand-ins/dictionaryScenario";
 import { createSimulatedRecognizer } from "./stand-ins/simulatedRecognizer";
 import { applyStartupScenario } from "./stand-ins/startupScenario";
 import { getManifestUrl } from "./update-server/scenarios";
@@ -26,15 +28,16 @@ export function createDevPlatform(): AppPlatform {
     recognizer: createSimulatedRecognizer(files),
     microphone: createBrowserMicrophone(),
     audioPlayer: createBrowserAudioPlayer(files),
-    databases: applyStartupScenario(createBrowserDatabaseFactory(files)),
+    databases: applyStartupScenario(createBrowserDatabaseFactory(files), files),
     files,
     flags: createAsyncStorageFlagStore(),
     contentAsset: createBrowserBundledAsset(contentDatabase, files),
-    dictionaryAsset: createBrowserBundledAsset(dictionaryDatabase, files),
+    dictionaryAsset: applyDictionaryScenario(createBrowserBundledAsset(dictionaryDatabase, files)),
     http: createAxiosHttpClient(),
     network: { isOnline: async () => navigator.onLine },
     manifestUrl: update === "noSource" ? null : getManifestUrl(update),
     computeSha256,
+    appVersion: appConfig.expo.version,
     device: createBrowserDevice(),
     clock: () => new Date(),
   };

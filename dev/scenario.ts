@@ -17,8 +17,10 @@ export const SCENARIO_OPTIONS = {
     "failing",
   ],
   update: [...UPDATE_SCENARIOS, "noSource"],
+  dictionary: ["available", "stalled", "failing"],
   screenReader: ["off", "on"],
   startup: ["normal", "failing", "largestText"],
+  records: ["ownOnly", "sample"],
 } as const;
 
 export type Scenario = {

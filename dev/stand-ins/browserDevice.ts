@@ -16,6 +16,7 @@ export function createBrowserDevice(): Device {
       return () => window.removeEventListener("storage", reportState);
     },
     openAppSettings: async () => showSimulationLabel("A phone would open its Settings app"),
+    openUrl: async (url) => void window.open(url, "_blank", "noopener"),
     readClipboardText: () => navigator.clipboard.readText(),
   };
 }

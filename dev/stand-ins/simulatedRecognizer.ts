@@ -61,7 +61,7 @@ async function reportUntilStopped(
 }
 
 /** One second of a quiet 220 Hz tone. */
-function createRecording(): Uint8Array {
+export function createRecording(): Uint8Array {
   const samples = Float32Array.from(
     { length: SAMPLE_RATE },
     (_, index) => 0.1 * Math.sin((2 * Math.PI * 220 * index) / SAMPLE_RATE),

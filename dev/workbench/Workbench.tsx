@@ -10,8 +10,10 @@ const SCENARIO_LABELS: Record<keyof Scenario, string> = {
   permission: "Microphone permission",
   recognizer: "Recogniser (simulated)",
   update: "Content update (restarts)",
+  dictionary: "Dictionary (restarts)",
   screenReader: "Screen reader",
   startup: "Start-up (restarts)",
+  records: "Favourites and History (restarts)",
 };
 
 type SelectFieldProps = {
@@ -59,7 +61,7 @@ export function Workbench(): ReactNode {
   return (
     <div style={styles.page}>
       <iframe
-        key={`${scenario.update}-${scenario.startup}`}
+        key={`${scenario.update}-${scenario.startup}-${scenario.records}`}
         title="Hoi Hau"
         src="?app"
         allow="microphone; clipboard-read"

@@ -1,6 +1,8 @@
 import type { Category } from "@/src/domain/content/types";
 import { formatCount } from "@/src/domain/formatCount";
 import type { PathStep } from "@/src/domain/progress/learningPath";
+import type { ToneExercise } from "@/src/domain/records/types";
+import type { Rating } from "@/src/domain/scoring/scoreAttempt";
 import { SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
 import { SPEECH_RATES } from "@/src/domain/settings/settings";
 
@@ -27,6 +29,23 @@ export const STEP_TITLES: Record<PathStep, string> = {
   reading: "Reading",
   speaking: "Speaking",
   culture: "Culture",
+};
+
+export const RATING_LABELS: Record<
+  Rating,
+  { title: string; color: "success" | "primary" | "danger" }
+> = {
+  great: { title: "Great", color: "success" },
+  close: { title: "Close", color: "primary" },
+  tryAgain: { title: "Try again", color: "danger" },
+};
+
+/** For rings. The "star" colour has too little contrast for text. */
+export const RATING_COLORS = { great: "success", close: "star", tryAgain: "danger" } as const;
+
+export const TONE_EXERCISE_TITLES: Record<ToneExercise, string> = {
+  numbers: "Tone Practice",
+  words: "Ear training",
 };
 
 export const SPEECH_RATE_CHOICES = SPEECH_RATES.map((rate) => ({ value: rate, label: `${rate}×` }));

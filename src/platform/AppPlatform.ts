@@ -27,6 +27,7 @@ export type AppPlatform = {
   /** Null when the build has no update source. */
   manifestUrl: string | null;
   computeSha256(bytes: Uint8Array): Promise<string>;
+  appVersion: string;
   device: Device;
   clock: Clock;
 };

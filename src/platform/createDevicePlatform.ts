@@ -1,3 +1,5 @@
+import Constants from "expo-constants";
+
 import contentDatabase from "@/assets/generated/content.db";
 import dictionaryDatabase from "@/assets/generated/dictionary.db";
 
@@ -31,6 +33,7 @@ export function createDevicePlatform(): AppPlatform {
     network,
     manifestUrl: process.env.EXPO_PUBLIC_CONTENT_MANIFEST_URL || null,
     computeSha256,
+    appVersion: Constants.expoConfig?.version ?? "unknown",
     device: createExpoDevice(),
     clock: () => new Date(),
   };

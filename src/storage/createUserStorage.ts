@@ -7,6 +7,7 @@ import {
   createGuideProgressRepository,
   type GuideProgressRepository,
 } from "./guideProgressRepository";
+import { createHistoryRepository, type HistoryRepository } from "./historyRepository";
 import { createNoteRepository, type NoteRepository } from "./noteRepository";
 import { createProgressRepository, type ProgressRepository } from "./progressRepository";
 import { createResetRepository, type ResetRepository } from "./resetRepository";
@@ -21,6 +22,7 @@ export type UserStorage = {
   contentPacks: ContentPackRepository;
   favorites: FavoriteRepository;
   guideProgress: GuideProgressRepository;
+  history: HistoryRepository;
   notes: NoteRepository;
   progress: ProgressRepository;
   reset: ResetRepository;
@@ -35,6 +37,7 @@ export function createUserStorage(database: SqlDatabase, clock: Clock): UserStor
     contentPacks: createContentPackRepository(database, clock),
     favorites: createFavoriteRepository(database),
     guideProgress: createGuideProgressRepository(database),
+    history: createHistoryRepository(database),
     notes: createNoteRepository(database),
     progress: createProgressRepository(database, clock),
     reset: createResetRepository(database),

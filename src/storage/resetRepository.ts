@@ -1,3 +1,4 @@
+import { SAVED_RECORD_KINDS, type SavedRecordKind } from "@/src/domain/records/types";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 
 const HISTORY_TABLES = ["speaking_attempt", "tone_attempt", "tone_coach_attempt"];
@@ -9,7 +10,6 @@ const PROGRESS_TABLES = [
   "identified_number",
   "review_card",
 ];
-const FAVORITE_AND_NOTE_TABLES = ["favorite", "note"];
 
 export type ResetOptions = { includesFavoritesAndNotes: boolean };
 
@@ -18,20 +18,20 @@ export type ResetRepository = {
   /** Keeps the settings and the content pack's record. */
   resetProgress(options: ResetOptions): Promise<void>;
   clearHistory(): Promise<void>;
+  /** Each of `kinds` is also the name of its table. */
+  clearSavedRecords(kinds: readonly SavedRecordKind[]): Promise<void>;
 };
 
 export function createResetRepository(database: SqlDatabase): ResetRepository {
-  function clearTables(tableNames: string[]): Promise<void> {
+  function clearTables(tableNames: readonly string[]): Promise<void> {
     const script = tableNames.map((tableName) => `DELETE FROM ${tableName};`).join("\n");
     return database.runTransaction((transaction) => transaction.runScript(script));
   }
 
   return {
     resetProgress: ({ includesFavoritesAndNotes }) =>
-      clearTables([
-        ...PROGRESS_TABLES,
-        ...(includesFavoritesAndNotes ? FAVORITE_AND_NOTE_TABLES : []),
-      ]),
+      clearTables([...PROGRESS_TABLES, ...(includesFavoritesAndNotes ? SAVED_RECORD_KINDS : [])]),
     clearHistory: () => clearTables(HISTORY_TABLES),
+    clearSavedRecords: clearTables,
   };
 }

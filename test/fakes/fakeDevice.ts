@@ -14,6 +14,7 @@ export function createFakeDevice(): FakeDevice {
     clipboardText: "",
     playHaptic: jest.fn(),
     openAppSettings: jest.fn(async () => {}),
+    openUrl: jest.fn(async () => {}),
     readClipboardText: async () => device.clipboardText,
     keepScreenAwake() {
       device.isKeptAwake = true;

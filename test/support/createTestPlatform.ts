@@ -47,6 +47,7 @@ export async function createTestPlatform() {
     network: { isOnline: async () => false },
     manifestUrl: null as string | null,
     computeSha256: async (bytes) => createHash("sha256").update(bytes).digest("hex"),
+    appVersion: "1.2.3",
     device: createFakeDevice(),
     clock: () => new Date(),
   } satisfies AppPlatform;

@@ -1,3 +1,4 @@
+import { createSegmentId } from "@/src/domain/content/segmentId";
 import { type Category, HEADWORD_CATEGORIES } from "@/src/domain/content/types";
 
 import type { CourseItem, CourseSegment, LexiconWord, ResolvedText } from "./Course";
@@ -60,7 +61,7 @@ export function createItem(source: ItemSource, context: ItemContext): CourseItem
     note: source.note ?? word?.note ?? null,
     segments: contents.map((content, index) => ({
       ...content,
-      id: `${id}:${index}`,
+      id: createSegmentId(id, index),
       itemId: id,
       index,
     })),

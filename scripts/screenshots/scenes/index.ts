@@ -5,7 +5,9 @@ import { HOME_SCENES } from "./home";
 import { LESSON_SCENES } from "./lessons";
 import { LISTEN_SCENES } from "./listen";
 import { REVIEW_SCENES } from "./review";
+import { ROLE_PLAY_SCENES } from "./rolePlay";
 import { SEARCH_SCENES } from "./search";
+import { SPEAKING_SCENES } from "./speaking";
 import { WORD_SHEET_SCENES } from "./wordSheet";
 
 export const SCENES: Scene[] = [
@@ -16,4 +18,6 @@ export const SCENES: Scene[] = [
   ...LISTEN_SCENES,
   ...SEARCH_SCENES,
   ...WORD_SHEET_SCENES,
+  ...ROLE_PLAY_SCENES,
+  ...SPEAKING_SCENES,
 ];

@@ -3,8 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { Logo } from "@/src/components/art/Logo";
-import { Jyutping } from "@/src/components/text/Jyutping";
+import { Brand } from "@/src/components/art/Brand";
 import { Divider } from "@/src/components/ui/Divider";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
@@ -23,15 +22,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNo
     <SafeAreaView aria-hidden={isClosed} edges={["top", "bottom", "left"]} style={styles.menu}>
       <ScrollView>
         <View style={styles.brand}>
-          <Logo size={72} />
-          <Text variant="title">Hoi Hau</Text>
-          <View style={styles.reading}>
-            <Text>開口</Text>
-            <Jyutping>hoi1 hau2</Jyutping>
-          </View>
-          <Text variant="small" color="textMuted">
-            “Start speaking”
-          </Text>
+          <Brand />
         </View>
         <Divider />
         <View style={styles.entries}>
@@ -60,8 +51,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNo
 
 const styles = StyleSheet.create({
   menu: { flex: 1 },
-  brand: { alignItems: "center", gap: 2, paddingTop: 32, paddingBottom: 24 },
-  reading: { flexDirection: "row", alignItems: "center", gap: 8 },
+  brand: { paddingTop: 32, paddingBottom: 24 },
   entries: { paddingVertical: 8 },
   entry: {
     flexDirection: "row",

@@ -14,6 +14,7 @@ type Props = {
   icon: string;
   color?: ColorName;
   iconColor?: ColorName;
+  isExpanded?: boolean;
   onPress(): void;
 };
 
@@ -23,11 +24,13 @@ export function SettingsRow({
   icon,
   color,
   iconColor,
+  isExpanded,
   onPress,
 }: Props): ReactNode {
   return (
     <Touchable
       label={description ? `${title}, ${description}` : title}
+      aria-expanded={isExpanded}
       style={styles.row}
       onPress={onPress}
     >

@@ -12,12 +12,20 @@ type Props = Omit<TouchableProps, "style"> & {
   isSelected?: boolean;
 };
 
-/** A full-width row. `children` are laid out side by side. */
+/** A full-width row. `children` are laid out side by side. Without `onPress`, it is no button. */
 export function ListRow({ action, isSelected = false, ...touchableProps }: Props): ReactNode {
   const { colors } = useTheme();
+  const { label, testID, onPress, children } = touchableProps;
+  const mainStyle = [styles.main, !action && styles.withoutAction];
   return (
     <View style={[styles.row, isSelected && { backgroundColor: colors.page }]}>
-      <Touchable style={[styles.main, !action && styles.withoutAction]} {...touchableProps} />
+      {onPress ? (
+        <Touchable style={mainStyle} {...touchableProps} />
+      ) : (
+        <View accessible aria-label={label} testID={testID} style={mainStyle}>
+          {children}
+        </View>
+      )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );

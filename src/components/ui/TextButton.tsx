@@ -7,11 +7,16 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-type Props = Omit<TouchableProps, "children"> & { icon?: string; color?: ColorName };
+type Props = Omit<TouchableProps, "children"> & {
+  icon?: string;
+  color?: ColorName;
+  hasLimitedScale?: boolean;
+};
 
 export function TextButton({
   icon,
   color = "primary",
+  hasLimitedScale,
   label,
   style,
   ...touchableProps
@@ -19,7 +24,12 @@ export function TextButton({
   return (
     <Touchable label={label} style={[styles.button, style]} {...touchableProps}>
       {icon ? <Icon name={icon} size={14} color={color} /> : null}
-      <Text variant="smallStrong" color={color} style={styles.label}>
+      <Text
+        variant="smallStrong"
+        color={color}
+        hasLimitedScale={hasLimitedScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

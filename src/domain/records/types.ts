@@ -6,6 +6,9 @@ export type Favorite = { itemId: string; createdAt: string };
 
 export type Note = { id: string; itemId: string; text: string; updatedAt: string };
 
+export const SAVED_RECORD_KINDS = ["favorite", "note"] as const;
+export type SavedRecordKind = (typeof SAVED_RECORD_KINDS)[number];
+
 export type ReadingPosition = { itemId: string; segmentIndex: number };
 
 export type SpeakingAttempt = {

@@ -7,5 +7,7 @@ export type Device = {
   /** Reports the current state and each change, until the returned function is called. */
   observeScreenReader(listener: (isEnabled: boolean) => void): () => void;
   openAppSettings(): Promise<void>;
+  /** Rejects if no app can open `url`. */
+  openUrl(url: string): Promise<void>;
   readClipboardText(): Promise<string>;
 };

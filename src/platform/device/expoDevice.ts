@@ -29,6 +29,7 @@ export function createExpoDevice(): Device {
       return () => subscription.remove();
     },
     openAppSettings: () => Linking.openSettings(),
+    openUrl: (url) => Linking.openURL(url),
     readClipboardText: () => getStringAsync(),
   };
 }

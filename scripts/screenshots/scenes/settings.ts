@@ -1,0 +1,97 @@
+import type { Page, Route } from "playwright-core";
+
+import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+
+const MANIFEST_URL_PATTERN = /manifest\.json/;
+
+async function openSettings({ pressControl }: SceneDriver): Promise<void> {
+  await pressControl("Menu");
+  await pressControl("Settings");
+}
+
+async function captureUpdateState(
+  { page, waitForText, captureScreen }: SceneDriver,
+  text: string | RegExp,
+  stateName: string,
+): Promise<void> {
+  await waitForText(text);
+  await page.getByText("Lessons", { exact: true }).evaluate((title) => title.scrollIntoView());
+  await captureScreen(`settings-update-${stateName}`);
+}
+
+/** Holds the update in its verifying state until the returned function is called. */
+async function suspendHashing(page: Page): Promise<() => Promise<unknown>> {
+  await page.evaluate(() => {
+    const computeDigest = crypto.subtle.digest.bind(crypto.subtle);
+    const resumption = new Promise((resolve) => window.addEventListener("resume-hashing", resolve));
+    crypto.subtle.digest = (...parameters) => resumption.then(() => computeDigest(...parameters));
+  });
+  return () => page.evaluate(() => window.dispatchEvent(new Event("resume-hashing")));
+}
+
+export const SETTINGS_SCENES: Scene[] = [
+  {
+    name: "settings",
+    async run(driver) {
+      const { captureScreen, pressControl, scrollToEnd, waitForText } = driver;
+      await openSettings(driver);
+      await captureScreen("settings");
+      await scrollToEnd();
+      await captureScreen("settings-end");
+      await pressControl("Reset progress");
+      await captureScreen("settings-reset-confirmation");
+      await pressControl("Reset");
+      await waitForText("Your progress has been reset.");
+    },
+  },
+  {
+    name: "settings-update",
+    scenario: { update: "corrupted" },
+    async run(driver) {
+      const { page, pressControl, changeScenario } = driver;
+      await openSettings(driver);
+      await pressControl("Check for updates");
+      await captureUpdateState(driver, "The download was damaged", "corrupted");
+
+      await changeScenario({ update: "valid" });
+      await page.reload();
+      await openSettings(driver);
+      const resumeHashing = await suspendHashing(page);
+      await pressControl("Retry");
+      await captureUpdateState(driver, /B of |Checking the download/, "downloading");
+      await captureUpdateState(driver, "Checking the download", "verifying");
+      await resumeHashing();
+      await captureUpdateState(driver, "Update installed", "installed");
+    },
+  },
+  {
+    name: "settings-update-check",
+    scenario: { update: "current" },
+    async run(driver) {
+      const { page, pressControl } = driver;
+      await openSettings(driver);
+      const manifestRoute = new Promise<Route>(
+        (resolve) => void page.route(MANIFEST_URL_PATTERN, resolve),
+      );
+      await pressControl("Check for updates");
+      await captureUpdateState(driver, "Looking for new lessons", "checking");
+      await (await manifestRoute).continue();
+      await captureUpdateState(driver, "You’re up to date", "current");
+
+      const manifest = { version: 999, url: "file:///pack-999.db", sha256: "0".repeat(64) };
+      await page.route(MANIFEST_URL_PATTERN, (route) => route.fulfill({ json: manifest }));
+      await pressControl("Check for updates");
+      await captureUpdateState(driver, "secure address", "refused");
+    },
+  },
+  {
+    name: "settings-unavailable",
+    scenario: { update: "noSource", voice: "missing", permission: "denied" },
+    async run(driver) {
+      await openSettings(driver);
+      await captureUpdateState(driver, "no update source", "no-source");
+      await driver.scrollToEnd();
+      await driver.captureScreen("settings-voice-missing");
+    },
+  },
+];

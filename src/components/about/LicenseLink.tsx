@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { TextButton } from "@/src/components/ui/TextButton";
+import { useServices } from "@/src/hooks/useServices";
+import { useToast } from "@/src/hooks/useToast";
+
+import { getLicenseUrl, LICENSE_NAMES, type LicenseId } from "./licenses";
+
+export function LicenseLink({ licenseId }: { licenseId: LicenseId }): ReactNode {
+  const { device } = useServices().platform;
+  const showToast = useToast();
+  const url = getLicenseUrl(licenseId);
+
+  function openLicense(): void {
+    device.openUrl(url).catch(() => showToast({ message: `Couldn’t open a browser. See ${url}` }));
+  }
+
+  return (
+    <TextButton
+      role="link"
+      label={LICENSE_NAMES[licenseId]}
+      accessibilityHint="Opens the licence in your browser"
+      icon="external-link-alt"
+      style={styles.link}
+      onPress={openLicense}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    marginLeft: -8,
+    marginTop: -6,
+    marginBottom: -12,
+  },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+
+import type { RootScreenProps } from "@/src/components/navigation/routes";
+import { CLEAR_ALL_BUTTON_WIDTH, ClearAllButton } from "@/src/components/ui/ClearAllButton";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { QueryFallback } from "@/src/components/ui/QueryFallback";
+import { Screen } from "@/src/components/ui/Screen";
+import { ScrollPage } from "@/src/components/ui/ScrollPage";
+import { useClearHistory, useHistoryEntries } from "@/src/hooks/useHistory";
+
+import { HistoryList } from "./HistoryList";
+
+export function HistoryScreen({ navigation }: RootScreenProps<"History">): ReactNode {
+  const entriesQuery = useHistoryEntries();
+  const clearHistory = useClearHistory();
+  const { data: entries, hasNextPage, isFetchNextPageError, fetchNextPage } = entriesQuery;
+
+  function openPracticeTab(): void {
+    navigation.popTo("Main", { screen: "Tabs", params: { screen: "Practice" } });
+  }
+
+  function loadNextPage(): void {
+    // By default, the fetch would cancel the refresh that follows a deletion.
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }
+
+  if (!entries) {
+    return (
+      <Screen title="History">
+        <QueryFallback query={entriesQuery} />
+      </Screen>
+    );
+  }
+
+  if (entries.length === 0) {
+    return (
+      <Screen title="History">
+        <ScrollPage>
+          <EmptyState
+            art="dialogue"
+            title="No history yet"
+            message="Your speaking attempts and tone sessions will appear here, ready to play back and compare."
+            action={{ label: "Start practising", onPress: openPracticeTab }}
+          />
+        </ScrollPage>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title="History"
+      actionsWidth={CLEAR_ALL_BUTTON_WIDTH}
+      actions={
+        <ClearAllButton
+          dialogTitle="Clear all history?"
+          dialogMessage="This deletes every attempt, recording and tone session. It can’t be undone. Your learning path stays as it is."
+          onConfirm={clearHistory}
+        />
+      }
+    >
+      <HistoryList
+        entries={entries}
+        hasNextPageFailed={isFetchNextPageError}
+        onLoadNextPage={loadNextPage}
+      />
+    </Screen>
+  );
+}
