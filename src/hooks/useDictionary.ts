@@ -1,7 +1,9 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
+import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { Segment, Word } from "@/src/domain/content/types";
-import type { WordDetails } from "@/src/domain/dictionary/types";
+import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
+import { createReaderLine } from "@/src/domain/listen/freeText";
 import { findLexiconWord, type WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { useServices } from "./useServices";
@@ -9,6 +11,12 @@ import { useServices } from "./useServices";
 const EXAMPLE_LIMIT = 5;
 
 export type LexiconEntry = { word: Word; examples: Segment[] };
+
+type FallbackQueries<Data> = {
+  dictionaryQuery: UseQueryResult<Data>;
+  /** Either `dictionaryQuery`, or the same query over the lexicon only. */
+  resultQuery: UseQueryResult<Data>;
+};
 
 /** Reads the content pack only, so it resolves even while dictionary.db is unavailable. */
 export function useLexiconEntry({
@@ -32,4 +40,39 @@ export function useWordDetails({ hanzi, jyutping }: WordReading): UseQueryResult
     queryKey: ["content", "wordDetails", hanzi, jyutping],
     queryFn: () => dictionary.lookUpWord(hanzi, jyutping),
   });
+}
+
+/** Falls back to the lexicon while dictionary.db is opening, and if it fails to open. */
+export function useWordSearch(query: string): FallbackQueries<WordSummary[]> {
+  const { dictionary, lexiconFallback } = useServices();
+  const dictionaryQuery = useQuery({
+    queryKey: ["content", "wordSearch", query],
+    queryFn: () => dictionary.searchWords(query),
+    placeholderData: keepPreviousData,
+  });
+  const fallbackQuery = useQuery({
+    queryKey: ["content", "lexiconSearch", query],
+    queryFn: () => lexiconFallback.searchWords(query),
+    placeholderData: keepPreviousData,
+    enabled: !dictionaryQuery.data,
+  });
+  return { dictionaryQuery, resultQuery: dictionaryQuery.data ? dictionaryQuery : fallbackQuery };
+}
+
+/** Falls back to the lexicon only after a failure, so that lines never change during playback. */
+export function useAnnotatedLines(text: string): FallbackQueries<ReaderLine[]> {
+  const { dictionary, lexiconFallback } = useServices();
+  const dictionaryQuery = useQuery({
+    queryKey: ["content", "annotation", text],
+    queryFn: async () => (await dictionary.annotateText(text)).map(createReaderLine),
+  });
+  const fallbackQuery = useQuery({
+    queryKey: ["content", "lexiconAnnotation", text],
+    queryFn: async () => (await lexiconFallback.annotateText(text)).map(createReaderLine),
+    enabled: dictionaryQuery.isError,
+  });
+  return {
+    dictionaryQuery,
+    resultQuery: dictionaryQuery.isError ? fallbackQuery : dictionaryQuery,
+  };
 }

@@ -1,4 +1,4 @@
-import { getSpeechText, type Speakable } from "@/src/domain/content/expressions";
+import { getSpeechText, isSpeakable, type Speakable } from "@/src/domain/content/expressions";
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 import { selectIsVoiceMissing, selectSpeechRate } from "@/src/state/store";
 import { openVoiceHelp } from "@/src/state/voiceSlice";
@@ -31,6 +31,8 @@ export function useVoice(): SpeakExpression {
       store.dispatch(openVoiceHelp());
       return "failed";
     }
+
+    if (!isSpeakable(expression)) return "completed";
 
     const rate = selectSpeechRate(state);
     const outcome = await speaker.speakText(getSpeechText(expression), { rate, signal });

@@ -9,13 +9,16 @@ import { type ContentLibrary, openContentLibrary } from "./content/contentLibrar
 import { type ContentUpdater, createContentUpdater } from "./content/contentUpdater";
 import { openBundledDatabase } from "./content/openBundledDatabase";
 import { createDictionary, type Dictionary } from "./dictionary/dictionary";
+import { createLexiconFallback, type LexiconFallback } from "./dictionary/lexiconFallback";
 import { createReviewDeck, type ReviewDeck } from "./review/reviewDeck";
+import { deleteOrphanedRecordings } from "./speaking/recordingRetention";
 
 export type AppServices = {
   platform: AppPlatform;
   storage: UserStorage;
   content: ContentLibrary;
   dictionary: Dictionary;
+  lexiconFallback: LexiconFallback;
   reviewDeck: ReviewDeck;
   updater: ContentUpdater;
   audio: AudioCoordinator;
@@ -30,6 +33,7 @@ async function createServices(
   await migrateUserDatabase(userDatabase);
   const storage = createUserStorage(userDatabase, platform.clock);
   const settings = await storage.settings.loadSettings();
+  await deleteOrphanedRecordings(storage.speakingAttempts, platform.files);
   const packRecords = storage.contentPacks;
   const content = await openContentLibrary({
     ...platform,
@@ -52,6 +56,7 @@ async function createServices(
             asset: platform.dictionaryAsset,
           }),
       }),
+      lexiconFallback: createLexiconFallback(content),
       reviewDeck: createReviewDeck(content, storage.review),
       updater: createContentUpdater({ ...platform, library: content, packRecords }),
       audio: createAudioCoordinator(),

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CATEGORY_LABELS } from "@/src/components/labels";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Jyutping } from "@/src/components/text/Jyutping";
 import { Badge } from "@/src/components/ui/Badge";
@@ -14,22 +15,33 @@ import { useTheme } from "@/src/hooks/useTheme";
 
 type Props = {
   item: ListedItem;
+  /** For lists that mix categories. */
+  showsCategory?: boolean;
   isStudied?: boolean;
   isSelected?: boolean;
   action?: ReactNode;
   onPress(item: ListedItem): void;
 };
 
-export function ItemRow({ item, isStudied, isSelected, action, onPress }: Props): ReactNode {
+export function ItemRow({
+  item,
+  showsCategory,
+  isStudied,
+  isSelected,
+  action,
+  onPress,
+}: Props): ReactNode {
   const { colors } = useTheme();
   const { isCompact } = useLayout();
   const showsJyutping = useSettings().romanizationMode === "always";
+  const categoryTitle = CATEGORY_LABELS[item.category].title;
   const levelBadge = <Badge text={`Level ${item.level}`} />;
 
   return (
     <ListRow
       testID="item-row"
       label={`${item.title}, ${item.english}, level ${item.level}${isStudied ? ", studied" : ""}`}
+      accessibilityHint={showsCategory ? categoryTitle : undefined}
       accessibilityLanguage="zh-HK"
       isSelected={isSelected}
       action={action}
@@ -39,6 +51,11 @@ export function ItemRow({ item, isStudied, isSelected, action, onPress }: Props)
         {isStudied && <Icon name="check" size={15} color="success" />}
       </View>
       <View style={styles.text}>
+        {showsCategory && (
+          <Text variant="overline" color="primary">
+            {categoryTitle}
+          </Text>
+        )}
         <Hanzi size={21} numberOfLines={2}>
           {item.title}
         </Hanzi>

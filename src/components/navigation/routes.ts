@@ -29,6 +29,8 @@ export type RootStackParamList = {
   ShowLarge: { line: ReaderLine };
   SpeakingPractice: LinePracticeParams;
   RecordAndCompare: LinePracticeParams;
+  DialoguePicker: undefined;
+  RolePlay: { itemId: string };
   /** With `word`, coaches that one-syllable word instead of offering the drills. */
   ToneCoach: { word: Expression } | undefined;
   TonePractice: undefined;

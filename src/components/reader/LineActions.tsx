@@ -1,9 +1,11 @@
+import compact from "lodash/compact";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/src/components/ui/Badge";
 import { Divider } from "@/src/components/ui/Divider";
 import { TextButton } from "@/src/components/ui/TextButton";
+import { isPracticable, isSpeakable, type ReaderLine } from "@/src/domain/content/expressions";
 
 export type LineAction =
   "reveal" | "select" | "play" | "repeat" | "stop" | "practise" | "showLarge" | "listWords";
@@ -12,19 +14,28 @@ export type LineStatus = { isPlaying: boolean; isRepeating: boolean; isPausedAft
 
 type ActionButton = { name: LineAction; label: string; icon: string };
 
-/** Also the custom actions that a screen reader offers on every line. */
-export const LINE_ACTION_BUTTONS: ActionButton[] = [
-  { name: "practise", label: "Practise speaking", icon: "microphone" },
-  { name: "repeat", label: "Repeat", icon: "redo" },
-  { name: "showLarge", label: "Show large", icon: "expand" },
-];
-
+const PRACTISE_BUTTON: ActionButton = {
+  name: "practise",
+  label: "Practise speaking",
+  icon: "microphone",
+};
+const REPEAT_BUTTON: ActionButton = { name: "repeat", label: "Repeat", icon: "redo" };
+const SHOW_LARGE_BUTTON: ActionButton = { name: "showLarge", label: "Show large", icon: "expand" };
 const STOP_BUTTON: ActionButton = { name: "stop", label: "Stop", icon: "stop" };
 
-type Props = { status: LineStatus; onAction(action: LineAction): void };
+/** Also the custom actions that a screen reader offers on the line. */
+export function listActionButtons(line: ReaderLine): ActionButton[] {
+  return compact([
+    isPracticable(line) && PRACTISE_BUTTON,
+    isSpeakable(line) && REPEAT_BUTTON,
+    SHOW_LARGE_BUTTON,
+  ]);
+}
 
-export function LineActions({ status, onAction }: Props): ReactNode {
-  const buttons = LINE_ACTION_BUTTONS.map((button) =>
+type Props = { line: ReaderLine; status: LineStatus; onAction(action: LineAction): void };
+
+export function LineActions({ line, status, onAction }: Props): ReactNode {
+  const buttons = listActionButtons(line).map((button) =>
     button.name === "repeat" && status.isRepeating ? STOP_BUTTON : button,
   );
 

@@ -8,7 +8,7 @@ import { LetterDisc } from "@/src/components/ui/LetterDisc";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import { isSpeakable, type ReaderLine } from "@/src/domain/content/expressions";
 import type { Token } from "@/src/domain/content/types";
 import { countCodePoints } from "@/src/domain/input/limitText";
 import type { RomanizationMode } from "@/src/domain/settings/settings";
@@ -16,7 +16,7 @@ import { useLayout } from "@/src/hooks/useLayout";
 import { useTheme } from "@/src/hooks/useTheme";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
-import { LINE_ACTION_BUTTONS, type LineAction, LineActions, type LineStatus } from "./LineActions";
+import { type LineAction, LineActions, type LineStatus, listActionButtons } from "./LineActions";
 
 type Props = {
   line: ReaderLine;
@@ -56,6 +56,7 @@ export const LineCard = memo(function LineCard({
   const { isCompact } = useLayout();
   const voiceButtonProps = useVoiceButtonProps();
   const isHeadword = headwordDetails !== undefined;
+  const actionButtons = listActionButtons(line);
   const hasWords = line.tokens.some((token) => token.headword !== null);
 
   function handlePress(): void {
@@ -70,9 +71,7 @@ export const LineCard = memo(function LineCard({
         label={describeLine(line, showsEnglish)}
         accessibilityLanguage="zh-HK"
         accessibilityState={{ selected: status !== null }}
-        accessibilityActions={
-          hasWords ? [LIST_WORDS_ACTION, ...LINE_ACTION_BUTTONS] : LINE_ACTION_BUTTONS
-        }
+        accessibilityActions={hasWords ? [LIST_WORDS_ACTION, ...actionButtons] : actionButtons}
         style={[styles.line, !isCompact && styles.speakerBeside, isHeadword && styles.headword]}
         onAccessibilityAction={({ nativeEvent }) =>
           onAction(nativeEvent.actionName as LineAction, index)
@@ -107,20 +106,24 @@ export const LineCard = memo(function LineCard({
           ) : null}
         </View>
       </Touchable>
-      <IconButton
-        {...voiceButtonProps}
-        label={`Play line ${index + 1}`}
-        // A screen reader plays the line by activating it.
-        accessibilityElementsHidden
-        importantForAccessibility="no-hide-descendants"
-        icon="volume-up"
-        size={17}
-        color={status?.isPlaying ? "primary" : "textMuted"}
-        style={[styles.playButton, (isCompact || isHeadword) && styles.cornerPlayButton]}
-        onPress={() => onAction("play", index)}
-      />
+      {isSpeakable(line) && (
+        <IconButton
+          {...voiceButtonProps}
+          label={`Play line ${index + 1}`}
+          // A screen reader plays the line by activating it.
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
+          icon="volume-up"
+          size={17}
+          color={status?.isPlaying ? "primary" : "textMuted"}
+          style={[styles.playButton, (isCompact || isHeadword) && styles.cornerPlayButton]}
+          onPress={() => onAction("play", index)}
+        />
+      )}
       {headwordDetails}
-      {status && <LineActions status={status} onAction={(action) => onAction(action, index)} />}
+      {status && (
+        <LineActions line={line} status={status} onAction={(action) => onAction(action, index)} />
+      )}
     </Card>
   );
 });

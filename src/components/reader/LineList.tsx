@@ -4,7 +4,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { WordSheet } from "@/src/components/word-sheet/WordSheet";
-import { listTokenWords, type ReaderLine } from "@/src/domain/content/expressions";
+import { isPracticable, listTokenWords, type ReaderLine } from "@/src/domain/content/expressions";
 import type { Category, Token } from "@/src/domain/content/types";
 import type { LinePlayer } from "@/src/hooks/useLinePlayer";
 import { useSettings } from "@/src/hooks/useSettings";
@@ -44,13 +44,19 @@ export function LineList({
   const { romanizationMode, showsEnglish } = useSettings();
   const [revealedIndexes, setRevealedIndexes] = useState<number[]>([]);
   const [selection, setSelection] = useState<WordSelection | null>(null);
-  const { listRef, scrollToInitialLine } = useLineScrolling(player);
+  const { listRef, scrollToInitialLine } = useLineScrolling(player, selection !== null);
   const { currentIndex, startPlayback, stopPlayback, selectLine, stopAtLine } = player;
 
   function openWordSheet(token: Token | null, lineIndex: number): void {
     stopAtLine(lineIndex);
     const words = listTokenWords(token ? [token] : lines[lineIndex].tokens);
     setSelection({ lineIndex, token, words });
+  }
+
+  function openSpeakingPractice(line: ReaderLine): void {
+    const practiceLines = lines.filter(isPracticable);
+    const initialIndex = practiceLines.indexOf(line);
+    navigation.navigate("SpeakingPractice", { lines: practiceLines, initialIndex, category });
   }
 
   function handleAction(action: LineAction, index: number): void {
@@ -66,7 +72,7 @@ export function LineList({
       case "stop":
         return stopPlayback();
       case "practise":
-        return navigation.navigate("SpeakingPractice", { lines, initialIndex: index, category });
+        return openSpeakingPractice(lines[index]);
       case "showLarge":
         return navigation.navigate("ShowLarge", { line: lines[index] });
       case "listWords":

@@ -5,31 +5,41 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { LinePlayer } from "@/src/hooks/useLinePlayer";
 
-/** Leaves the end of the previous line in view. */
-const CURRENT_LINE_VIEW_POSITION = 0.25;
+/** `viewPosition` leaves the end of the previous line in view. */
+const FULL_VIEWPORT = { heightFraction: 1, viewPosition: 0.25 };
+/** The part of the list that the word sheet does not cover. */
+const VIEWPORT_ABOVE_SHEET = { heightFraction: 0.35, viewPosition: 0.02 };
 
 type LineScrolling = {
   listRef: RefObject<FlashListRef<ReaderLine> | null>;
   scrollToInitialLine(): void;
 };
 
-function isLineInView(list: FlashListRef<ReaderLine>, index: number): boolean {
+function isLineInView(
+  list: FlashListRef<ReaderLine>,
+  index: number,
+  heightFraction: number,
+): boolean {
   const layout = list.getLayout(index);
   if (!layout) return false;
   const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return top >= 0 && top + layout.height <= list.getWindowSize().height;
+  return top >= 0 && top + layout.height <= heightFraction * list.getWindowSize().height;
 }
 
 /** Keeps the player's current line in view, and does not move a line that already is. */
-export function useLineScrolling({ currentIndex }: LinePlayer): LineScrolling {
+export function useLineScrolling(
+  { currentIndex }: LinePlayer,
+  isSheetOpen: boolean,
+): LineScrolling {
   const listRef = useRef<FlashListRef<ReaderLine>>(null);
   const isLoadedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
 
   function scrollToLine(index: number, animated: boolean): void {
     const list = listRef.current;
-    if (!list || isLineInView(list, index)) return;
-    void list.scrollToIndex({ index, animated, viewPosition: CURRENT_LINE_VIEW_POSITION });
+    const { heightFraction, viewPosition } = isSheetOpen ? VIEWPORT_ABOVE_SHEET : FULL_VIEWPORT;
+    if (!list || isLineInView(list, index, heightFraction)) return;
+    void list.scrollToIndex({ index, animated, viewPosition });
   }
 
   const followLine = useEffectEvent((index: number) => {
@@ -39,7 +49,7 @@ export function useLineScrolling({ currentIndex }: LinePlayer): LineScrolling {
     // The list measures the line's action row during the next frame.
     const frame = requestAnimationFrame(() => followLine(currentIndex));
     return () => cancelAnimationFrame(frame);
-  }, [currentIndex]);
+  }, [currentIndex, isSheetOpen]);
 
   function scrollToInitialLine(): void {
     isLoadedRef.current = true;

@@ -14,16 +14,17 @@ const SEARCH_DEBOUNCE_MS = 250;
 
 type Props = {
   label: string;
+  initialText?: string;
   /** Receives the trimmed text once typing pauses. Must keep its identity between renders. */
   onSearch(query: string): void;
 };
 
 /** Uncontrolled, because a controlled value disrupts Chinese input methods on iOS. */
-export function SearchField({ label, onSearch }: Props): ReactNode {
+export function SearchField({ label, initialText, onSearch }: Props): ReactNode {
   const { colors } = useTheme();
   const appearance = useTextInputAppearance(16, MAX_CONTROL_TEXT_SCALE);
   const inputRef = useRef<TextInput>(null);
-  const [hasText, setHasText] = useState(false);
+  const [hasText, setHasText] = useState(Boolean(initialText));
 
   const scheduleSearch = useMemo(() => debounce(onSearch, SEARCH_DEBOUNCE_MS), [onSearch]);
   useEffect(() => () => scheduleSearch.cancel(), [scheduleSearch]);
@@ -47,6 +48,7 @@ export function SearchField({ label, onSearch }: Props): ReactNode {
         ref={inputRef}
         role="searchbox"
         aria-label={label}
+        defaultValue={initialText}
         placeholder="Chinese, Jyutping or English"
         autoCapitalize="none"
         autoCorrect={false}

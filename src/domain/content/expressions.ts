@@ -1,3 +1,5 @@
+import { containsHanzi } from "@/src/domain/text/hanzi";
+
 import type { Expression, Segment, Token } from "./types";
 
 /** A line of the reader: a lesson's segment, or a sentence of the learner's own text. */
@@ -8,6 +10,16 @@ export type Speakable = Pick<Expression, "hanzi"> & Partial<Pick<Expression, "sp
 
 export function getSpeechText({ hanzi, speechText }: Speakable): string {
   return speechText ?? hanzi;
+}
+
+/** False for text without a letter or digit, for which a speech engine may emit no event. */
+export function isSpeakable(expression: Speakable): boolean {
+  return /[\p{L}\p{N}]/u.test(getSpeechText(expression));
+}
+
+/** False for a line without Cantonese, such as a URL or a row of emoji. */
+export function isPracticable({ hanzi, jyutping }: ReaderLine): boolean {
+  return jyutping !== "" || containsHanzi(hanzi);
 }
 
 /** Returns the dictionary spelling and the reading of each token that is a word. */

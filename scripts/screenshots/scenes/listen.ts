@@ -1,0 +1,57 @@
+import type { Scene } from "@/scripts/screenshots/Scene";
+
+const FIELD_LABEL = "Text to read";
+const MIXED_TEXT = `听日3:30喺銀行等，OK？搭𨋢上嚟啦😀
+
+🎉🎉👨‍👩‍👧
+https://example.com/restaurants/menu-for-the-whole-family?language=zh-HK&table=12
+医护人员 say "thank you"`;
+/** The height that a keyboard takes from the smallest phone, less the tab bar that it covers. */
+const KEYBOARD_OVERLAP = 220;
+
+export const LISTEN_SCENES: Scene[] = [
+  {
+    name: "listen-editor",
+    async run({ page, pressControl, typeText, captureScreen }) {
+      await pressControl("Listen");
+      await captureScreen("listen-empty");
+      await pressControl("Example");
+      await captureScreen("listen-example");
+      await pressControl("Clear");
+      await pressControl("Read aloud");
+      await captureScreen("listen-cleared");
+      const { width, height } = await page.evaluate(() => ({
+        width: innerWidth,
+        height: innerHeight,
+      }));
+      await page.setViewportSize({ width, height: height - KEYBOARD_OVERLAP });
+      await typeText(FIELD_LABEL, "今日天氣好好，我哋去行山啦。".repeat(80));
+      await captureScreen("listen-truncated-above-keyboard");
+    },
+  },
+  {
+    name: "listen-reader",
+    async run({ page, pressControl, typeText, waitForText, captureScreen }) {
+      await pressControl("Listen");
+      await typeText(FIELD_LABEL, MIXED_TEXT);
+      await pressControl("Read aloud");
+      await pressControl("Play line 1");
+      await captureScreen("listen-reader");
+      await page.getByTestId("word-听日").click();
+      await waitForText("Characters");
+      await captureScreen("listen-word");
+    },
+  },
+  {
+    name: "listen-failure",
+    scenario: { dictionary: "failing", voice: "missing" },
+    async run({ pressControl, waitForText, captureScreen }) {
+      await pressControl("Listen");
+      await pressControl("Example");
+      await captureScreen("listen-no-voice");
+      await pressControl("Read with Jyutping");
+      await waitForText("The dictionary didn’t open");
+      await captureScreen("listen-failure");
+    },
+  },
+];

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+
+import { ItemRow } from "@/src/components/category-list/ItemRow";
+import { describeResultCount } from "@/src/components/labels";
+import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
+import { List } from "@/src/components/ui/List";
+import { ListCaption } from "@/src/components/ui/ListCaption";
+import type { ListedItem } from "@/src/hooks/useContent";
+import { useStudiedItemIds } from "@/src/hooks/useProgress";
+
+type Props = {
+  items: ListedItem[];
+  selectedKey: string | undefined;
+  onOpenItem(item: ListedItem): void;
+};
+
+export function LessonResults({ items, selectedKey, onOpenItem }: Props): ReactNode {
+  const studiedItemIds = useStudiedItemIds();
+  return (
+    <List
+      data={items}
+      keyExtractor={(item) => item.id}
+      ListHeaderComponent={<ListCaption>{describeResultCount(items.length)}</ListCaption>}
+      renderItem={({ item }) => (
+        <CategoryTheme category={item.category}>
+          <ItemRow
+            item={item}
+            showsCategory
+            isStudied={studiedItemIds?.has(item.id)}
+            isSelected={item.id === selectedKey}
+            onPress={onOpenItem}
+          />
+        </CategoryTheme>
+      )}
+    />
+  );
+}

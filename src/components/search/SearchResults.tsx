@@ -1,0 +1,121 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ChipGroup } from "@/src/components/ui/ChipGroup";
+import { Divider } from "@/src/components/ui/Divider";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { QueryFallback } from "@/src/components/ui/QueryFallback";
+import { ScrollPage } from "@/src/components/ui/ScrollPage";
+import { DictionaryStatus } from "@/src/components/word-sheet/DictionaryStatus";
+import type { WordSummary } from "@/src/domain/dictionary/types";
+import { formatCount } from "@/src/domain/formatCount";
+import { SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { type ListedItem, useItemList } from "@/src/hooks/useContent";
+import { useWordSearch } from "@/src/hooks/useDictionary";
+
+import { LessonResults } from "./LessonResults";
+import { WordResults } from "./WordResults";
+
+type ResultKind = "words" | "lessons";
+
+type Props = {
+  query: string;
+  /** The list key of the row that is open in the detail pane. */
+  selectedKey: string | undefined;
+  onOpenWord(word: WordSummary): void;
+  onOpenItem(item: ListedItem): void;
+};
+
+function formatKindLabel(title: string, resultCount: number | undefined): string {
+  if (resultCount === undefined) return title;
+  return `${title} · ${resultCount}${resultCount < SEARCH_RESULT_LIMIT ? "" : "+"}`;
+}
+
+export function SearchResults({ query, selectedKey, onOpenWord, onOpenItem }: Props): ReactNode {
+  const { resultQuery: wordsQuery, dictionaryQuery } = useWordSearch(query);
+  const itemsQuery = useItemList({}, query);
+  const [selectedKind, setSelectedKind] = useState<ResultKind | null>(null);
+
+  const words = wordsQuery.data;
+  const items = itemsQuery.data;
+  const counts = { words: words?.length, lessons: items?.length };
+  const hasOnlyLessons = dictionaryQuery.data?.length === 0 && Boolean(counts.lessons);
+  const kind = selectedKind ?? (hasOnlyLessons ? "lessons" : "words");
+  const otherKind = kind === "words" ? "lessons" : "words";
+
+  useAnnouncement(
+    words && items
+      ? `${formatCount(words.length, "word")} and ${formatCount(items.length, "lesson")}`
+      : null,
+  );
+
+  const dictionaryStatus = (
+    <DictionaryStatus
+      query={dictionaryQuery}
+      errorMessage="Only the lessons’ words are searched."
+    />
+  );
+
+  function renderResults(): ReactNode {
+    if (kind === "lessons" && items?.length) {
+      return (
+        <LessonResults
+          key={query}
+          items={items}
+          selectedKey={selectedKey}
+          onOpenItem={onOpenItem}
+        />
+      );
+    }
+    if (kind === "words" && words?.length) {
+      return (
+        <WordResults
+          key={query}
+          words={words}
+          notice={dictionaryQuery.isError && dictionaryStatus}
+          selectedKey={selectedKey}
+          onOpenWord={onOpenWord}
+        />
+      );
+    }
+    if (counts[kind] === undefined) {
+      return <QueryFallback query={kind === "words" ? wordsQuery : itemsQuery} />;
+    }
+    if (kind === "words" && !dictionaryQuery.data)
+      return <ScrollPage>{dictionaryStatus}</ScrollPage>;
+
+    const showOtherKind = { label: `Show ${otherKind}`, onPress: () => setSelectedKind(otherKind) };
+    return (
+      <ScrollPage>
+        <EmptyState
+          art="mostUsed"
+          title={counts[otherKind] ? `No matching ${kind}` : "No matches"}
+          message="Check the spelling or try fewer words. You can type 你好, nei hou or hello."
+          action={counts[otherKind] ? showOtherKind : undefined}
+        />
+      </ScrollPage>
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.kinds}>
+        <ChipGroup<ResultKind>
+          choices={[
+            { value: "words", label: formatKindLabel("Words", counts.words) },
+            { value: "lessons", label: formatKindLabel("Lessons", counts.lessons) },
+          ]}
+          selectedValue={kind}
+          onSelect={setSelectedKind}
+        />
+      </View>
+      <Divider />
+      {renderResults()}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  kinds: { paddingBottom: 6 },
+});
