@@ -31,13 +31,10 @@ export const STEP_TITLES: Record<PathStep, string> = {
   culture: "Culture",
 };
 
-export const RATING_LABELS: Record<
-  Rating,
-  { title: string; color: "success" | "primary" | "danger" }
-> = {
-  great: { title: "Great", color: "success" },
-  close: { title: "Close", color: "primary" },
-  tryAgain: { title: "Try again", color: "danger" },
+export const RATING_LABELS: Record<Rating, string> = {
+  great: "Great",
+  close: "Close",
+  tryAgain: "Try again",
 };
 
 /** For rings. The "star" colour has too little contrast for text. */

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 
+import { RATING_COLORS } from "@/src/components/labels";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
 import { getRating } from "@/src/domain/scoring/scoreAttempt";
 
 import { RESULT_SIZE } from "./HistoryRow";
-
-const RING_COLORS = { great: "success", close: "star", tryAgain: "danger" } as const;
 
 export function ResultRing({ value, maxValue }: { value: number; maxValue: number }): ReactNode {
   const percentage = (100 * value) / maxValue;
@@ -14,7 +13,7 @@ export function ResultRing({ value, maxValue }: { value: number; maxValue: numbe
     <ProgressRing
       percentage={percentage}
       size={RESULT_SIZE}
-      color={RING_COLORS[getRating(percentage)]}
+      color={RATING_COLORS[getRating(percentage)]}
     >
       <Text variant="smallStrong" hasLimitedScale>
         {value}

@@ -25,7 +25,7 @@ export function SpeakingRow({ entry, onDelete }: Props): ReactNode {
     entry.audioUri,
   );
   const position = parseSegmentId(entry.segmentId);
-  const rating = RATING_LABELS[getRating(score)].title;
+  const rating = RATING_LABELS[getRating(score)];
   const time = formatTimeOfDay(entry.createdAt);
 
   return (

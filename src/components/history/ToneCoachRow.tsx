@@ -21,6 +21,7 @@ const DISCS = {
 type Verdict = { outcome: keyof typeof DISCS; text: string };
 
 function describeVerdict({ targetTone, heardTone, secondHeardTone }: ToneCoachEntry): Verdict {
+  if (heardTone === null) return { outcome: "miss", text: "Didn’t match any tone" };
   if (secondHeardTone === null) {
     const outcome = heardTone === targetTone ? "match" : "miss";
     return { outcome, text: `Sounded like tone ${heardTone}` };
