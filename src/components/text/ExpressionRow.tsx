@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 10 },
   hanzi: { minWidth: 52 },
   jyutping: { minWidth: 84 },
-  english: { flexShrink: 1 },
+  english: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

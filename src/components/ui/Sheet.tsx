@@ -28,7 +28,7 @@ type Props = {
 
 /** Leaves room to tap the backdrop above a sheet of full height. */
 const TOP_MARGIN = 44;
-const EXPANDABLE_SNAP_POINTS = ["62%", "100%"];
+const EXPANDABLE_SNAP_POINTS = ["66%", "100%"];
 const COMPACT_SNAP_POINTS = ["100%"];
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
