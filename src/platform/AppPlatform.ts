@@ -1,10 +1,12 @@
 import type { Clock } from "@/src/domain/Clock";
+import type { RandomSource } from "@/src/domain/random";
 
 import type { AudioPlayer } from "./audio/AudioPlayer";
 import type { Microphone } from "./audio/Microphone";
 import type { DatabaseFactory } from "./database/SqlDatabase";
 import type { Device } from "./device/Device";
 import type { BundledAsset, FileStore } from "./files/FileStore";
+import type { FileTransfer } from "./files/FileTransfer";
 import type { FlagStore } from "./flags/FlagStore";
 import type { HttpClient } from "./network/HttpClient";
 import type { Network } from "./network/Network";
@@ -19,6 +21,7 @@ export type AppPlatform = {
   audioPlayer: AudioPlayer;
   databases: DatabaseFactory;
   files: FileStore;
+  fileTransfer: FileTransfer;
   flags: FlagStore;
   contentAsset: BundledAsset;
   dictionaryAsset: BundledAsset;
@@ -30,4 +33,5 @@ export type AppPlatform = {
   appVersion: string;
   device: Device;
   clock: Clock;
+  random: RandomSource;
 };

@@ -11,6 +11,7 @@ import { createExpoDevice } from "./device/expoDevice";
 import { computeSha256 } from "./files/computeSha256";
 import { createExpoBundledAsset } from "./files/expoBundledAsset";
 import { createExpoFileStore } from "./files/expoFileStore";
+import { createExpoFileTransfer } from "./files/expoFileTransfer";
 import { createAsyncStorageFlagStore } from "./flags/asyncStorageFlagStore";
 import { createAxiosHttpClient } from "./network/axiosHttpClient";
 import { createExpoNetwork } from "./network/expoNetwork";
@@ -26,6 +27,7 @@ export function createDevicePlatform(): AppPlatform {
     audioPlayer: createExpoAudioPlayer(),
     databases: createExpoDatabaseFactory(),
     files: createExpoFileStore(),
+    fileTransfer: createExpoFileTransfer(),
     flags: createAsyncStorageFlagStore(),
     contentAsset: createExpoBundledAsset(contentDatabase),
     dictionaryAsset: createExpoBundledAsset(dictionaryDatabase),
@@ -36,5 +38,6 @@ export function createDevicePlatform(): AppPlatform {
     appVersion: Constants.expoConfig?.version ?? "unknown",
     device: createExpoDevice(),
     clock: () => new Date(),
+    random: Math.random,
   };
 }

@@ -5,6 +5,7 @@ import { createUserStorage, type UserStorage } from "@/src/storage/createUserSto
 import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 
 import { type AudioCoordinator, createAudioCoordinator } from "./audio/audioCoordinator";
+import { type BackupTransfer, createBackupTransfer } from "./backup/backupTransfer";
 import { type ContentLibrary, openContentLibrary } from "./content/contentLibrary";
 import { type ContentUpdater, createContentUpdater } from "./content/contentUpdater";
 import { openBundledDatabase } from "./content/openBundledDatabase";
@@ -20,6 +21,7 @@ export type AppServices = {
   dictionary: Dictionary;
   lexiconFallback: LexiconFallback;
   reviewDeck: ReviewDeck;
+  backupTransfer: BackupTransfer;
   updater: ContentUpdater;
   audio: AudioCoordinator;
 };
@@ -58,6 +60,7 @@ async function createServices(
       }),
       lexiconFallback: createLexiconFallback(content),
       reviewDeck: createReviewDeck(content, storage.review),
+      backupTransfer: createBackupTransfer({ ...platform, repository: storage.backup }),
       updater: createContentUpdater({ ...platform, library: content, packRecords }),
       audio: createAudioCoordinator(),
     },

@@ -1,6 +1,7 @@
 import type { Clock } from "@/src/domain/Clock";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 
+import { type BackupRepository, createBackupRepository } from "./backupRepository";
 import { type ContentPackRepository, createContentPackRepository } from "./contentPackRepository";
 import { createFavoriteRepository, type FavoriteRepository } from "./favoriteRepository";
 import {
@@ -17,8 +18,14 @@ import {
   createSpeakingAttemptRepository,
   type SpeakingAttemptRepository,
 } from "./speakingAttemptRepository";
+import { createToneAttemptRepository, type ToneAttemptRepository } from "./toneAttemptRepository";
+import {
+  createToneCoachAttemptRepository,
+  type ToneCoachAttemptRepository,
+} from "./toneCoachAttemptRepository";
 
 export type UserStorage = {
+  backup: BackupRepository;
   contentPacks: ContentPackRepository;
   favorites: FavoriteRepository;
   guideProgress: GuideProgressRepository;
@@ -29,11 +36,14 @@ export type UserStorage = {
   review: ReviewRepository;
   settings: SettingsRepository;
   speakingAttempts: SpeakingAttemptRepository;
+  toneAttempts: ToneAttemptRepository;
+  toneCoachAttempts: ToneCoachAttemptRepository;
 };
 
 /** `database` must already be migrated. */
 export function createUserStorage(database: SqlDatabase, clock: Clock): UserStorage {
   return {
+    backup: createBackupRepository(database),
     contentPacks: createContentPackRepository(database, clock),
     favorites: createFavoriteRepository(database),
     guideProgress: createGuideProgressRepository(database),
@@ -44,5 +54,7 @@ export function createUserStorage(database: SqlDatabase, clock: Clock): UserStor
     review: createReviewRepository(database, clock),
     settings: createSettingsRepository(database),
     speakingAttempts: createSpeakingAttemptRepository(database),
+    toneAttempts: createToneAttemptRepository(database),
+    toneCoachAttempts: createToneCoachAttemptRepository(database),
   };
 }

@@ -2,10 +2,12 @@ import memoize from "lodash/memoize";
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 
+import { createRandom } from "@/scripts/shared/createRandom";
 import { CONTENT_DATABASE_PATH, DICTIONARY_DATABASE_PATH } from "@/scripts/shared/paths";
 import { openMemoryDatabase } from "@/scripts/shared/sqlJsDatabase";
 import type { AppPlatform } from "@/src/platform/AppPlatform";
 import { createFakeDevice } from "@/test/fakes/fakeDevice";
+import { createFakeFileTransfer } from "@/test/fakes/fakeFileTransfer";
 import { createFakeMicrophone } from "@/test/fakes/fakeMicrophone";
 import { createFakeRecognizer } from "@/test/fakes/fakeRecognizer";
 import { createFakeSpeaker } from "@/test/fakes/fakeSpeaker";
@@ -37,6 +39,7 @@ export async function createTestPlatform() {
       openReadOnlyDatabase: async (path) => openMemoryDatabase(await files.readBytes(path)),
     },
     files,
+    fileTransfer: createFakeFileTransfer(),
     flags: {
       hasFlag: async (flag) => flags.has(flag),
       setFlag: async (flag) => void flags.add(flag),
@@ -50,6 +53,7 @@ export async function createTestPlatform() {
     appVersion: "1.2.3",
     device: createFakeDevice(),
     clock: () => new Date(),
+    random: createRandom(1),
   } satisfies AppPlatform;
 
   return { ...platform, userDatabase };

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { Category, Expression, ItemFilter } from "@/src/domain/content/types";
+import type { Tone } from "@/src/domain/jyutping/tones";
 import type { LessonStep } from "@/src/domain/progress/learningPath";
 
 export type TabParamList = {
@@ -31,15 +32,18 @@ export type RootStackParamList = {
   RecordAndCompare: LinePracticeParams;
   DialoguePicker: undefined;
   RolePlay: { itemId: string };
-  /** With `word`, coaches that one-syllable word instead of offering the drills. */
-  ToneCoach: { word: Expression } | undefined;
+  /** Coaches a one-syllable `word`, or drills `tones`. Without either, offers the drills. */
+  ToneCoach: { word: Expression } | { tones: readonly Tone[] } | undefined;
+  VoiceSetup: undefined;
   TonePractice: undefined;
+  EarTraining: undefined;
   Review: undefined;
   /** Without `wordIds`, reviews the words that are due. */
   ReviewSession: { wordIds: string[] } | undefined;
   SavedWords: undefined;
   History: undefined;
   Settings: undefined;
+  Backup: undefined;
   About: undefined;
 };
 

@@ -30,7 +30,7 @@ export function AddItemWordsButton({ itemId }: { itemId: string }): ReactNode {
     <RowButton
       title="Go to review"
       subtitle="Every word in this lesson is saved"
-      icon="clone"
+      icon="layer-group"
       onPress={() => navigation.navigate("Review")}
     />
   );

@@ -21,7 +21,7 @@ export function DueWordsRow(): ReactNode {
       style={styles.row}
       onPress={() => navigation.navigate("ReviewSession")}
     >
-      <Icon name="clone" size={16} color="primary" />
+      <Icon name="layer-group" size={16} color="primary" />
       <Text variant="bodyStrong" style={styles.label}>
         {label}
       </Text>

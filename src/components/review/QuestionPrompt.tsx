@@ -19,12 +19,15 @@ const QUESTIONS: Record<Prompt, string> = {
   english: "How do you say it in Cantonese?",
 };
 
+/** The prompt has the whole screen, where a headword has a card. */
+const HANZI_SCALE = 1.4;
 const MAX_DISPLAY_GLOSS_LENGTH = 24;
 
 type Props = { word: Word; prompt: Prompt; onListen(): void; onShowText(): void };
 
 export function QuestionPrompt({ word, prompt, onListen, onShowText }: Props): ReactNode {
   const { hanzi, jyutping, english } = word;
+  const hanziSize = HANZI_SCALE * getHeadwordFontSize(countCodePoints(hanzi));
   // An announcement would be spoken over a sound prompt.
   useAnnouncement(prompt === "sound" ? null : QUESTIONS[prompt]);
 
@@ -40,7 +43,7 @@ export function QuestionPrompt({ word, prompt, onListen, onShowText }: Props): R
         </>
       )}
       {(prompt === "characters" || prompt === "jyutping") && (
-        <Hanzi size={getHeadwordFontSize(countCodePoints(hanzi))} color="onPlayer" isCentered>
+        <Hanzi size={hanziSize} color="onPlayer" isCentered>
           {hanzi}
         </Hanzi>
       )}

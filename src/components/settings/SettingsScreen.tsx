@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
 import { Screen } from "@/src/components/ui/Screen";
@@ -8,10 +9,11 @@ import { ContentCard } from "./ContentCard";
 import { MicrophoneRow } from "./MicrophoneRow";
 import { PreferencesCard } from "./PreferencesCard";
 import { ResetProgressRow } from "./ResetProgressRow";
-import { SettingsGroup } from "./SettingsRow";
+import { SettingsGroup, SettingsRow } from "./SettingsRow";
 import { VoiceRow } from "./VoiceRow";
 
 export function SettingsScreen(): ReactNode {
+  const navigation = useNavigation();
   return (
     <Screen title="Settings">
       <ScrollPage>
@@ -28,6 +30,11 @@ export function SettingsScreen(): ReactNode {
 
         <SectionTitle>Your data</SectionTitle>
         <SettingsGroup>
+          <SettingsRow
+            title="Back up and restore"
+            icon="file-export"
+            onPress={() => navigation.navigate("Backup")}
+          />
           <ResetProgressRow />
         </SettingsGroup>
       </ScrollPage>

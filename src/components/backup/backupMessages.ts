@@ -1,0 +1,88 @@
+import isEmpty from "lodash/isEmpty";
+import upperFirst from "lodash/upperFirst";
+import prettyBytes from "pretty-bytes";
+
+import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  type RecordCounts,
+} from "@/src/domain/backup/backupRecords";
+import { formatCount } from "@/src/domain/formatCount";
+import type { PickFailure, ShareFailure } from "@/src/services/backup/backupTransfer";
+import type { MergeResult } from "@/src/storage/backupRepository";
+
+export type BackupMessage = { title: string; message: string };
+
+const MAX_SIZE = prettyBytes(MAX_BACKUP_BYTES);
+const FILE_NAME_HINT = "Choose the file whose name starts with “hoi-hau-backup”.";
+const RESEND_HINT = "Download it again, or save a new backup on your other phone.";
+
+export const FAILURE_MESSAGES: Record<PickFailure | ShareFailure, BackupMessage> = {
+  empty: { title: "This file is empty", message: `Nothing was changed. ${RESEND_HINT}` },
+  truncated: {
+    title: "This backup is incomplete",
+    message: `Part of the file is missing, so nothing was changed. ${RESEND_HINT}`,
+  },
+  damaged: {
+    title: "This backup is damaged",
+    message: `Some of its records can’t be read, so nothing was changed. ${RESEND_HINT}`,
+  },
+  foreign: {
+    title: "This isn’t a Hoi Hau backup",
+    message: `Nothing was changed. ${FILE_NAME_HINT}`,
+  },
+  newerFormat: {
+    title: "This backup is from a newer Hoi Hau",
+    message: "Nothing was changed. Update the app on this phone, then try again.",
+  },
+  tooLarge: {
+    title: `This file is over ${MAX_SIZE}`,
+    message: `That’s too large to be a backup, so nothing was changed. ${FILE_NAME_HINT}`,
+  },
+  unreadable: {
+    title: "This file couldn’t be read",
+    message: `It may be incomplete, or not a backup. Nothing was changed. ${FILE_NAME_HINT}`,
+  },
+  tooMuchData: {
+    title: `Your backup would be over ${MAX_SIZE}`,
+    message: "That’s too large to restore. Clear your History, then try again.",
+  },
+  shareFailed: {
+    title: "The backup wasn’t saved",
+    message: "Check that your phone has some free space, then try again.",
+  },
+};
+
+const COLLECTION_LABELS: Record<CollectionName, { noun: string; icon: string }> = {
+  favorites: { noun: "favourite", icon: "star" },
+  notes: { noun: "note", icon: "sticky-note" },
+  reviewCards: { noun: "saved word", icon: "layer-group" },
+  progress: { noun: "opened lesson", icon: "book-open" },
+  playedSegments: { noun: "played line", icon: "play" },
+  heardUnits: { noun: "Jyutping sound", icon: "font" },
+  identifiedNumbers: { noun: "number tone", icon: "hashtag" },
+  speakingAttempts: { noun: "speaking attempt", icon: "microphone" },
+  toneAttempts: { noun: "tone answer", icon: "assistive-listening-systems" },
+  toneCoachAttempts: { noun: "Tone Coach attempt", icon: "chart-line" },
+};
+
+/** Leaves out the collections whose count is 0. */
+export function describeCounts(counts: RecordCounts): { text: string; icon: string }[] {
+  return COLLECTION_NAMES.filter((name) => counts[name] > 0).map((name) => {
+    const { noun, icon } = COLLECTION_LABELS[name];
+    return { text: formatCount(counts[name], noun), icon };
+  });
+}
+
+export function describeMergeResult({ changeCounts, changedSettings }: MergeResult): BackupMessage {
+  const parts = describeCounts(changeCounts).map(({ text }) => text);
+  if (!isEmpty(changedSettings)) parts.push("your settings");
+
+  const lastPart = parts.pop();
+  if (!lastPart) {
+    return { title: "Nothing new", message: "Everything in this backup is already on this phone." };
+  }
+  const list = parts.length > 0 ? `${parts.join(", ")} and ${lastPart}` : lastPart;
+  return { title: "Backup restored", message: `${upperFirst(list)} restored.` };
+}

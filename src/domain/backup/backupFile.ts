@@ -1,0 +1,83 @@
+import isEqual from "lodash/isEqual";
+import mapValues from "lodash/mapValues";
+import pickBy from "lodash/pickBy";
+import { z } from "zod";
+
+import { type Settings, settingsSchema } from "@/src/domain/settings/settings";
+
+import {
+  type BackupRecords,
+  hasValidMemoryState,
+  RECORD_SCHEMAS,
+  timestamp,
+} from "./backupRecords";
+
+export const MAX_BACKUP_BYTES = 50_000_000;
+const FORMAT_NAME = "hoi-hau-backup";
+/** Increment it with any change that an older app would misread or drop. */
+const FORMAT_VERSION = 1;
+const FILE_PREFIX = `{"format":"${FORMAT_NAME}"`;
+
+export type UserData = { settings: Partial<Settings>; records: BackupRecords };
+export type Backup = UserData & { createdAt: string };
+
+export type ParseFailure = "empty" | "truncated" | "foreign" | "newerFormat" | "damaged";
+export type ParseResult = { backup: Backup } | { failure: ParseFailure };
+
+/** Leaves out a missing, null or invalid setting, which must not reset the device's own value. */
+function pickValidSettings(values: Record<string, unknown>): Partial<Settings> {
+  return pickBy(
+    settingsSchema.parse(values),
+    (value, name) => value !== null && isEqual(value, values[name]),
+  );
+}
+
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.number().catch(0) });
+
+const recordsSchema = z.object(
+  mapValues(RECORD_SCHEMAS, (schema) => z.array(schema)),
+) as z.ZodType<BackupRecords>;
+
+const backupSchema = z.object({
+  createdAt: timestamp,
+  settings: z.record(z.unknown()).transform(pickValidSettings),
+  records: recordsSchema.refine(({ reviewCards }) => reviewCards.every(hasValidMemoryState)),
+});
+
+export function serializeBackup({ createdAt, settings, records }: Backup): string {
+  return JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    createdAt,
+    settings,
+    records,
+  });
+}
+
+function classifyInvalidJson(text: string): ParseFailure {
+  if (text === "") return "empty";
+  const isBackupPrefix =
+    text.includes(`"${FORMAT_NAME}"`) || FILE_PREFIX.startsWith(text.replace(/\s+/g, ""));
+  return isBackupPrefix ? "truncated" : "foreign";
+}
+
+function validateBackup(json: unknown): ParseResult {
+  const header = headerSchema.safeParse(json).data;
+  if (!header) return { failure: "foreign" };
+  if (header.version > FORMAT_VERSION) return { failure: "newerFormat" };
+
+  const backup = backupSchema.safeParse(json).data;
+  return backup && header.version === FORMAT_VERSION ? { backup } : { failure: "damaged" };
+}
+
+export function parseBackup(fileText: string): ParseResult {
+  // trim also removes a byte order mark.
+  const text = fileText.trim();
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return { failure: classifyInvalidJson(text) };
+  }
+  return validateBackup(json);
+}
