@@ -4,7 +4,7 @@ import type { Flag } from "@/src/platform/flags/FlagStore";
 
 import { useServices } from "./useServices";
 
-type OneTimeNotice = { isVisible: boolean; dismissNotice(): void };
+export type OneTimeNotice = { isVisible: boolean; dismissNotice(): void };
 
 /** The notice appears when first needed, and stays until it is dismissed or the app closes. */
 export function useOneTimeNotice(flag: Flag, isNeeded: boolean): OneTimeNotice {

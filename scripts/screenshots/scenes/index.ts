@@ -8,6 +8,8 @@ import { REVIEW_SCENES } from "./review";
 import { ROLE_PLAY_SCENES } from "./rolePlay";
 import { SEARCH_SCENES } from "./search";
 import { SPEAKING_SCENES } from "./speaking";
+import { TONE_COACH_SCENES } from "./toneCoach";
+import { TONE_PRACTICE_SCENES } from "./tonePractice";
 import { WORD_SHEET_SCENES } from "./wordSheet";
 
 export const SCENES: Scene[] = [
@@ -17,7 +19,9 @@ export const SCENES: Scene[] = [
   ...REVIEW_SCENES,
   ...LISTEN_SCENES,
   ...SEARCH_SCENES,
+  ...TONE_COACH_SCENES,
   ...WORD_SHEET_SCENES,
   ...ROLE_PLAY_SCENES,
   ...SPEAKING_SCENES,
+  ...TONE_PRACTICE_SCENES,
 ];

@@ -1,12 +1,9 @@
 import type { ReactNode } from "react";
 
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
-import { EmptyState } from "@/src/components/ui/EmptyState";
-import { QueryFallback } from "@/src/components/ui/QueryFallback";
-import { Screen } from "@/src/components/ui/Screen";
-import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { useItem } from "@/src/hooks/useContent";
 
+import { ItemFallback } from "./ItemFallback";
 import { ItemReader, type ItemReaderProps } from "./ItemReader";
 
 type Props = Omit<ItemReaderProps, "item"> & { itemId: string };
@@ -24,19 +21,5 @@ export function ItemDetail({ itemId, ...readerProps }: Props): ReactNode {
     );
   }
 
-  return (
-    <Screen title="" navigationButton={readerProps.navigationButton}>
-      {item === null ? (
-        <ScrollPage>
-          <EmptyState
-            art="miniStory"
-            title="This lesson has been removed"
-            message="It isn’t in the latest content. If it returns, so will your notes and progress."
-          />
-        </ScrollPage>
-      ) : (
-        <QueryFallback query={itemQuery} />
-      )}
-    </Screen>
-  );
+  return <ItemFallback query={itemQuery} navigationButton={readerProps.navigationButton} />;
 }

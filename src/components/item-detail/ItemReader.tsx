@@ -7,6 +7,7 @@ import { EnglishToggle, JyutpingToggle } from "@/src/components/reader/DisplayTo
 import { LineList } from "@/src/components/reader/LineList";
 import { PlaybackBar } from "@/src/components/reader/PlaybackBar";
 import { AddItemWordsButton } from "@/src/components/review/AddItemWordsButton";
+import { RolePlayChip } from "@/src/components/role-play/RolePlayChip";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
@@ -72,6 +73,7 @@ export function ItemReader({
           <View style={styles.toggles}>
             <JyutpingToggle />
             <EnglishToggle />
+            {item.category === "dialogue" && <RolePlayChip itemId={item.id} />}
           </View>
         }
         footer={

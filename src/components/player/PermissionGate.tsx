@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { Platform } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
+import { useOpenAppSettings } from "@/src/hooks/useOpenAppSettings";
 import { usePermission } from "@/src/hooks/usePermission";
 import { useServices } from "@/src/hooks/useServices";
-import { useToast } from "@/src/hooks/useToast";
 
 import { PlayerMessage, type PlayerMessageProps } from "./PlayerMessage";
 import { PlayerBody, PlayerFooter } from "./PlayerScreen";
@@ -41,32 +41,29 @@ const IOS_RECOGNIZER_EXPLANATIONS: Explanations = {
   },
 };
 
+function needsSpeechPermission(input: AudioInput): boolean {
+  return input === "recognizer" && Platform.OS === "ios";
+}
+
 export function getPermissionExplanations(input: AudioInput): Explanations {
-  const needsTwoPermissions = input === "recognizer" && Platform.OS === "ios";
-  return needsTwoPermissions ? IOS_RECOGNIZER_EXPLANATIONS : MICROPHONE_EXPLANATIONS;
+  return needsSpeechPermission(input) ? IOS_RECOGNIZER_EXPLANATIONS : MICROPHONE_EXPLANATIONS;
 }
 
 export function OpenSettingsButton(): ReactNode {
-  const { device } = useServices().platform;
-  const showToast = useToast();
-
-  function openSettings(): void {
-    device.openAppSettings().catch(() => {
-      showToast({ message: "Couldn’t open Settings. Open it from your home screen instead." });
-    });
-  }
-
+  const openSettings = useOpenAppSettings();
   return <Button variant="playerPrimary" icon="cog" label="Open Settings" onPress={openSettings} />;
 }
 
 type Props = {
   input: AudioInput;
+  /** Offered after a denial on iOS, where the microphone alone may still be allowed. */
+  microphoneOnlyAction?: ReactNode;
   /** A PlayerScreen's content. It mounts once the permission is granted. */
   children: ReactNode;
 };
 
 /** Asks before the record button appears, because a system prompt would cancel the press on it. */
-export function PermissionGate({ input, children }: Props): ReactNode {
+export function PermissionGate({ input, microphoneOnlyAction, children }: Props): ReactNode {
   const { status, requestPermission } = usePermission(useServices().platform[input]);
   if (status === null) return null;
   if (status === "granted") return children;
@@ -78,7 +75,10 @@ export function PermissionGate({ input, children }: Props): ReactNode {
       </PlayerBody>
       <PlayerFooter>
         {status === "denied" ? (
-          <OpenSettingsButton />
+          <>
+            <OpenSettingsButton />
+            {needsSpeechPermission(input) && microphoneOnlyAction}
+          </>
         ) : (
           <Button variant="playerPrimary" label="Continue" onPress={requestPermission} />
         )}

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
@@ -43,8 +43,8 @@ export function PlayerScreen({ progress, children, ...headerProps }: Props): Rea
 }
 
 /** The scrolling part of a PlayerScreen. A child with `flexGrow: 1` takes the free height. */
-export function PlayerBody({ children }: { children: ReactNode }): ReactNode {
-  return <ScrollView contentContainerStyle={[styles.column, styles.body]}>{children}</ScrollView>;
+export function PlayerBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  return <ScrollView contentContainerStyle={[styles.column, styles.body]} {...props} />;
 }
 
 /** Controls that stay at the bottom of a PlayerScreen, clear of the home bar. */

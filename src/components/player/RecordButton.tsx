@@ -5,11 +5,12 @@ import { IconDisc } from "@/src/components/ui/IconDisc";
 import { useLayout } from "@/src/hooks/useLayout";
 import { useServices } from "@/src/hooks/useServices";
 import { useTheme } from "@/src/hooks/useTheme";
-import { PILL_RADIUS } from "@/src/theme/metrics";
+import { PILL_RADIUS, PRESSED_OPACITY } from "@/src/theme/metrics";
 
 type Props = {
   label: string;
   isRecording: boolean;
+  isBusy: boolean;
   /** Starts and stops on a tap, for screen readers, which cannot hold a press. */
   isToggle: boolean;
   onStart(): void;
@@ -18,12 +19,27 @@ type Props = {
 
 /** A thumb that drifts off the button while the learner speaks must not end the recording. */
 const PRESS_RETENTION_OFFSET = 400;
+export const HALO_WIDTH = 7;
 
-export function RecordButton({ label, isRecording, isToggle, onStart, onStop }: Props): ReactNode {
+export function useRecordButtonSize(): number {
+  return useLayout().isCompact ? 68 : 92;
+}
+
+export function RecordButton({
+  label,
+  isRecording,
+  isBusy,
+  isToggle,
+  onStart,
+  onStop,
+}: Props): ReactNode {
   const { colors } = useTheme();
-  const { isCompact } = useLayout();
+  const size = useRecordButtonSize();
   const { device } = useServices().platform;
-  const haloStyle = [styles.halo, isRecording && { backgroundColor: colors.playerHighlight }];
+  const haloStyle = [
+    styles.halo,
+    isRecording && !isBusy && { backgroundColor: colors.playerHighlight },
+  ];
 
   function startRecording(): void {
     device.playHaptic("tap");
@@ -39,21 +55,18 @@ export function RecordButton({ label, isRecording, isToggle, onStart, onStop }: 
       role="button"
       aria-label={label}
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
-      style={haloStyle}
+      disabled={isBusy}
+      style={[haloStyle, isBusy && styles.busy]}
       {...handlers}
     >
       <View style={haloStyle}>
-        <IconDisc
-          icon="microphone"
-          size={isCompact ? 68 : 92}
-          background="onPlayer"
-          color="player"
-        />
+        <IconDisc icon="microphone" size={size} background="onPlayer" color="player" />
       </View>
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: 7, borderRadius: PILL_RADIUS },
+  halo: { padding: HALO_WIDTH, borderRadius: PILL_RADIUS },
+  busy: { opacity: PRESSED_OPACITY },
 });

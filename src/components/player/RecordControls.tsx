@@ -1,17 +1,21 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
-import { Text } from "@/src/components/ui/Text";
-import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import { useScreenReaderEnabled } from "@/src/hooks/useScreenReaderEnabled";
 
+import { ControlRow } from "./ControlRow";
 import { RecordButton } from "./RecordButton";
 
-type Props = {
+const STOPPING_LABELS = { check: "Checking…", finish: "Finishing…" };
+
+export type RecordControlsProps = {
   isRecording: boolean;
+  /** True while a stopped recording awaits its result. */
+  isChecking?: boolean;
   /** Completes "Hold to …", as in "record" or "try again". */
   startVerb: string;
+  /** Completes "Release to …". */
+  stopVerb?: keyof typeof STOPPING_LABELS;
   onStart(): void;
   /** Also called on release after the recording has ended by itself. */
   onStop(): void;
@@ -20,63 +24,46 @@ type Props = {
   onPlayRecording?(): void;
 };
 
-function getInstruction(isRecording: boolean, isToggle: boolean, startVerb: string): string {
-  if (isRecording) return isToggle ? "Tap to check" : "Release to check";
-  return `${isToggle ? "Tap" : "Hold"} to ${startVerb}`;
-}
-
 /** Listen, record and play back: the footer of every screen that records. */
 export function RecordControls({
   isRecording,
+  isChecking = false,
   startVerb,
+  stopVerb = "check",
   onStart,
   onStop,
   onListen,
   onPlayRecording,
-}: Props): ReactNode {
+}: RecordControlsProps): ReactNode {
   const isToggle = useScreenReaderEnabled();
-  const instruction = getInstruction(isRecording, isToggle, startVerb);
+  const startInstruction = `${isToggle ? "Tap" : "Hold"} to ${startVerb}`;
+  const stopInstruction = `${isToggle ? "Tap" : "Release"} to ${stopVerb}`;
+  const activeInstruction = isRecording ? stopInstruction : startInstruction;
+  const instruction = isChecking ? STOPPING_LABELS[stopVerb] : activeInstruction;
 
   return (
-    <View>
-      <View style={styles.buttons}>
-        <View style={styles.side}>
-          <CaptionedButton
-            {...useVoiceButtonProps()}
-            isLarge
-            icon="volume-up"
-            label="Listen"
-            color="onPlayer"
-            disabled={isRecording}
-            onPress={onListen}
-          />
-        </View>
-        <RecordButton
-          label={instruction}
-          isRecording={isRecording}
-          isToggle={isToggle}
-          onStart={onStart}
-          onStop={onStop}
+    <ControlRow
+      caption={instruction}
+      onListen={isRecording ? undefined : onListen}
+      trailingControl={
+        <CaptionedButton
+          isLarge
+          icon="play"
+          label="My recording"
+          color="onPlayer"
+          disabled={isRecording || !onPlayRecording}
+          onPress={onPlayRecording}
         />
-        <View style={styles.side}>
-          <CaptionedButton
-            isLarge
-            icon="play"
-            label="My recording"
-            color="onPlayer"
-            disabled={isRecording || !onPlayRecording}
-            onPress={onPlayRecording}
-          />
-        </View>
-      </View>
-      <Text aria-hidden variant="smallStrong" color="onPlayer" isCentered hasLimitedScale>
-        {instruction}
-      </Text>
-    </View>
+      }
+    >
+      <RecordButton
+        label={instruction}
+        isRecording={isRecording}
+        isBusy={isChecking}
+        isToggle={isToggle}
+        onStart={onStart}
+        onStop={onStop}
+      />
+    </ControlRow>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", alignItems: "center" },
-  side: { flex: 1 },
-});

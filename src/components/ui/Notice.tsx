@@ -12,6 +12,8 @@ import { TextButton } from "./TextButton";
 type Props = {
   icon: string;
   color?: "primary" | "success" | "danger";
+  /** Uses the surface colour, because in dark mode the tint equals the player colour. */
+  isOnPlayer?: boolean;
   title: string;
   message: string;
   action?: { label: string; onPress(): void };
@@ -22,6 +24,7 @@ type Props = {
 export function Notice({
   icon,
   color = "primary",
+  isOnPlayer = false,
   title,
   message,
   action,
@@ -29,7 +32,12 @@ export function Notice({
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${color}Soft`] }]}>
+    <View
+      style={[
+        styles.notice,
+        { backgroundColor: colors[isOnPlayer ? "surface" : (`${color}Soft` as const)] },
+      ]}
+    >
       <View style={styles.icon}>
         <Icon name={icon} size={16} color={color} />
       </View>

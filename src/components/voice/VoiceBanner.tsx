@@ -6,13 +6,14 @@ import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
 import { useIsVoiceMissing } from "@/src/hooks/useVoice";
 import { openVoiceHelp } from "@/src/state/voiceSlice";
 
-export function VoiceBanner(): ReactNode {
+export function VoiceBanner({ isOnPlayer }: { isOnPlayer?: boolean }): ReactNode {
   const dispatch = useAppDispatch();
   const { isVisible, dismissNotice } = useOneTimeNotice("voiceBannerShown", useIsVoiceMissing());
   if (!isVisible) return null;
 
   return (
     <Notice
+      isOnPlayer={isOnPlayer}
       icon="volume-mute"
       title="No Cantonese voice on this phone"
       message="Install one to hear the lessons. It’s free and works offline."

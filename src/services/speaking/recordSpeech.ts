@@ -12,7 +12,10 @@ export const RECORDINGS_DIRECTORY = "recordings";
 
 type RecordingDependencies = { recognizer: Recognizer; files: FileStore };
 
-export type RecordingRequest = Omit<RecognitionOptions, "recordingPath">;
+export type RecordingRequest = Omit<RecognitionOptions, "recordingPath"> & {
+  /** Called once when `stopSignal` or the time limit stops the recording, before its outcome. */
+  onStop(): void;
+};
 
 export type RecordingOutcome =
   | {
@@ -26,9 +29,10 @@ export type RecordingOutcome =
 /** Records one attempt of at most `MAX_RECORDING_MS`. Never rejects. */
 export async function recordSpeech(
   { recognizer, files }: RecordingDependencies,
-  { stopSignal, ...options }: RecordingRequest,
+  { stopSignal, onStop, ...options }: RecordingRequest,
 ): Promise<RecordingOutcome> {
   const stopController = new AbortController();
+  stopController.signal.addEventListener("abort", onStop);
   const stopRecording = (): void => stopController.abort();
   const capTimer = setTimeout(stopRecording, MAX_RECORDING_MS);
   if (stopSignal.aborted) stopRecording();

@@ -26,6 +26,7 @@ function startRecording(overrides = {}) {
       stopSignal: stopController.signal,
       onTranscript: jest.fn(),
       onLevel: jest.fn(),
+      onStop: jest.fn(),
       ...overrides,
     },
   );

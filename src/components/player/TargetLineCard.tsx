@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import type { ReaderLine } from "@/src/domain/content/expressions";
+import { countCodePoints } from "@/src/domain/input/limitText";
+import { useLayout } from "@/src/hooks/useLayout";
+import { getHeadwordFontSize } from "@/src/theme/typography";
+
+import { SpokenLineCard } from "./SpokenLineCard";
+
+/** The learner cannot scroll while holding the record button, so more of the line has to fit. */
+const COMPACT_SIZE_RATIO = 0.62;
+
+/** The line that the learner is asked to say. Key it by line. */
+export function TargetLineCard({ line }: { line: ReaderLine }): ReactNode {
+  const { isCompact } = useLayout();
+  const fullSize = getHeadwordFontSize(countCodePoints(line.hanzi));
+  return (
+    <SpokenLineCard
+      isCentered
+      line={line}
+      hanziSize={isCompact ? fullSize * COMPACT_SIZE_RATIO : fullSize}
+      style={isCompact ? styles.compactCard : styles.card}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 16, paddingVertical: 20 },
+  compactCard: { padding: 10 },
+});

@@ -1,0 +1,121 @@
+import { type ReactNode, useState } from "react";
+
+import { PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { AttemptBody } from "@/src/components/speaking/AttemptBody";
+import { AttemptFeedback } from "@/src/components/speaking/AttemptFeedback";
+import { LiveSpeech } from "@/src/components/speaking/LiveSpeech";
+import { UnsavedAttemptsNotice } from "@/src/components/speaking/SpeakingNotices";
+import type { Segment } from "@/src/domain/content/types";
+import type { LineResult, RolePlaySession } from "@/src/domain/role-play/rolePlaySession";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
+
+import { EnglishPromptBubble, LineBubble } from "./LineBubble";
+import { ScoredTurnControls } from "./ScoredTurnControls";
+import { PartnerTurnControls, UnscoredTurnControls } from "./TurnControls";
+import { UnscoredReasonRow } from "./UnscoredReasonRow";
+import type { UnscoredReason } from "./useUnscoredReason";
+
+type Props = {
+  session: RolePlaySession;
+  isEnglishOnly: boolean;
+  recorder: AttemptRecorder;
+  unscoredReason: UnscoredReason | null;
+  onResult(line: Segment, result: LineResult): void;
+  onTurnComplete(line: Segment): void;
+};
+
+function getCaption({ role, results, turns, turnIndex }: RolePlaySession, line: Segment): string {
+  if (line.speaker !== role) return `Speaker ${line.speaker}`;
+  if (line === turns[turnIndex]) return "Your turn";
+  const result = results[line.id];
+  if (result === undefined) return "You";
+  return result === "skipped" ? "You · skipped" : `You · scored ${result}`;
+}
+
+export function Conversation({
+  session,
+  isEnglishOnly,
+  recorder,
+  unscoredReason,
+  onResult,
+  onTurnComplete,
+}: Props): ReactNode {
+  const { role, turns, turnIndex } = session;
+  const { outcome, liveSpeech, isChecking, saving } = recorder;
+  const [revealedLine, setRevealedLine] = useState<Segment | null>(null);
+  const line = turns[turnIndex];
+  const isLearnerTurn = line.speaker === role;
+  const isLineHidden = isLearnerTurn && isEnglishOnly && revealedLine !== line;
+  useAnnouncement(isLearnerTurn ? `Your turn: ${line.english}` : null);
+
+  const revealLine = (): void => setRevealedLine(line);
+
+  function handleResult(result: LineResult): void {
+    revealLine();
+    onResult(line, result);
+  }
+
+  function handleComplete(): void {
+    recorder.clearOutcome();
+    onTurnComplete(line);
+  }
+
+  function renderBubble(turn: Segment): ReactNode {
+    const caption = getCaption(session, turn);
+    return (
+      <LineBubble key={turn.id} line={turn} caption={caption} isLearner={turn.speaker === role} />
+    );
+  }
+
+  // Each turn has its own key, because unmounting its controls stops the audio that they started.
+  function renderControls(): ReactNode {
+    const turnProps = { line, onComplete: handleComplete };
+    if (!isLearnerTurn) return <PartnerTurnControls key={line.id} {...turnProps} />;
+    return unscoredReason ? (
+      <UnscoredTurnControls
+        key={line.id}
+        {...turnProps}
+        isLineHidden={isLineHidden}
+        onReveal={revealLine}
+      />
+    ) : (
+      <ScoredTurnControls
+        key={line.id}
+        {...turnProps}
+        recorder={recorder}
+        onResult={handleResult}
+      />
+    );
+  }
+
+  return (
+    <>
+      <AttemptBody
+        lineIndex={turnIndex}
+        previousLines={turns.slice(0, turnIndex).map(renderBubble)}
+        currentLine={
+          isLineHidden ? (
+            <EnglishPromptBubble line={line} onReveal={revealLine} />
+          ) : (
+            renderBubble(line)
+          )
+        }
+        feedback={
+          outcome && (
+            <>
+              <UnsavedAttemptsNotice saving={saving} />
+              <AttemptFeedback outcome={outcome} />
+            </>
+          )
+        }
+        visibleSection={outcome ? "feedback" : "line"}
+      />
+      {liveSpeech && <LiveSpeech isSmall store={liveSpeech} isChecking={isChecking} />}
+      <PlayerFooter>
+        {unscoredReason && <UnscoredReasonRow {...unscoredReason} />}
+        {renderControls()}
+      </PlayerFooter>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from "react";
+
+import { ItemFallback } from "@/src/components/item-detail/ItemFallback";
+import type { RootScreenProps } from "@/src/components/navigation/routes";
+import { PlayerScreen } from "@/src/components/player/PlayerScreen";
+import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
+import type { ContentItem } from "@/src/domain/content/types";
+import {
+  completeTurn,
+  createSession,
+  recordResult,
+  type RolePlaySession,
+  startWeakLineRound,
+} from "@/src/domain/role-play/rolePlaySession";
+import { useAttemptRecorder } from "@/src/hooks/useAttemptRecorder";
+import { useItem } from "@/src/hooks/useContent";
+import { usePermission } from "@/src/hooks/usePermission";
+import { useServices } from "@/src/hooks/useServices";
+
+import { Conversation } from "./Conversation";
+import { type RolePlayOptions, RolePlaySetup } from "./RolePlaySetup";
+import { RolePlaySummary } from "./RolePlaySummary";
+import { useUnscoredReason } from "./useUnscoredReason";
+
+function RolePlay({ item }: { item: ContentItem }): ReactNode {
+  const recorder = useAttemptRecorder();
+  const permission = usePermission(useServices().platform.recognizer);
+  const unscoredReason = useUnscoredReason(recorder, permission);
+  const [options, setOptions] = useState<RolePlayOptions>({ role: "B", isEnglishOnly: false });
+  const [session, setSession] = useState<RolePlaySession | null>(null);
+  const needsPermission = permission.status === "undetermined" && !recorder.blockingFailure;
+
+  async function startSession(): Promise<void> {
+    if (needsPermission) await permission.requestPermission();
+    setSession(createSession(item.segments, options.role));
+  }
+
+  function updateSession(update: (current: RolePlaySession) => RolePlaySession): void {
+    setSession((current) => current && update(current));
+  }
+
+  if (!session) {
+    return (
+      <PlayerScreen title="Role-play">
+        <RolePlaySetup
+          item={item}
+          options={options}
+          needsPermission={needsPermission}
+          mayUseRecognizer={!recorder.blockingFailure}
+          onChangeOptions={setOptions}
+          onStart={startSession}
+        />
+      </PlayerScreen>
+    );
+  }
+
+  return (
+    <PlayerScreen title={item.english} progress={session.turnIndex / session.turns.length}>
+      {session.turnIndex < session.turns.length ? (
+        <Conversation
+          session={session}
+          isEnglishOnly={options.isEnglishOnly}
+          recorder={recorder}
+          unscoredReason={unscoredReason}
+          onResult={(line, result) =>
+            updateSession((current) => recordResult(current, line, result))
+          }
+          onTurnComplete={(line) => updateSession((current) => completeTurn(current, line))}
+        />
+      ) : (
+        <RolePlaySummary
+          session={session}
+          saving={recorder.saving}
+          onPractiseWeakLines={() => updateSession(startWeakLineRound)}
+          onPlayAgain={() => setSession(null)}
+        />
+      )}
+    </PlayerScreen>
+  );
+}
+
+export function RolePlayScreen({ route }: RootScreenProps<"RolePlay">): ReactNode {
+  const itemQuery = useItem(route.params.itemId);
+  return (
+    <CategoryTheme category="dialogue">
+      {itemQuery.data ? (
+        <RolePlay item={itemQuery.data} />
+      ) : (
+        <ItemFallback query={itemQuery} navigationButton="back" />
+      )}
+    </CategoryTheme>
+  );
+}

@@ -1,0 +1,103 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { getPermissionExplanations } from "@/src/components/player/PermissionGate";
+import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { NetworkUseNotice } from "@/src/components/speaking/SpeakingNotices";
+import { Hanzi } from "@/src/components/text/Hanzi";
+import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
+import { Notice } from "@/src/components/ui/Notice";
+import { SectionTitle } from "@/src/components/ui/SectionTitle";
+import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
+import { Text } from "@/src/components/ui/Text";
+import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
+import { type ContentItem, DIALOGUE_ROLES, type DialogueRole } from "@/src/domain/content/types";
+import { useLayout } from "@/src/hooks/useLayout";
+import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+
+import { RoleOption } from "./RoleOption";
+
+export type RolePlayOptions = { role: DialogueRole; isEnglishOnly: boolean };
+
+const DISPLAY_CHOICES = [
+  { value: false, label: "In full" },
+  { value: true, label: "English only" },
+];
+
+type Props = {
+  item: ContentItem;
+  options: RolePlayOptions;
+  /** True when starting will show the system's permission prompt. */
+  needsPermission: boolean;
+  mayUseRecognizer: boolean;
+  onChangeOptions(options: RolePlayOptions): void;
+  onStart(): void;
+};
+
+export function RolePlaySetup({
+  item,
+  options,
+  needsPermission,
+  mayUseRecognizer,
+  onChangeOptions,
+  onStart,
+}: Props): ReactNode {
+  const { isCompact } = useLayout();
+  const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", mayUseRecognizer);
+
+  function handleStart(): void {
+    if (networkNotice.isVisible) networkNotice.dismissNotice();
+    onStart();
+  }
+
+  return (
+    <>
+      <PlayerBody>
+        <NetworkUseNotice {...networkNotice} />
+        <VoiceBanner isOnPlayer />
+        <View accessible role="heading" style={styles.title}>
+          <Hanzi size={isCompact ? 20 : 38} color="onPlayer" isCentered>
+            {item.title}
+          </Hanzi>
+          <Text variant={isCompact ? "smallStrong" : "heading"} color="onPlayer" isCentered>
+            {item.english}
+          </Text>
+        </View>
+        <Card style={styles.card}>
+          <SectionTitle>Choose your part</SectionTitle>
+          <View role="radiogroup" aria-label="Your part" style={styles.roles}>
+            {DIALOGUE_ROLES.map((role) => (
+              <RoleOption
+                key={role}
+                role={role}
+                lines={item.segments.filter((segment) => segment.speaker === role)}
+                isSelected={role === options.role}
+                onSelect={() => onChangeOptions({ ...options, role })}
+              />
+            ))}
+          </View>
+          <SectionTitle>Show your lines</SectionTitle>
+          <SegmentedControl
+            label="Show your lines"
+            choices={DISPLAY_CHOICES}
+            selectedValue={options.isEnglishOnly}
+            onSelect={(isEnglishOnly) => onChangeOptions({ ...options, isEnglishOnly })}
+          />
+        </Card>
+        {needsPermission && (
+          <Notice isOnPlayer {...getPermissionExplanations("recognizer").undetermined} />
+        )}
+      </PlayerBody>
+      <PlayerFooter>
+        <Button variant="playerPrimary" label="Start" onPress={handleStart} />
+      </PlayerFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexGrow: 1, justifyContent: "center" },
+  card: { gap: 12, padding: 16, paddingTop: 8 },
+  roles: { gap: 8 },
+});

@@ -1,0 +1,83 @@
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
+import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { PlayerBody } from "@/src/components/player/PlayerScreen";
+
+const SCROLL_MARGIN = 8;
+
+type Section = "line" | "feedback";
+
+type Props = {
+  /** Changes with the current line. */
+  lineIndex: number;
+  previousLines?: ReactNode;
+  currentLine: ReactNode;
+  feedback: ReactNode;
+  /** The section to scroll to when they do not all fit. */
+  visibleSection: Section;
+};
+
+/** A PlayerBody that keeps one section in view, until the learner scrolls elsewhere. */
+export function AttemptBody({
+  lineIndex,
+  previousLines,
+  currentLine,
+  feedback,
+  visibleSection,
+}: Props): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef({ line: 0, feedback: 0 });
+  const hasDraggedRef = useRef(false);
+
+  function scrollToSection(): void {
+    if (hasDraggedRef.current) return;
+    const y = Math.max(0, offsetsRef.current[visibleSection] - SCROLL_MARGIN);
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
+
+  function handleSectionLayout(section: Section, { nativeEvent }: LayoutChangeEvent): void {
+    offsetsRef.current[section] = nativeEvent.layout.y;
+    scrollToSection();
+  }
+
+  const resumeScrolling = useEffectEvent(() => {
+    hasDraggedRef.current = false;
+    scrollToSection();
+  });
+  useEffect(() => resumeScrolling(), [lineIndex, visibleSection]);
+
+  return (
+    <PlayerBody
+      ref={scrollViewRef}
+      onLayout={scrollToSection}
+      onScrollBeginDrag={() => {
+        hasDraggedRef.current = true;
+      }}
+    >
+      {previousLines}
+      <View
+        key={`line-${lineIndex}`}
+        style={styles.section}
+        onLayout={(event) => handleSectionLayout("line", event)}
+      >
+        {currentLine}
+      </View>
+      {feedback ? (
+        <View
+          key={`feedback-${lineIndex}`}
+          style={[styles.section, styles.feedback]}
+          onLayout={(event) => handleSectionLayout("feedback", event)}
+        >
+          {feedback}
+        </View>
+      ) : null}
+    </PlayerBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 12 },
+  feedback: { flexGrow: 1 },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { TargetLineCard } from "@/src/components/player/TargetLineCard";
+import { Text } from "@/src/components/ui/Text";
+import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
+import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
+import { useLayout } from "@/src/hooks/useLayout";
+import type { OfflineModel } from "@/src/hooks/useOfflineModel";
+import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+
+import { AttemptBody } from "./AttemptBody";
+import { AttemptControls } from "./AttemptControls";
+import { AttemptFeedback } from "./AttemptFeedback";
+import { LiveSpeech } from "./LiveSpeech";
+import { NetworkUseNotice, OfflineModelNotice, UnsavedAttemptsNotice } from "./SpeakingNotices";
+
+/** Below this window height per unit of text scale, the large live panel would cover a long line. */
+const MIN_LARGE_PANEL_WINDOW_HEIGHT = 720;
+
+type Props = {
+  line: ReaderLine;
+  lineIndex: number;
+  recorder: AttemptRecorder;
+  offlineModel: OfflineModel;
+  advanceButton: ReactNode;
+};
+
+export function LinePractice({
+  line,
+  lineIndex,
+  recorder,
+  offlineModel,
+  advanceButton,
+}: Props): ReactNode {
+  const { liveSpeech, isChecking, outcome, saving, startRecording } = recorder;
+  const scaledHeight = useWindowDimensions().height / useLayout().totalTextScale;
+  const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", true);
+
+  function handleStart(): void {
+    networkNotice.dismissNotice();
+    void startRecording(line);
+  }
+
+  const feedback = (
+    <>
+      <UnsavedAttemptsNotice saving={saving} />
+      {outcome ? (
+        <AttemptFeedback outcome={outcome} />
+      ) : (
+        <>
+          <VoiceBanner isOnPlayer />
+          <OfflineModelNotice model={offlineModel} />
+          <View style={styles.prompt}>
+            <Text color="onPlayer" isCentered hasLimitedScale>
+              Say it aloud to see how close you are.
+            </Text>
+          </View>
+        </>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <AttemptBody
+        lineIndex={lineIndex}
+        currentLine={
+          <>
+            <NetworkUseNotice {...networkNotice} />
+            <TargetLineCard line={line} />
+          </>
+        }
+        feedback={!liveSpeech && feedback}
+        visibleSection={outcome ? "feedback" : "line"}
+      />
+      {liveSpeech && (
+        <LiveSpeech
+          store={liveSpeech}
+          isChecking={isChecking}
+          isSmall={scaledHeight < MIN_LARGE_PANEL_WINDOW_HEIGHT}
+        />
+      )}
+      <PlayerFooter>
+        {!liveSpeech && advanceButton}
+        <AttemptControls line={line} recorder={recorder} onStart={handleStart} />
+      </PlayerFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, justifyContent: "center" },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+
+import {
+  getPermissionExplanations,
+  OpenSettingsButton,
+} from "@/src/components/player/PermissionGate";
+import { PlayerMessage, type PlayerMessageProps } from "@/src/components/player/PlayerMessage";
+import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { Button } from "@/src/components/ui/Button";
+import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
+import type { OfflineModel } from "@/src/hooks/useOfflineModel";
+import type { BlockingFailure } from "@/src/hooks/useRecognizerStatus";
+
+import { OfflineModelNotice, UnsavedAttemptsNotice } from "./SpeakingNotices";
+
+const FAILURE_MESSAGES: Record<BlockingFailure, PlayerMessageProps> = {
+  unavailable: {
+    icon: "comment-slash",
+    title: "Speech recognition for Cantonese isn't available on this device",
+    message: "You can still record yourself, see your pitch and compare it with the model voice.",
+  },
+  offline: {
+    icon: "plane",
+    title: "You’re offline",
+    message:
+      "This device needs a connection to recognise Cantonese, so that attempt wasn’t saved. Record and compare works without one.",
+  },
+  permissionDenied: getPermissionExplanations("recognizer").denied,
+};
+
+type ButtonProps = { isPrimary?: boolean; onPress(): void };
+
+export function RecordAndCompareButton({ isPrimary = false, onPress }: ButtonProps): ReactNode {
+  return (
+    <Button
+      variant={isPrimary ? "playerPrimary" : "playerSecondary"}
+      label="Record and compare"
+      onPress={onPress}
+    />
+  );
+}
+
+type Props = {
+  failure: BlockingFailure;
+  recorder: AttemptRecorder;
+  offlineModel: OfflineModel;
+  onRecordAndCompare(): void;
+};
+
+export function RecognizerFailure({
+  failure,
+  recorder,
+  offlineModel,
+  onRecordAndCompare,
+}: Props): ReactNode {
+  const isDenied = failure === "permissionDenied";
+  return (
+    <>
+      <PlayerBody>
+        <PlayerMessage {...FAILURE_MESSAGES[failure]} />
+        <UnsavedAttemptsNotice saving={recorder.saving} />
+        {!isDenied && <OfflineModelNotice model={offlineModel} />}
+      </PlayerBody>
+      <PlayerFooter>
+        {isDenied && <OpenSettingsButton />}
+        <RecordAndCompareButton isPrimary={!isDenied} onPress={onRecordAndCompare} />
+        {failure === "offline" && (
+          <Button
+            variant="playerSecondary"
+            label="Try again"
+            onPress={recorder.clearBlockingFailure}
+          />
+        )}
+      </PlayerFooter>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useCallback, useEffect, useState } from "react";
+
+import { useAppStateChange } from "./useAppStateChange";
+import { useServices } from "./useServices";
+
+/** The failures that another attempt would repeat, and that therefore hide the record button. */
+export type BlockingFailure = "unavailable" | "offline" | "permissionDenied";
+
+type RecognizerStatus = {
+  blockingFailure: BlockingFailure | null;
+  setBlockingFailure(failure: BlockingFailure | null): void;
+};
+
+/** Resets on every return to the foreground, because the learner may have fixed the cause. */
+export function useRecognizerStatus(): RecognizerStatus {
+  const { recognizer } = useServices().platform;
+  const [blockingFailure, setBlockingFailure] = useState<BlockingFailure | null>(null);
+
+  const refreshStatus = useCallback(() => {
+    void recognizer
+      .isAvailable()
+      .then((isAvailable) => setBlockingFailure(isAvailable ? null : "unavailable"));
+  }, [recognizer]);
+
+  useEffect(refreshStatus, [refreshStatus]);
+  useAppStateChange((isActive) => {
+    if (isActive) refreshStatus();
+  });
+
+  return { blockingFailure, setBlockingFailure };
+}
