@@ -60,6 +60,7 @@ const CROSS_PLATFORM_DIRECTORIES = ["src/platform", "test/native", "test/accepta
 module.exports = {
   testTimeout: 60_000,
   watchman: false,
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     {
       ...sharedOptions,

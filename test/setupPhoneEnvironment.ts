@@ -1,5 +1,7 @@
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./fakes/bottomSheet"));
+
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,

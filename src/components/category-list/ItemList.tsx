@@ -88,8 +88,8 @@ export function ItemList({
 
   return (
     <List
-      // A new filter or query starts from the top.
-      key={JSON.stringify([filter, query])}
+      // Different results start from the top.
+      key={`${items[0].id}:${items.length}`}
       data={query ? items : insertKeyCharHeadings(items)}
       keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
       getItemType={(row) => typeof row}

@@ -26,6 +26,7 @@ export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactN
   return (
     <Screen title="Show large" navigationButton="close" background="surface">
       <ScrollView
+        testID="large-text-area"
         style={styles.area}
         contentContainerStyle={styles.areaContent}
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}

@@ -2,10 +2,14 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-function countCommonSuffix(first: string[], second: string[]): number {
-  let count = 0;
-  while (count < first.length && first.at(-1 - count) === second.at(-1 - count)) count++;
-  return count;
+/** Returns the old text that follows an insertion, or nothing if the edit was not an insertion. */
+function findTextAfterInsertion(previousText: string, editedText: string): string {
+  const previousCodePoints = Array.from(previousText);
+  const insertionIndex = Array.from(editedText).findIndex(
+    (codePoint, index) => codePoint !== previousCodePoints[index],
+  );
+  const suffix = previousCodePoints.slice(insertionIndex).join("");
+  return editedText.endsWith(suffix) ? suffix : "";
 }
 
 /**
@@ -18,10 +22,8 @@ export function limitEditedText(
   maxLength: number,
 ): string {
   const codePoints = Array.from(editedText);
-  const excessCount = codePoints.length - maxLength;
-  if (excessCount <= 0) return editedText;
+  if (codePoints.length <= maxLength) return editedText;
 
-  const suffixLength = countCommonSuffix(Array.from(previousText), codePoints);
-  codePoints.splice(Math.max(0, maxLength - suffixLength), excessCount);
-  return codePoints.join("");
+  const suffix = findTextAfterInsertion(previousText, editedText);
+  return codePoints.slice(0, maxLength - countCodePoints(suffix)).join("") + suffix;
 }

@@ -1,0 +1,9 @@
+import { runCommand } from "@/scripts/shared/runCommand";
+
+import { checkBundle } from "./checkBundle";
+import { checkPermissions } from "./checkPermissions";
+
+void runCommand(async () => {
+  const faults = [...checkPermissions(), ...checkBundle("android"), ...checkBundle("ios")];
+  if (faults.length > 0) throw new Error(faults.join("\n"));
+});

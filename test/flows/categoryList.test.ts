@@ -1,0 +1,127 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  advanceTime,
+  launchApp,
+  openCategory,
+  openItem,
+  pressControl,
+  searchFor,
+  sendEvent,
+  typeText,
+} from "@/test/support/appDriver";
+import { loadBuiltItem } from "@/test/support/builtContent";
+import { setWritesFailing } from "@/test/support/createTestPlatform";
+
+const getRows = () => screen.getAllByTestId("item-row");
+const getFirstStar = () => screen.getAllByLabelText(/^Favourite: /)[0];
+
+test("a list of 1,000 items mounts about a screenful of rows", async () => {
+  await launchApp();
+
+  await openCategory("Most-used words");
+
+  expect(screen.getByText("0 of 1,000 studied")).toBeOnTheScreen();
+  expect(getRows().length).toBeLessThan(25);
+});
+
+test("a step's chips switch between its categories", async () => {
+  const { title } = await loadBuiltItem({ category: "article" });
+  await launchApp();
+  await pressControl(/^Step 4/);
+
+  await pressControl("Articles");
+
+  expect(getRows()[0]).toHaveTextContent(title, { exact: false });
+});
+
+test("the level filter lists only that level", async () => {
+  await launchApp();
+  await openCategory("Dialogues");
+
+  await pressControl("Level 3");
+
+  getRows().forEach((row) => expect(row).toHaveAccessibleName(/level 3$/));
+});
+
+test("the topic filter starts the list at that topic's first item", async () => {
+  const { title } = await loadBuiltItem({ category: "sentence", topic: "allergies" });
+  await launchApp();
+  await openCategory("Sentences");
+
+  await pressControl("Allergies");
+
+  expect(getRows()[0]).toHaveTextContent(title, { exact: false });
+});
+
+test("phrases are grouped under their key character", async () => {
+  const { keyChar } = await loadBuiltItem({ category: "phrase" });
+  await launchApp();
+
+  await openCategory("Phrases");
+
+  expect(screen.getByLabelText(`Phrases with ${keyChar}`)).toBeOnTheScreen();
+});
+
+test("search waits for a pause in typing", async () => {
+  await launchApp();
+  await openCategory("Dialogues");
+
+  await typeText("Search Dialogues", "xylophone");
+  expect(screen.queryByText("No matches")).toBeNull();
+  await advanceTime(250);
+
+  expect(screen.getByText("No matches")).toBeOnTheScreen();
+});
+
+test("search says when its results are capped", async () => {
+  await launchApp();
+  await openCategory("Most-used words");
+
+  await searchFor("我");
+
+  expect(screen.getByText("First 200 results")).toBeOnTheScreen();
+});
+
+test("clearing the search lists every item again", async () => {
+  await launchApp();
+  await openCategory("Most-used words");
+  await searchFor("xylophone");
+
+  await pressControl("Clear search");
+
+  expect(screen.getByText("0 of 1,000 studied")).toBeOnTheScreen();
+});
+
+test("a studied item is checked in the list", async () => {
+  await launchApp();
+  await openItem("Dialogues");
+
+  await pressControl("Mark studied");
+  await pressControl("Back");
+
+  expect(getRows()[0]).toHaveAccessibleName(/studied$/);
+});
+
+test("a star that cannot be saved shows a message and stays unchecked", async () => {
+  const platform = await launchApp();
+  await openCategory("Dialogues");
+  await setWritesFailing(platform, true);
+
+  await sendEvent(getFirstStar(), "press");
+
+  expect(screen.getByText("Couldn’t update your favourites.")).toBeOnTheScreen();
+  expect(getFirstStar()).not.toBeChecked();
+});
+
+test("Retry saves a star that had failed", async () => {
+  const platform = await launchApp();
+  await openCategory("Dialogues");
+  await setWritesFailing(platform, true);
+  await sendEvent(getFirstStar(), "press");
+  await setWritesFailing(platform, false);
+
+  await pressControl("Retry");
+
+  expect(getFirstStar()).toBeChecked();
+});
