@@ -88,7 +88,8 @@ export async function openItem(categoryTitle: string, rowIndex = 0) {
 
 export async function openDrawerScreen(name: string) {
   await pressControl("Menu");
-  await sendEvent(screen.getByRole("menuitem", { name }), "press");
+  // The animated style that reveals the drawer does not update under Jest.
+  await sendEvent(screen.getByRole("menuitem", { name, includeHiddenElements: true }), "press");
 }
 
 export async function changeAppState(state: AppStateStatus) {

@@ -1,12 +1,16 @@
 import type { Scene } from "@/scripts/screenshots/Scene";
 
+import { ABOUT_SCENES } from "./about";
+import { FAVORITES_SCENES } from "./favorites";
 import { GUIDE_SCENES } from "./guide";
+import { HISTORY_SCENES } from "./history";
 import { HOME_SCENES } from "./home";
 import { LESSON_SCENES } from "./lessons";
 import { LISTEN_SCENES } from "./listen";
 import { REVIEW_SCENES } from "./review";
 import { ROLE_PLAY_SCENES } from "./rolePlay";
 import { SEARCH_SCENES } from "./search";
+import { SETTINGS_SCENES } from "./settings";
 import { SPEAKING_SCENES } from "./speaking";
 import { TONE_COACH_SCENES } from "./toneCoach";
 import { TONE_PRACTICE_SCENES } from "./tonePractice";
@@ -24,4 +28,8 @@ export const SCENES: Scene[] = [
   ...ROLE_PLAY_SCENES,
   ...SPEAKING_SCENES,
   ...TONE_PRACTICE_SCENES,
+  ...FAVORITES_SCENES,
+  ...HISTORY_SCENES,
+  ...SETTINGS_SCENES,
+  ...ABOUT_SCENES,
 ];
