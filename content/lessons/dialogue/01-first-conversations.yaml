@@ -30,8 +30,8 @@
       words: 多謝 ！ 我 識 少少 咋 。
       english: Thank you! I only know a little.
     - speaker: A
-      words: 慢慢 嚟 啦 。 下次 再 傾 ！
-      english: Take it slowly. Let's talk again soon!
+      words: 慢慢嚟 啦 。 下次 再 傾 ！
+      english: There's no rush. Let's talk again soon!
     - speaker: B
       words: 好 呀[aa3] ， 拜拜 ！
       english: I'd like that. Bye!
@@ -65,7 +65,7 @@
       words: 凍 定 熱 呀[aa3] ？ 凍 嘅 加 三 蚊 。
       english: Iced or hot? Iced is three dollars extra.
     - speaker: B
-      words: 凍 嘅 ， 少 甜 。 係咪 而家 畀 錢 呀[aa3] ？
+      words: 凍 嘅 ， 少甜 。 係咪 而家 畀 錢 呀[aa3] ？
       english: Iced, with less sugar. Do I pay now?
     - speaker: A
       words: 唔使 ， 食 完 先 去 門口 畀 。
@@ -228,13 +228,13 @@
       words: 請問 呢[ni1] 班 車 去 唔 去 旺角 㗎 ？
       english: Excuse me, does this train go to Mong Kok?
     - speaker: B
-      words: 唔 去 㗎 ， 你 要 轉[zyun3] 車 。
+      words: 唔 去 㗎 ， 你 要 轉車 。
       english: No, you'll have to change.
     - speaker: A
       words: 喺 邊個 站 轉[zyun3] 呀[aa3] ？
       english: Which station do I change at?
     - speaker: B
-      words: 搭 兩 個 站 ， 喺 金鐘 落 車 ， 再 轉[zyun3] 紅色 嗰 條 線 。
+      words: 搭 兩 個 站 ， 喺 金鐘 落車 ， 再 轉[zyun3] 紅色 嗰 條 線 。
       english: Go two stops, get off at Admiralty and change to the red line.
     - speaker: A
       words: 使唔使 行[haang4] 好 遠 㗎 ？
@@ -328,5 +328,5 @@
       words: 是但 啦 ， 我 咩 都 食 。
       english: Whatever you like. I eat anything.
     - speaker: B
-      words: 咁[gam2] 我 訂 位[wai2] 啦 ， 到時 見 ！
+      words: 咁[gam2] 我 訂位 啦 ， 到時 見 ！
       english: I'll book a table, then. See you there!

@@ -97,7 +97,7 @@
       words: 唔該 …… 有落 ……
       english: Excuse me... stopping, please...
     - speaker: B
-      words: 咁[gam3] 細 聲 ， 司機 點 聽 到[dou2] 呀[aa3] ？ 大聲 啲 ！
+      words: 咁[gam3] 細聲 ， 司機 點 聽 到[dou2] 呀[aa3] ？ 大聲 啲 ！
       english: How's the driver going to hear that? Louder!
     - speaker: A
       words: 唔該 ！ 前面 學校 有落 ！
@@ -255,10 +255,10 @@
       words: 好 呀[aa3] 。 仲有 ， 我 唔 食 得 辣 。
       english: Yes, please. And I can't eat anything spicy.
     - speaker: B
-      words: 得 ， 唔 落 辣 。 喺度 食 定 拎 走 呀[aa3] ？
+      words: 得 ， 唔 落 辣 。 喺度 食 定 拎走 呀[aa3] ？
       english: Fine, no chilli. Eat in or take away?
     - speaker: A
-      words: 拎 走 ， 唔該 。 要 等 幾耐 呀[aa3] ？
+      words: 拎走 ， 唔該 。 要 等 幾耐 呀[aa3] ？
       english: Take away, please. How long will it be?
     - speaker: B
       words: 五 分鐘 就 得 ， 你 坐 一陣 先 。
@@ -272,7 +272,7 @@
   note: "For places, say the landmark first and the position after it: 公園後面 is \"behind the park\"."
   segments:
     - speaker: A
-      words: 伯伯 ， 唔好意思 ， 我 蕩失路 。 你 知 唔 知 呢[ni1] 間 酒店 喺 邊 呀[aa3] ？
+      words: 伯伯 ， 唔好意思 ， 我 蕩失路 呀[aa3] 。 你 知 唔 知 呢[ni1] 間 酒店 喺 邊 呀[aa3] ？
       english: Excuse me, sir, I'm lost. Do you know where this hotel is?
     - speaker: B
       words: 等 我 睇 下[haa5] 。 哎呀 ， 你 行[haang4] 錯 路 喇 。
@@ -319,7 +319,7 @@
       words: 慢 船 要 差唔多 一 個 鐘 ， 快 船 四 十 分鐘 ， 不過 貴 啲 。
       english: The slow one takes nearly an hour. The fast one takes forty minutes but costs more.
     - speaker: A
-      words: 我 唔 趕 時間 。 慢 船 有冇 得 坐 出面 㗎 ？
+      words: 我 唔 趕時間 。 慢 船 有冇 得 坐 出面 㗎 ？
       english: I'm in no hurry. Can you sit outside on the slow one?
     - speaker: B
       words: 有 ， 喺 上面 ， 要 加 少少 錢 。

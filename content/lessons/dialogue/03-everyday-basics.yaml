@@ -130,7 +130,7 @@
       english: It's tiring at times, but they're very sweet. Is your job busy?
     - speaker: B
       words: 好 忙 ， 日日 都 八 點 先 放工 。
-      english: Very. I don't finish until eight every day.
+      english: Very. I never finish before eight.
     - speaker: A
       words: 咁[gam3] 夜 ！ 我 五 點 就 走 得 喇 。
       english: That late! I can leave at five.
@@ -176,7 +176,7 @@
       words: 凍 咖啡 吖 ， 唔該 。 今晚 我 請[ceng2] 食飯 ！
       english: An iced coffee, please. Dinner's on me tonight!
     - speaker: A
-      words: 咁[gam2] 你 慢慢 嚟 啦 ， 我 喺 門口 等 你 。
+      words: 咁[gam2] 你 慢慢嚟 啦 ， 我 喺 門口 等 你 。
       english: In that case, take your time. I'll wait at the entrance.
 
 - id: dialogue-days-off

@@ -71,7 +71,7 @@
       words: 兩 樣[joeng6] 都 要 ， 唔該 分開 裝 。
       english: Both, please, packed separately.
     - speaker: B
-      words: 夾埋 二 百 蚊 。 返去 趁 熱 食 呀[aa3] ！
+      words: 夾埋 二 百 蚊 。 返去 趁熱 食 呀[aa3] ！
       english: Two hundred altogether. Eat it while it's hot!
 
 - id: dialogue-at-the-hairdressers
@@ -94,7 +94,7 @@
       words: 好 呀[aa3] 。 前面 遮住 隻 眼 ， 都 剪 埋 佢 吖 。
       english: Yes, please. The front gets in my eyes, so cut that too.
     - speaker: A
-      words: 有冇 諗 過 電髮 或者 染髮 呀[aa3] ？ 今 個 月 做 緊 八 折 。
+      words: 有冇 諗 過 電髮 或者 染髮 呀[aa3] ？ 今個 月 做 緊 八 折 。
       english: Have you thought about a perm or a colour? It's twenty per cent off this month.
     - speaker: B
       words: 唔使 喇 ， 我 好 懶 打理 㗎 。
@@ -214,7 +214,7 @@
       words: 呢[ni1] 對 係 七 折 嘅 特價 貨 ， 冇得 退 ， 不過 可以 換 過 對 新 嘅 。
       english: These were on offer at thirty per cent off, so there's no refund, but you can have a new pair.
     - speaker: A
-      words: 我 驚 同 一 款 又 係 咁[gam2] 喎 。 換 第二 款 得 唔 得 ？
+      words: 我 驚 同一 款 又 係 咁[gam2] 喎 。 換 第二 款 得 唔 得 ？
       english: I'm worried the same style will do it again. Can I swap them for another?
     - speaker: B
       words: 得 ， 補 返 個 差價 就 可以 。 你 着[zoek3] 幾 號 㗎 ？
@@ -249,7 +249,7 @@
       words: 閂 咗 喇 。 你 最 快 幾時 上[soeng5] 到[dou2] 嚟 呀[aa3] ？
       english: It's off. How soon can you come up?
     - speaker: B
-      words: 我 手頭 上[soeng6] 仲 有 單 嘢 ， 晏晝 三 點 左右 啦 。
+      words: 我 手頭 上[soeng6] 仲有 單 嘢 ， 晏晝 三 點 左右 啦 。
       english: I've still got a job on, so about three this afternoon.
     - speaker: A
       words: 大概 要 幾多 錢 呀[aa3] ？
@@ -258,7 +258,7 @@
       words: 如果 淨係 換 零件 ， 連工包料 六 百 。 成[seng4] 條 生鏽 就 要 另外 報價 。
       english: If it's just a new part, six hundred all in. If the whole pipe's rusted, I'll have to quote separately.
     - speaker: A
-      words: 好 ， 我 將 個 地址 發 畀 你 。 到[dou3] 咗 同 看更 講 聲 就 得 。
+      words: 好 ， 我 一陣 傳 個 地址 畀 你 。 到[dou3] 咗 同 看更 講 聲 就 得 。
       english: Fine, I'll send you the address. Just tell the caretaker when you arrive.
     - speaker: B
       words: 得 。 你 千祈 唔好 自己 拆 呀[aa3] ！
@@ -424,7 +424,7 @@
   note: 就到 means "nearly there", and hikers say it however far is left. 頂唔順 says that you can't take any more.
   segments:
     - speaker: A
-      words: 仲 有 幾 遠 呀[aa3] ？ 我 對 腳 開始 軟 喇 。
+      words: 仲有 幾 遠 呀[aa3] ？ 我 對 腳 開始 軟 喇 。
       english: How much further? My legs are turning to jelly.
     - speaker: B
       words: 就 到[dou3] 㗎 喇 ， 上[soeng5] 埋 呢[ni1] 段 樓梯 就 係 山頂 。
@@ -439,7 +439,7 @@
       words: 早知 咁[gam3] 曬 ， 我 就 搽 多 啲 防曬 ， 再 戴 頂[deng2] 帽 啦 。
       english: If I'd known the sun was this strong, I'd have put on more sunscreen and worn a hat.
     - speaker: B
-      words: 你 擰轉 頭 睇 下[haa5] ， 下面 就 係 石澳 喇 。
+      words: 你 擰轉頭 睇 下[haa5] ， 下面 就 係 石澳 喇 。
       english: Turn round and look. That's Shek O down there.
     - speaker: A
       words: 嘩 ， 個 風景 靚 到[dou3] 好似 明信片 咁[gam2] ！ 估唔到 離 市區 咁[gam3] 近 。

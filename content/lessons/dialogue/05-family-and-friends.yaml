@@ -56,8 +56,8 @@
       words: 咁[gam2] 你 嘅 細佬 係咪 叫 叔叔 呀[aa3] ？
       english: So is your younger brother suk1 suk1?
     - speaker: B
-      words: 唔 係 ， 我 嘅 兄弟 你 要 叫 舅父 ， 佢 太太 係 舅母 。
-      english: No, you call my brothers kau5 fu2, and his wife is kau5 mou5.
+      words: 唔 係 ， 我 嘅 兄弟 你 要 叫 舅父 ， 舅父 嘅 太太 就 叫 舅母 。
+      english: No, you call my brothers kau5 fu2, and their wives kau5 mou5.
     - speaker: A
       words: 戴 眼鏡 ， 成日 搣 我 塊 面 嗰個 呢[ne1] ？
       english: What about the one with glasses who always pinches my cheeks?
@@ -167,7 +167,7 @@
       words: 邊 有 食譜 㗎 。 啲 豬骨 要 出水 先 ， 再 同 啲 材料 一齊 落 煲 。
       english: There's no recipe. Blanch the pork bones first, then put them in the pot with everything else.
     - speaker: A
-      words: 除咗 蘿蔔 ， 仲 有 咩 材料 呀[aa3] ？
+      words: 除咗 蘿蔔 ， 仲有 咩 材料 呀[aa3] ？
       english: What else goes in, apart from the carrot and radish?
     - speaker: B
       words: 粟米 、 蜜棗 ， 同 一 塊 陳皮 。
@@ -316,7 +316,7 @@
       words: 咦 ， 你 係咪 阿欣 呀[aa3] ？ 好耐 冇 見 ！
       english: Hey, is that Yan? Long time no see!
     - speaker: B
-      words: 阿明 ！ 咁[gam3] 啱 嘅[ge2] ？ 你 留 咗 鬚 ， 我 差啲 認 唔 出 你 。
+      words: 阿明 ！ 咁啱 嘅[ge2] ？ 你 留 咗 鬚 ， 我 差啲 認 唔 出 你 。
       english: Ming! Fancy meeting you! You've grown a beard. I almost didn't recognise you.
     - speaker: A
       words: 中學 畢業 到[dou3] 而家 ， 十 幾 年 喇 。 你 就 一啲 都 冇 變 。
@@ -337,7 +337,7 @@
       words: 有 個 群組 ， 我 加 你 入去 吖 。 我 趕 住 走 ， 得閒 飲茶 ！
       english: There's a group chat. I'll add you. I've got to dash. Let's have tea sometime!
     - speaker: A
-      words: 你 十 年 前 都 係 咁[gam2] 講 㗎 。 今 個 星期日 ， 得 唔 得 ？
+      words: 你 十 年 前 都 係 咁[gam2] 講 㗎 。 今個 星期日 ， 得 唔 得 ？
       english: That's what you said ten years ago. How about this Sunday?
     - speaker: B
       words: 好 ， 今次 一定 唔 甩底 ！
@@ -433,7 +433,7 @@
       words: 喂 ， 經理 ， 早晨 。 唔好意思 ， 我 今日 想 請[ceng2] 一 日 病假 。
       english: Hello, good morning. I'm sorry, but I need to take a day's sick leave.
     - speaker: B
-      words: 你 把 聲 沙 晒 喎 ， 冇 事 吖嘛 ？
+      words: 你 把 聲 沙 晒 喎 ， 冇事 吖嘛 ？
       english: You sound very hoarse. Are you all right?
     - speaker: A
       words: 尋晚 開始 發燒 ， 又 咳 又 流 鼻水 ， 成[seng4] 個 人 冇 晒 力 。
@@ -468,7 +468,7 @@
       words: 你 係 新 同事 呀[aa4] ？ 我 係 阿玲 ， 負責 帶 你 熟習 下[haa5] 環境 。
       english: You must be the new colleague. I'm Ling, and I'm to show you round.
     - speaker: B
-      words: 你好 ， 我 叫 阿傑 。 我 冇 乜 經驗 ， 請[cing2] 多多指教 。
+      words: 你好 ， 我 叫 阿傑 。 我 冇乜 經驗 ， 請[cing2] 多多指教 。
       english: Hello, I'm Kit. I haven't much experience, so I'll be glad of any advice.
     - speaker: A
       words: 唔使 咁[gam3] 拘謹 。 呢個 係 你 個 位[wai2] ， 出入 記得 拍 職員證 。

@@ -9,7 +9,7 @@
       words: 我 睇 過 你 份 履歷 。 可唔可以 講 下[haa5] 點解 想 離開 現時 嘅 崗位 ？
       english: I've read your CV. Could you tell me why you want to leave your present post?
     - speaker: B
-      words: 我 做 咗 五 年 市場 推廣 ， 學 到[dou2] 唔 少 ， 但係 公司 規模 有限 ， 晉升 空間 唔 大 。
+      words: 我 做 咗 五 年 市場 推廣 ， 學 到[dou2] 唔少 ， 但係 公司 規模 有限 ， 晉升 空間 唔 大 。
       english: I've learnt a lot in five years of marketing, but it's a small company with little room for promotion.
     - speaker: A
       words: 咁[gam2] 我哋 有 咩 吸引 你 呢[ne1] ？
@@ -126,7 +126,7 @@
   note: Bargaining in business leans on the relationship. 一分錢一分貨 defends a price, and 長做長有 promises steady orders in return for a lower one.
   segments:
     - speaker: A
-      words: 李 廠長 ， 啲 樣辦 手工 冇得彈 ， 不過 個 單價 比 舊年 貴 咗 唔 少 喎 。
+      words: 李 廠長 ， 啲 樣辦 手工 冇得彈 ， 不過 個 單價 比 舊年 貴 咗 唔少 喎 。
       english: Mr Lee, the workmanship on the samples is faultless, but the unit price is well up on last year.
     - speaker: B
       words: 冇 辦法 ， 原料 同 運輸 成本 都 升 咗 。 一分錢一分貨 吖嘛 。

@@ -53,7 +53,7 @@
       words: 人生 係 馬拉松 ， 唔 係 短跑 。 太 早 催谷 ， 反而 扼殺 咗 佢 嘅 好奇心 。
       english: Life's a marathon, not a sprint. Push her too early and you'll only kill her curiosity.
     - speaker: A
-      words: 道理 我 都 識 講 。 不過 唔 畀 佢 接觸 ， 又 點 知 佢 有 咩 天份 呢[ne1] ？
+      words: 道理 我 都 識 講 。 不過 唔 畀 佢 接觸 ， 又 點 知 佢 有 咩 天分 呢[ne1] ？
       english: I know the theory. But if she never tries things, how will we know where her talents lie?
     - speaker: B
       words: 接觸 同 強迫 係 兩回事 。 小朋友 都 需要 發吽哣 ， 先 培養 到[dou2] 想像力 。
@@ -65,7 +65,7 @@
       words: 童年 得 一 次 咋 。 你 有冇 問 過 佢 自己 最 享受 邊 樣[joeng6] ？
       english: She only gets one childhood. Have you asked her what she enjoys most?
     - speaker: A
-      words: 問 過 。 佢 話[waa6] 最 鍾意 上堂 之間 搭 車 嗰陣 ， 因為 可以 挨 住 我 。
+      words: 問 過 。 佢 話[waa6] 最 鍾意 搭 車 去 上堂 嗰陣 ， 因為 可以 挨 住 我 。
       english: I have. She said the rides between lessons, because she can snuggle up to me.
     - speaker: B
       words: 咁[gam2] 答案 咪[mai6] 好 明顯 囉 。
@@ -100,7 +100,7 @@
       words: 呢[ni1] 點 我 同意 。 我 只係 擔心 下[haa6] 一 代 唔 重視 自己 嘅 母語 。
       english: I agree with that. I just worry that the next generation won't value its mother tongue.
     - speaker: B
-      words: 一 開口 就 畀 人 批評 ， 佢哋 仲 唔 想 講 。 有 人 講 ， 先 有得 傳承 。
+      words: 一 開口 就 畀 人 批評 ， 佢哋 就 更加 唔 想 講 。 有 人 講 ， 先 有得 傳承 。
       english: If they're criticised whenever they open their mouths, they'll want to speak it even less. It only gets passed on if people use it.
     - speaker: A
       words: 好 ， 算 你 有 道理 。 以後 我 多 啲 鼓勵 ， 少 啲 挑剔 啦 。
@@ -123,8 +123,8 @@
       words: 唔 關 生意 事 ， 係 成[seng4] 區 要 重建 。 再 咁[gam2] 落去 ， 周圍 都 係 千篇一律 嘅 連鎖店 。
       english: It's not about trade. The whole area's being redeveloped. At this rate there'll be nothing but identical chain shops.
     - speaker: B
-      words: 不過 樓上 啲 唐樓 日久失修 ， 長者 日日 爬 七 層 樓梯 ， 佢哋 恨 搬 好耐 喇 。
-      english: But the tenements above are falling apart. The elderly residents climb seven floors a day and have been longing to move.
+      words: 不過 嗰度 啲 唐樓 日久失修 ， 長者 日日 爬 七 層 樓梯 ， 佢哋 恨 搬 好耐 喇 。
+      english: But the tenements there are falling apart. The elderly residents climb seven floors a day and have been longing to move.
     - speaker: A
       words: 我 唔 係 反對 發展 ， 但係 點解 唔 可以 翻新 ， 保留 返 個 社區 呢[ne1] ？
       english: I'm not against development, but why not renovate and keep the community together?
@@ -187,7 +187,7 @@
   note: 孝順, devotion to one's parents, weighs heavily in decisions like this. 老人院 is the everyday word for a care home and 安老院 the polite one.
   segments:
     - speaker: A
-      words: 阿哥 ， 爸爸 今 個 月 第二 次 唔記得 熄 火 。 醫生 評估 過 ， 話[waa6] 係 早期 腦退化 。
+      words: 阿哥 ， 爸爸 今個 月 第二 次 唔記得 熄火 。 醫生 評估 過 ， 話[waa6] 係 早期 腦退化 。
       english: Dad's left the cooker on for the second time this month. The doctor's assessed him and says it's early dementia.
     - speaker: B
       words: 我 都 有 心理 準備 。 佢 唔 適合 再 獨居 ， 係咪 時候 物色 間 安老院 呢[ne1] ？

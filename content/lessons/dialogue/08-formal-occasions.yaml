@@ -47,7 +47,7 @@
       words: 陳 太[taai2] ， 我 係 陳 老師 以前 嘅 學生 。 請[cing2] 你 節哀順變 。
       english: Mrs Chan, I'm a former pupil of your husband's. Please accept my condolences.
     - speaker: B
-      words: 有心 。 佢 退休 咁[gam3] 多 年 ， 估唔到 仲 有 咁[gam3] 多 學生 嚟 送 佢 最後 一 程 。
+      words: 有心 。 佢 退休 咁[gam3] 多 年 ， 估唔到 仲有 咁[gam3] 多 學生 嚟 送 佢 最後 一 程 。
       english: That's kind of you. He retired so long ago that I never expected so many pupils to come and pay their last respects.
     - speaker: A
       words: 收 到[dou2] 佢 過身 嘅 消息 ， 大家 都 好 難過 。
@@ -97,7 +97,7 @@
       words: 你 仲 咁[gam3] 精靈 ， 行路 快 過 我 。 有 咩 養生 秘訣 可以 傳授 下[haa5] ？
       english: You're still so sprightly, and you walk faster than I do. Have you any secrets of good health to pass on?
     - speaker: B
-      words: 冇 乜 特別 ， 飲食 清淡 ， 知足常樂 ， 唔 啱 聽 嘅 就 詐諦 聽 唔 到[dou2] 。
+      words: 冇乜 特別 ， 飲食 清淡 ， 知足常樂 ， 唔 啱 聽 嘅 就 詐諦 聽 唔 到[dou2] 。
       english: Nothing special. Eat plainly, be content, and pretend not to hear what you don't like.
     - speaker: A
       words: 真係 金玉良言 。 趁 大家 都 喺度 ， 你 有冇 咩 心願 呀[aa3] ？
@@ -129,8 +129,8 @@
       words: 你 二 十 年 嚟 風雨不改 ， 為[wai6] 獨居 長者 送 飯 。 係 乜嘢 令 你 堅持 到[dou3] 今日 ？
       english: For twenty years, rain or shine, you've delivered meals to elderly people living alone. What has kept you going?
     - speaker: B
-      words: 起初 我 以為 自己 係 付出 ， 後來 先 體會 到[dou2] ， 我 嘅 收穫 遠遠 更 多 。
-      english: At first I thought I was the one giving. Later I came to see that I was receiving far more.
+      words: 起初 我 以為 係 我 幫 人 ， 後來 先 體會 到[dou2] ， 我 嘅 收穫 遠遠 多 過 付出 。
+      english: At first I thought I was the one helping. Later I came to see that I was receiving far more than I gave.
     - speaker: A
       words: 當中 有冇 一 段 特別 難忘 嘅 經歷 ， 可以 同 在座 各位 分享 ？
       english: Is there one especially memorable experience that you could share with us?

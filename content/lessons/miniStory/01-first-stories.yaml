@@ -27,7 +27,7 @@
       english: My big sister has a cat.
     - words: 佢 用 五 百 蚊 買 咗 張 床 畀 隻 貓 。
       english: She spent five hundred dollars on a bed for it.
-    - words: 張 床 又 大 又 靚 ， 仲 有 個 紙 盒[hap2] 添 。
+    - words: 張 床 又 大 又 靚 ， 仲有 個 紙 盒[hap2] 添 。
       english: The bed was big and beautiful, and it even came in a cardboard box.
     - words: 隻 貓 一 見 到[dou2] 就 好 開心 。
       english: The cat was delighted the moment it saw its present.
@@ -72,7 +72,7 @@
     - words: 我 覺得 好 奇怪 ： 香港 買 嘢 ， 點解 會 有 錢 收 嘅[ge2] ？
       english: I was puzzled. Why do you get paid for shopping in Hong Kong?
     - words: 行[haang4] 到[dou3] 門口 ， 我 先 知 自己 講 錯 咗 。
-      english: Only when I reached the door did I realise what I'd said.
+      english: Only when I reached the door did I realise that I'd said it wrong.
 
 - id: mini-story-everyone-is-handsome
   title: 靚仔
@@ -133,7 +133,7 @@
   title: 排隊
   english: The queue
   level: 1
-  note: "排隊 splits to take a length of time: 排咗半個鐘. 原來 introduces what turns out to be true."
+  note: "排隊 splits to take a length of time: 排咗半個鐘隊. 原來 introduces what turns out to be true."
   segments:
     - words: 有 一 日 ， 我 見 到[dou2] 好多 人 喺 街 度 排隊 。
       english: One day I saw a lot of people queuing in the street.
@@ -152,13 +152,13 @@
   title: 爺爺 唔 識 用 電話
   english: Grandpa and his phone
   level: 1
-  note: 其實 introduces the truth behind appearances. 扮 before a verb means pretending.
+  note: 整 means both to make and to mend. 照 before a verb means doing it all the same, so 照去 is "go anyway".
   segments:
     - words: 爺爺 每 個 星期 都 話[waa6] 佢 部 電話 壞 咗 。
       english: Every week, Grandpa says that his phone is broken.
     - words: 我 次次 都 搭 一 個 鐘 車 去 幫 佢 整 。
       english: Every time, I travel for an hour to fix it.
-    - words: 但係 部 電話 根本 冇 事 ， 撳 兩 下[haa5] 就 搞掂 。
+    - words: 但係 部 電話 根本 冇事 ， 撳 兩 下[haa5] 就 搞掂 。
       english: But there's never anything wrong. A couple of taps and it's sorted.
     - words: 跟住 佢 就 會 話[waa6] ： 「 嚟 到[dou3] 就 食 埋 飯 先 走 啦 。 」
       english: Then he says, "Since you're here, stay for dinner."

@@ -6,13 +6,13 @@
   segments:
     - words: 我 第一 次 自己 搭 小巴 ， 唔 敢 嗌 「 有落 」 。
       english: The first time I took a minibus alone, I didn't dare call out for my stop.
-    - words: 車 上面 仲 有 一 個 男仔 ， 我 想 等 佢 嗌 。
+    - words: 車 上面 仲有 一 個 男仔 ， 我 想 等 佢 嗌 。
       english: There was one other lad on board, so I waited for him to do it.
     - words: 但係 佢 一直 都 冇 出聲 。
       english: But he never made a sound.
     - words: 最後 ， 我哋 兩 個 一齊 坐 到[dou3] 總站 。
       english: In the end, we both rode all the way to the terminus.
-    - words: 落 車 之後 ， 佢 問 我 ： 「 你 點解 唔 嗌 呀[aa3] ？ 我 等 咗 你 好耐 喇 ！ 」
+    - words: 落車 之後 ， 佢 問 我 ： 「 你 點解 唔 嗌 呀[aa3] ？ 我 等 咗 你 好耐 喇 ！ 」
       english: When we got off, he asked, "Why didn't you call out? I was waiting for you for ages!"
 
 - id: mini-story-dads-homework
@@ -36,7 +36,7 @@
   title: 香港 嘅 夏天
   english: Summer in Hong Kong
   level: 1
-  note: 凍到 and 熱到 lead into how cold or hot it is. A light jacket really is useful indoors in summer.
+  note: 凍到 means "so cold that", and leads into the result. A light jacket really is useful indoors in summer.
   segments:
     - words: 朋友 話[waa6] ， 夏天 嚟 香港 一定 要 帶 多 件 衫 。
       english: A friend told me always to carry an extra layer in Hong Kong in summer.
@@ -46,7 +46,7 @@
       english: I took a bus, and the bus was cold.
     - words: 我 去 食飯 ， 餐廳 仲 凍 。
       english: I went for lunch, and the restaurant was colder.
-    - words: 夜晚 去 睇 戲 ， 我 凍 到[dou3] 坐 都 坐 唔 到[dou2] 。
+    - words: 夜晚 去 睇戲 ， 我 凍 到[dou3] 坐 都 坐 唔 到[dou2] 。
       english: At the cinema that evening, I was too cold to sit still.
     - words: 而家 我 明 喇 ： 香港 嘅 冬天 ， 原來 喺 夏天 嘅 冷氣 入面 。
       english: "Now I understand: Hong Kong keeps its winter in the summer air conditioning."
@@ -116,7 +116,7 @@
   segments:
     - words: 隔籬 屋 個 男人 日日 沖涼 都 唱歌 。
       english: The man next door sings in the shower every day.
-    - words: 佢 次次 都 唱 同 一 首 ， 我 覺得 好 煩 。
+    - words: 佢 次次 都 唱 同一 首 ， 我 覺得 好 煩 。
       english: It's always the same song, and it used to drive me mad.
     - words: 尋日 佢 唱 到[dou3] 一半 ， 突然 停 咗 。
       english: Yesterday he got halfway through and suddenly stopped.

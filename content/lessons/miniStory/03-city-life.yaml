@@ -2,7 +2,7 @@
   title: 菠蘿包 冇 菠蘿
   english: No pineapple in the bun
   level: 2
-  note: 唔通 opens a question whose answer is obviously no. 老婆餅 is a flaky pastry filled with winter melon.
+  note: 唔通 means "could it be", and here opens a question whose answer is obviously no. 老婆餅 is a flaky pastry filled with winter melon.
   segments:
     - words: 有 個 遊客 喺 麵包舖 買 咗 個 菠蘿包 。
       english: A tourist bought a pineapple bun at a bakery.
@@ -34,7 +34,7 @@
     - words: 點知 嗰個 補習 老師 ， 就 係 我 家姐 嘅 男朋友 。
       english: As it happened, that tutor was my sister's boyfriend.
     - words: 做節 嗰 晚 ， 佢 雙手 捧 住 盒 月餅 上嚟 ： 「 伯母 ， 我 專登 排隊 買 㗎 ！ 」
-      english: On the night, he arrived holding out the box in both hands. "I queued specially for these!"
+      english: On the night, he arrived holding out the box in both hands. "Auntie, I queued specially for these!"
     - words: 媽媽 摸 下[haa5] 嗰個 凹 位[wai2] ， 笑 住 話[waa6] ： 「 有心 喇 ， 我 都 最 鍾意 買 呢個 牌子 。 」
       english: Mum ran a finger over the dent and smiled. "How thoughtful. It's just the brand I like to buy."
 
@@ -153,7 +153,7 @@
       english: Deeply wounded, he flatly refused and said that he was getting off at the next stop.
     - words: 到[dou3] 咗 下[haa6] 個 站 ， 個 學生 好心 提醒 佢 ： 「 伯伯 ， 到[dou3] 喇 。 」
       english: At the next stop, the boy kindly reminded him, "This is your stop."
-    - words: 陳 先生 冇 辦法 ， 唯有 落 車 。
+    - words: 陳 先生 冇 辦法 ， 唯有 落車 。
       english: Mr Chan had no choice but to get off.
     - words: 佢 由 灣仔 行[haang4] 返 北角 ， 當[dong3] 做 多 次 運動 。
       english: He walked from Wan Chai to North Point and called it extra exercise.
@@ -250,7 +250,7 @@
       english: This year he came to Hong Kong for the first time and wore a vest to a cha chaan teng.
     - words: 佢 仲 未 開口 ， 伙記 望 一 望 佢 隻 手 ， 就 放低 一 杯 嘢飲 。
       english: Before he'd said a word, the waiter glanced at his arm and put down a drink.
-    - words: 原來 姨丈 以前 做 侍應 ， 嗰 四 個 字 係 「 檸茶 走 冰 」 。
+    - words: 原來 姨丈 以前 做 侍應 ， 嗰 四 個 字 係 「 檸茶 走冰 」 。
       english: His father had once been a waiter, and the four characters said "lemon tea, no ice".
 
 - id: mini-story-the-shared-table
@@ -259,7 +259,7 @@
   level: 2
   note: At busy times you are seated with strangers. The custom is to act as though the other person weren't there.
   segments:
-    - words: 阿強 每日 都 去 同 一 間 麵 舖 食晏 ， 成日 都 同 一 個 短 頭髮 嘅 女仔 搭枱 。
+    - words: 阿強 每日 都 去 同一 間 麵 舖 食晏 ， 成日 都 同 一 個 短 頭髮 嘅 女仔 搭枱 。
       english: Keung had lunch at the same noodle shop every day, and often shared a table with a short-haired young woman.
     - words: 兩 個 人 面對面 食 咗 半 年 雲吞麵 ， 一 句 都 冇 傾 過 。
       english: For six months they ate wonton noodles face to face without exchanging a word.
@@ -286,7 +286,7 @@
       english: At the airport next morning, I was told that it was eight kilos over.
     - words: 我 打開 一 睇 ， 啲 衫 下面 塞 滿 晒 冬菇 、 臘腸 同 湯料 。
       english: I opened it and found dried mushrooms, sausages and soup ingredients crammed under my clothes.
-    - words: 最 底 仲 有 一 個 電飯煲 。
+    - words: 最 底 仲有 一 個 電飯煲 。
       english: At the very bottom was a rice cooker.
     - words: 嚟 送機 嘅 嫲嫲 望 住 天花板 ， 扮 乜 都 唔 知 。
       english: Grandma, who had come to see me off, gazed innocently at the ceiling.

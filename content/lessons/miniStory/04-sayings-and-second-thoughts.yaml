@@ -86,7 +86,7 @@
       english: My cousin announced that she was going on a three-day retreat on Lantau, to get offline and find inner peace.
     - words: 出發 之前 ， 佢 喺 社交 媒體 寫 咗 篇 長[coeng4] 文章 ， 批評 現代人 太 在意 其他 人 嘅 目光 。
       english: Before leaving, she wrote a long post complaining that people today care too much about what others think.
-    - words: 頭 一 日 打坐 ， 佢 滿 腦 都 係 嗰 篇 嘢 有 幾多 人 讚好 。
+    - words: 頭 一 日 打坐 ， 佢 成[seng4] 個 腦 都 係 嗰 篇 嘢 有 幾多 人 讚好 。
       english: Meditating on the first day, she could think of nothing but how many likes it had got.
     - words: 第二 日 ， 佢 開始 構思 落 山 之後 點樣 分享 自己 嘅 領悟 。
       english: On the second, she began planning how to share her insights afterwards.
@@ -151,7 +151,7 @@
       english: In four years they never exchanged more than a nod.
     - words: 多 年 之後 ， 佢 入院 做 心臟 手術 ， 緊張 到[dou3] 成[seng4] 晚 失眠 。
       english: Many years later he went into hospital for heart surgery, and lay awake all night with nerves.
-    - words: 當值 嘅 護士長 早 就 夠鐘 收工 ， 但係 一直 留 喺 床 邊 ， 反覆 抹 同 一 張 枱 。
+    - words: 當值 嘅 護士長 早 就 夠鐘 收工 ， 但係 一直 留 喺 床 邊 ， 反覆 抹 同一 張 枱 。
       english: The senior nurse's shift was long over, but she stayed by his bed, wiping the same table again and again.
     - words: 佢 微笑 住 話[waa6] ： 「 唔 急 ， 我 等 你 瞓着 先 。 你 嗰 塊 鏡 ， 當年 都 唔 係 咁[gam3] 污糟 啫 。 」
       english: She smiled. "No hurry. I'll wait until you're asleep. That mirror of yours was never so very dirty either."
@@ -170,7 +170,7 @@
       english: The condition was that the brothers have dim sum together every week for a year, starting again if anyone missed a week.
     - words: 起初 佢哋 各自 睇 報紙 ， 後來 開始 鬥嘴 ， 再 後來 竟然 爭 住 埋單 。
       english: At first they read their own newspapers. Then they began to bicker, and in time they were even fighting over the bill.
-    - words: 一 年 期滿 ， 打開 個 保險箱 ， 入面 只有 一 張 發黃 嘅 全家福 ， 背面 寫 住 「 家和萬事興 」 。
+    - words: 一 年 期滿 ， 打開 個 保險箱 ， 入面 淨係 得 一 張 發黃 嘅 全家福 ， 背面 寫 住 「 家和萬事興 」 。
       english: When the year was up, the box held only a yellowed family photo, with "A family at peace will prosper" on the back.
     - words: 三 個 人 沉默 咗 好耐 ， 終於 明白 老人家 用心良苦 。
       english: They were silent for a long time, understanding at last what the old man had been about.
@@ -193,7 +193,7 @@
       english: My fiancé called the chicken feet horrifying, which became "He has great respect for Chinese culture."
     - words: 成[seng4] 餐 飯 氣氛 融洽 ， 我 暗暗 佩服 自己 隨機應變 。
       english: The meal went beautifully, and I was privately proud of my quick thinking.
-    - words: 臨 走 ， 爸爸 忽然 用 流利 嘅 法文 同 佢 講 ： 「 鳳爪 唔 食 唔緊要 ， 我 個 女[neoi2] 咁[gam3] 維護 你 ， 你 要 好好 珍惜 。 」
+    - words: 臨走 ， 爸爸 忽然 用 流利 嘅 法文 同 佢 講 ： 「 鳳爪 唔 食 唔緊要 ， 我 個 女[neoi2] 咁[gam3] 維護 你 ， 你 要 好好 珍惜 。 」
       english: As we left, Dad told him in fluent French, "Never mind the chicken feet. My daughter stands up for you, so treasure her."
     - words: 我 到[dou3] 嗰 日 先 知 ， 佢 後生 嗰陣 喺 法國 貨輪 做 過 八 年 海員 。
       english: That was how I learnt that he had spent eight years of his youth as a seaman on French cargo ships.
@@ -244,7 +244,7 @@
   level: 3
   note: 將心比己 is to put yourself in someone else's place. 忍無可忍 is the point where you can bear no more.
   segments:
-    - words: 樓上 每 晚 八 點 都 有 人 彈琴 ， 嚟嚟去去 都 係 同 一 首 ， 而且 錯漏百出 。
+    - words: 樓上 每 晚 八 點 都 有 人 彈琴 ， 嚟嚟去去 都 係 同一 首 ， 而且 錯漏百出 。
       english: At eight every evening someone upstairs played the piano, always the same piece and riddled with mistakes.
     - words: 我 忍無可忍 ， 寫 咗 封 措辭 強硬 嘅 投訴 信 ， 親自 拎 上去 。
       english: When I could bear no more, I wrote a strongly worded complaint and took it up myself.

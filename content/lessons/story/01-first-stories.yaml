@@ -38,7 +38,7 @@
       english: That day the two of them talked until six.
     - words: 而家 伯伯 仲 係 日日 叫 兩 杯 奶茶 。
       english: The old man still orders two cups of milk tea every day.
-    - words: 不過 有 一 杯 要 少 甜 ， 而且 兩 杯 都 飲 晒 。
+    - words: 不過 有 一 杯 要 少甜 ， 而且 兩 杯 都 飲 晒 。
       english: But one is with less sugar, and both get finished.
 
 - id: story-the-wrong-number
@@ -94,7 +94,7 @@
       english: Last month I lost my job.
     - words: 我 唔 敢 話[waa6] 畀 屋企人 知 。
       english: I didn't dare tell my family.
-    - words: 所以 我 每日 照 八 點 出 門口 ， 扮 去 返工 。
+    - words: 所以 我 每日 照 八 點 出門口 ， 扮 去 返工 。
       english: So I still left home at eight every day, pretending to go to work.
     - words: 媽媽 日日 都 整 兩 個 飯盒 ， 一 個 畀 我 ， 一 個 畀 爸爸 。
       english: Every day Mum made two packed lunches, one for me and one for Dad.
@@ -112,7 +112,7 @@
       english: It turned out that Dad had been out of work for three months.
     - words: 我哋 講 好 咗 ， 一定 唔 可以 畀 媽媽 知 。
       english: We agreed that Mum must never find out.
-    - words: 之後 我哋 日日 一齊 搵 工 ， 一齊 食飯 。
+    - words: 之後 我哋 日日 一齊 搵工 ， 一齊 食飯 。
       english: After that we looked for work together every day, and ate together.
     - words: 我 咁[gam3] 大個 ， 都 未 試 過 同 爸爸 講 咁[gam3] 多 嘢 。
       english: In all my life I'd never talked to Dad so much.
@@ -151,7 +151,7 @@
       english: The next week he missed the ferry again.
     - words: 後來 ， 佢 一 個 禮拜 有 四 晚 都 搭 唔 到[dou2] 。
       english: Before long he was missing it four nights a week.
-    - words: 哥哥 問 佢 ： 「 你 咁[gam3] 忙 ， 不如 轉[zyun3] 工 啦 ？ 」
+    - words: 哥哥 問 佢 ： 「 你 咁[gam3] 忙 ， 不如 轉工 啦 ？ 」
       english: His brother asked, "If you're that busy, why not change jobs?"
     - words: 其實 阿明 六 點 已經 放 咗 工 ， 佢 喺 海邊 坐 到[dou3] 啲 船 走 晒 先 去 食 麵 。
       english: In fact Ming finished at six. He sat by the sea until all the ferries had gone, and only then went for noodles.
@@ -190,7 +190,7 @@
       english: Flights were so dear that I didn't go back to Hong Kong for four years.
     - words: 畢業 之後 ， 我 留 咗 喺 嗰邊 做嘢 。
       english: After graduating, I stayed over there to work.
-    - words: 上[soeng6] 個 月 搬 屋 ， 本 書 跌 咗 落 地下 。
+    - words: 上[soeng6] 個 月 搬屋 ， 本 書 跌 咗 落 地下 。
       english: Last month I was moving house when the book fell on the floor.
     - words: 入面 跌 咗 一 萬 蚊 出嚟 ， 仲有 一 封 信 。
       english: Out fell ten thousand dollars and a letter.
@@ -233,7 +233,7 @@
       english: She said, "I'm getting old. I shan't be making chicken any more."
     - words: 我 以為 佢 病 咗 ， 想 帶 佢 去 睇 醫生 。
       english: I thought she was ill, and wanted to take her to the doctor.
-    - words: 阿爸 拉 我 埋 一邊 ： 「 佢 冇 事 ， 係 街 尾 賣 雞 嗰 間 舖頭 下[haa6] 個 月 唔 做 喇 。 」
+    - words: 阿爸 拉 我 埋 一邊 ： 「 佢 冇事 ， 係 街尾 賣 雞 嗰 間 舖頭 下[haa6] 個 月 唔 做 喇 。 」
       english: Dad took me aside. "She's fine. It's just that the chicken shop at the end of the street is closing next month."
     - words: 原來 三 十 年 嚟 ， 阿媽 隻 雞 都 係 買 返嚟 嘅 ！
       english: So for thirty years, Mum had been buying her chicken!
@@ -282,15 +282,15 @@
       english: He heard me out and said, "Wasn't me. I'm not that nice."
     - words: 「 咁[gam3] 多 年 前 嘅 事 ， 人哋 一早 唔記得 咗 啦 。 」
       english: "\"It was so many years ago. He'll have forgotten long since.\""
-    - words: 到[dou3] 咗 我 公司 ， 我 畀 咗 錢 就 落 車 。
+    - words: 到[dou3] 咗 我 公司 ， 我 畀 咗 錢 就 落車 。
       english: At my office I paid and got out.
     - words: 佢 突然 打開 個 窗 ， 問 我 ： 「 咁[gam2] 你 嗰 日 數學 考 成[sing4] 點 呀[aa3] ？ 」
       english: Suddenly he wound down the window. "So how did your maths go that day?"
     - words: 我 話[waa6] ： 「 全 班 第一 ！ 」
       english: I said, "Top of the class!"
-    - words: 佢 笑 得 好 開心 ， 跟住 就 開 車 走 咗 。
+    - words: 佢 笑 得 好 開心 ， 跟住 就 開車 走 咗 。
       english: He beamed, and drove off.
-    - words: 我 行[haang4] 咗 幾 步 ， 先至 諗 起 一 件 事 。
+    - words: 我 行[haang4] 咗 幾 步 ， 先至 諗起 一 件 事 。
       english: I'd walked a few steps before it struck me.
     - words: 我 根本 冇 講 過 嗰 日 考 邊 科 。
       english: I had never said which exam it was.
@@ -335,5 +335,5 @@
       english: On the first day my boss came in alone, ate and left.
     - words: 我 去 執 枱 ， 見 到[dou2] 隻 碗 下面 有 張 紙 。
       english: When I went to clear the table, there was a note under the bowl.
-    - words: 啲 字 好 熟 ： 「 啱啱 好 。 」
+    - words: 啲 字 好 熟 ： 「 啱啱好 。 」
       english: I knew the handwriting well. "Just right."

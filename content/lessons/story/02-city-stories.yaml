@@ -16,7 +16,7 @@
       english: It barked twice, took a few steps to the left and looked back at us.
     - words: 女朋友 話[waa6] ： 「 佢 想 帶路 喎 ， 我 信 佢 多 過 信 你 。 」
       english: My girlfriend said, "It wants to show us the way, and I trust it more than you."
-    - words: 我哋 跟 住 佢 上[soeng5] 斜 落 斜 ， 穿過 竹林 ， 仲 過 咗 一 條 河 。
+    - words: 我哋 跟住 佢 上[soeng5] 斜 落 斜 ， 穿過 竹林 ， 仲 過 咗 一 條 河 。
       english: We followed it uphill and down, through a bamboo grove and across a river.
     - words: 行[haang4] 咗 成[seng4] 兩 個 鐘 ， 啲 水 飲 晒 ， 兩 個 人 都 成[seng4] 身 汗 。
       english: After two whole hours our water was gone and we were both dripping with sweat.
@@ -53,7 +53,7 @@
       english: I prepared a stack with twenty dollars in each, and one with five thousand for my mother-in-law.
     - words: 但係 我 貪 方便 ， 全部 都 用 同一 款 利是封 。
       english: But to save trouble I used the same kind of envelope for them all.
-    - words: 年初一 出 門口 ， 我 順手 派 咗 一 封 畀 樓下 嘅 清潔 姐姐 。
+    - words: 年初一 出門口 ， 我 順手 派 咗 一 封 畀 樓下 嘅 清潔 姐姐 。
       english: On my way out on New Year's Day, I handed one to the cleaner downstairs.
     - words: 去 到[dou3] 外母 屋企 拜年 ， 我 雙手 遞 上[soeng5] 另外 一 封 。
       english: When we got to my mother-in-law's, I presented another with both hands.
@@ -61,7 +61,7 @@
       english: I even said, "Just a little something. Treat yourself to a trip."
     - words: 夜晚 老婆 收 到[dou2] 個 訊息 ： 「 問 下[haa5] 你 老公 ， 廿 蚊 可以 去 邊度 旅行 ？ 」
       english: "That night my wife got a message: \"Ask your husband where I can travel to on twenty dollars.\""
-    - words: 我 成[seng4] 晚 瞓 唔 着[zoek6] ， 但係 派 咗 嘅 利是 ， 點 可以 問 人 攞 返 呢[ne1] ？
+    - words: 我 成[seng4] 晚 瞓唔着 ， 但係 派 咗 嘅 利是 ， 點 可以 問 人 攞 返 呢[ne1] ？
       english: I lay awake all night, but how can you ask for a red packet back?
     - words: 第二 朝 ， 我 喺 大堂 行嚟行去 ， 始終 開 唔 到[dou2] 口 。
       english: Next morning I paced the lobby, but I couldn't bring myself to say it.
@@ -149,7 +149,7 @@
       english: "It was third prize: a good forty thousand dollars!"
     - words: 第二 朝 ， 大家 興奮 到[dou3] 冇 心機 做嘢 ， 喺度 商量 去 邊度 慶祝 。
       english: Next morning we were too excited to work, and sat discussing where to celebrate.
-    - words: 只有 阿芬 耷低頭 ， 一 句 嘢 都 冇 講 。
+    - words: 得 阿芬 一 個 耷低頭 ， 一 句 嘢 都 冇 講 。
       english: Only Fan hung her head and said nothing.
     - words: 經理 叫 佢 攞 張 彩票 出嚟 ， 畀 大家 影相 。
       english: The manager asked her to get the ticket out so that we could take a photo.
@@ -184,7 +184,7 @@
   segments:
     - words: 我 喺 深水埗 嘅 地攤 買 咗 部 二手 相機 。
       english: I bought a second-hand camera from a street stall in Sham Shui Po.
-    - words: 返 到[dou3] 屋企 先 發現 ， 入面 仲 有 一 筒 菲林 。
+    - words: 返 到[dou3] 屋企 先 發現 ， 入面 仲有 一 筒 菲林 。
       english: When I got home I found there was still a roll of film inside.
     - words: 我 好奇 ， 就 攞 咗 去 曬 。
       english: I was curious, so I had it developed.
@@ -304,9 +304,9 @@
       english: The managers scribbled furiously, and asked how long he'd spent on his research.
     - words: 佢 話[waa6] ： 「 三 年 ， 每日 十 個 鐘 。 」
       english: He said, "Three years, ten hours a day."
-    - words: 呢個 時候 ， 有 個 打 呔 嘅 男人 敲門 ： 「 唔好意思 ， 我 係 嚟 面試 嘅 。 」
+    - words: 呢個 時候 ， 有 個 打呔 嘅 男人 敲門 ： 「 唔好意思 ， 我 係 嚟 面試 嘅 。 」
       english: Just then a man in a tie knocked. "Excuse me, I'm here for the interview."
-    - words: 「 我 跟 住 你哋 個 地圖 行[haang4] ， 結果 蕩失路 。 」
+    - words: 「 我 跟住 你哋 個 地圖 行[haang4] ， 結果 蕩失路 。 」
       english: "\"I followed your map and got lost.\""
     - words: 阿強 紅 住 塊 面 走 咗 ， 諗住 今次 實 畀 人 炒魷魚 。
       english: Keung left red-faced, sure that he was going to be sacked.
@@ -331,7 +331,7 @@
       english: The ticket was thirty years old. It said "For wedding", and only the deposit had been paid.
     - words: 佢 一世人 未 試 過 交 唔 到[dou2] 貨 ， 決定 照 住 個 地址 送 過去 。
       english: He had never in his life failed to deliver an order, so he decided to take it to the address.
-    - words: 嗰度 係 一 個 舊 屋邨 ， 開 門 嘅 男人 頭髮 白 晒 ， 仲 有 個 大 肚腩 。
+    - words: 嗰度 係 一 個 舊 屋邨 ， 開 門 嘅 男人 頭髮 白 晒 ， 仲有 個 大 肚腩 。
       english: It was on an old housing estate, and the man who answered had white hair and a big belly.
     - words: 佢 一 見 到[dou2] 套 西裝 ， 就 唔 敢 望 黃 師傅 。
       english: The moment he saw the suit, he couldn't look Mr Wong in the eye.
@@ -343,7 +343,7 @@
       english: Mr Wong asked, "And did the wedding go ahead?"
     - words: 廚房 有 把 女人 聲 答 ： 「 結 咗 ， 着[zoek3] 住 件 借 返嚟 嘅 侍應 制服 囉 ！ 」
       english: A woman's voice answered from the kitchen. "It did, in a borrowed waiter's uniform!"
-    - words: 「 擺酒 嗰 晚 ， 仲 有 親戚 叫 佢 加 茶 添 ！ 」
+    - words: 「 擺酒 嗰 晚 ， 仲有 親戚 叫 佢 加 茶 添 ！ 」
       english: "\"At the banquet one of the relatives asked him for more tea!\""
     - words: 三 個 人 都 笑 咗 ， 個 男人 試 下[haa5] 件 褸 ， 粒 鈕 點 都 扣 唔 到[dou2] 。
       english: All three laughed. The man tried on the jacket, but the button simply wouldn't do up.
@@ -359,9 +359,9 @@
       english: "\"So that's how handsome your father should have looked that day.\""
     - words: 個 男人 攞 銀包 出嚟 ， 堅持 要 照 今日 嘅 價錢 畀 。
       english: The man got out his wallet and insisted on paying today's price.
-    - words: 黃 師傅 指 住 張 單 ： 「 寫 明 八 百 ， 就 係 八 百 。 」
+    - words: 黃 師傅 指 住 張 單 ： 「 寫明 八 百 ， 就 係 八 百 。 」
       english: Mr Wong pointed at the ticket. "It says eight hundred, so it's eight hundred."
-    - words: 「 不過 條 褲 長[coeng4] 咗 半 吋 ， 聽日 攞 嚟 改 ， 我 仲 有 三 日 先 退休 。 」
+    - words: 「 不過 條 褲 長[coeng4] 咗 半 吋 ， 聽日 攞 嚟 改 ， 我 仲有 三 日 先 退休 。 」
       english: "\"But the trousers are half an inch too long. Bring them in tomorrow. I don't retire for another three days.\""
 
 - id: story-tomatoes-on-the-roof

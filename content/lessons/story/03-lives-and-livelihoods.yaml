@@ -14,8 +14,8 @@
       english: The caller said that he'd been detained after a fight and urgently needed a hundred thousand dollars for bail.
     - words: 何 婆婆 喊 到[dou3] 上氣唔接下氣 ， 話[waa6] 就算 攞 埋 棺材本 都 要 救 佢 。
       english: Sobbing until she could hardly breathe, she said she'd save him if it took her life savings.
-    - words: 其實 佢 一世 都 冇 結 過 婚 ， 邊 嚟 嘅 孫 ？
-      english: In fact she had never married or had a family, so what grandson was this?
+    - words: 其實 佢 一世 都 冇 結 過 婚 ， 邊度 會 有 孫 吖 ？
+      english: In fact she had never married, so how could she have a grandson?
     - words: 佢 退休 之前 喺 電台 做 咗 四 十 年 廣播劇 ， 最 擅長 就 係 演 苦命 嘅 女人 。
       english: Before retiring she'd spent forty years in radio drama, specialising in long-suffering women.
     - words: 難得 有 聽眾 送上門 ， 佢 決定 將計就計 。
@@ -36,7 +36,7 @@
       english: Mrs Ho answered in Grandpa's voice. "You young wretch! You're fit and able. Get an honest job!"
     - words: 事後 警方 讚 佢 機警 ， 不過 再三 提醒 佢 ， 下次 直接 收線 就 得 喇 。
       english: Afterwards the police praised her quick wits, but urged her repeatedly just to hang up next time.
-    - words: 佢 口 就 應承 ， 心 入面 就 有啲 失落 。
+    - words: 佢 把 口 就 應承 ， 心 入面 就 有啲 失落 。
       english: She promised that she would, but inside she felt a little flat.
     - words: 一 個 月 之後 ， 電話 又 響 ， 今次 係 社區 中心 請[ceng2] 佢 錄 防騙 宣傳 聲帶 。
       english: A month later the phone rang again. This time it was the community centre, asking her to record an anti-scam announcement.
@@ -61,7 +61,7 @@
       english: His biggest client was a German whose tongue was every bit as merciless.
     - words: 第一 次 談判 ， 雷 老闆 睇 完 份 合約 就 話[waa6] ： 「 呢個 價 ？ 佢 不如 去 搶 ！ 」
       english: At their first negotiation Mr Lui read the contract and said, "At this price? Why doesn't he just rob me?"
-    - words: 我 譯 做 ： 「 雷 先生 認為 ， 價錢 方面 仲 有 商量 嘅 餘地 。 」
+    - words: 我 譯 做 ： 「 雷 先生 認為 ， 價錢 方面 仲有 商量 嘅 餘地 。 」
       english: I rendered it as, "Mr Lui feels there is still room for discussion on the price."
     - words: 德國 人 話[waa6] 啲 樣辦 係 垃圾 ， 我 就 話[waa6] 佢 對 品質 有 好 高 嘅 期望 。
       english: The German called the samples rubbish, and I said that he had high hopes for the quality.
@@ -87,7 +87,7 @@
       english: "\"It turns out he's just as rude as I am. That's the kind of man you can trust!\""
     - words: 佢哋 啱啱 簽 咗 一 份 十 年 嘅 合約 。
       english: They had just signed a ten-year contract.
-    - words: 臨走 ， 德國 人 指 住 我 講 咗 一 句 ， 雷 老闆 問 佢 講 乜 。
+    - words: 臨走 ， 德國 人 指 住 我 講 咗 一 句 ， 雷 老闆 問 我 佢 講 乜 。
       english: On the way out the German pointed at me and said something, and Mr Lui asked what it was.
     - words: 我 猶豫 咗 一 秒 ： 「 佢 話[waa6] 我 自作聰明 ， 嘥 咗 你哋 八 年 時間 。 」
       english: I hesitated for a second. "He says I'm too clever by half, and I've wasted eight years of your time."
@@ -140,7 +140,7 @@
       english: She ran a haunted-house attraction, and none of the designers she'd hired could frighten anybody.
     - words: 而家 梁 伯 照舊 每 個 月 交租 畀 佢 ， 佢 就 每 個 月 出糧 畀 梁 伯 。
       english: Now Mr Leung pays her rent every month, and every month she pays him a salary.
-    - words: 計 落 ， 梁 伯 仲 有 錢 賺 。
+    - words: 計 落 ， 梁 伯 仲有 錢 賺 。
       english: When you add it up, Mr Leung comes out ahead.
 
 - id: story-the-understudy
@@ -151,18 +151,18 @@
   segments:
     - words: 阿蓮 喺 戲班 做 咗 十 八 年 後備 ， 一 次 主角 都 未 做 過 。
       english: Lin had been the troupe's understudy for eighteen years without once playing the lead.
-    - words: 因為 當家 花旦 鳳姐 係 鐵打 嘅 ， 發 高燒 都 照樣 上台 。
-      english: That was because Fung, the leading lady, was made of iron, and went on even with a high fever.
-    - words: 鳳姐 對 佢 特別 嚴厲 ， 一 個 眼神 唔 啱 ， 都 可以 當眾 鬧 足 半 日 。
-      english: Fung was especially hard on her, and could scold her for hours in front of everyone over one wrong glance.
+    - words: 因為 當家 花旦 英姐 係 鐵打 嘅 ， 發 高燒 都 照樣 上台 。
+      english: That was because Ying, the leading lady, was made of iron, and went on even with a high fever.
+    - words: 英姐 對 佢 特別 嚴厲 ， 一 個 眼神 唔 啱 ， 都 可以 當眾 鬧 足 半 日 。
+      english: Ying was especially hard on her, and could scold her for hours in front of everyone over one wrong glance.
     - words: 阿蓮 捱 到[dou3] 四 十 歲 ， 終於 心灰意冷 ， 決定 做 埋 呢[ni1] 台 神功戲 就 轉行 。
       english: At forty Lin finally lost heart, and decided that after this temple festival she'd find another trade.
-    - words: 佢 去 同 鳳姐 辭行 ， 鳳姐 對 住 塊 鏡 畫[waak6] 眉 ， 淨係 講 咗 句 ： 「 隨便 你 。 」
-      english: When she went to say goodbye, Fung carried on painting her eyebrows in the mirror and said only, "Please yourself."
+    - words: 佢 去 同 英姐 辭行 ， 英姐 對 住 塊 鏡 畫[waak6] 眉 ， 淨係 講 咗 句 ： 「 隨便 你 。 」
+      english: When she went to say goodbye, Ying carried on painting her eyebrows in the mirror and said only, "Please yourself."
     - words: 最後 一 晚 ， 戲棚 坐 到[dou3] 爆滿 。
       english: On the last night the bamboo theatre was packed.
-    - words: 開場 前 一 個 鐘 ， 鳳姐 忽然 指 住 自己 個 喉嚨 ， 一 粒 聲 都 出 唔 到[dou2] 。
-      english: An hour before curtain up, Fung suddenly pointed at her throat. She couldn't make a sound.
+    - words: 開場 前 一 個 鐘 ， 英姐 忽然 指 住 自己 個 喉嚨 ， 一 粒 聲 都 出 唔 到[dou2] 。
+      english: An hour before curtain up, Ying suddenly pointed at her throat. She couldn't make a sound.
     - words: 班主 急 到[dou3] 氹氹轉 ， 唯有 將 套 戲服 塞 畀 阿蓮 。
       english: The manager was beside himself, and had no choice but to thrust the costume at Lin.
     - words: 鑼鼓 一 響 ， 阿蓮 踏 出 虎度門 ， 對 腳 軟 到[dou3] 好似 唔 係 自己 嘅 。
@@ -183,8 +183,8 @@
       english: Lin picked up the line and sang on, and when the curtain fell the applause nearly brought the theatre down.
     - words: 佢 妝 都 未 落 ， 就 衝 入 後台 ： 「 你 唔 係 失聲 咩 ？ 」
       english: Still in her make-up, she rushed backstage. "I thought you'd lost your voice!"
-    - words: 鳳姐 慢條斯理 咁[gam2] 飲 咗 啖 茶 ， 又 指 下[haa5] 自己 個 喉嚨 。
-      english: Fung took a leisurely sip of tea and pointed at her throat again.
+    - words: 英姐 慢條斯理 咁[gam2] 飲 咗 啖 茶 ， 又 指 下[haa5] 自己 個 喉嚨 。
+      english: Ying took a leisurely sip of tea and pointed at her throat again.
     - words: 然後 佢 攞 起 支 眉筆 ， 喺 紙巾 上面 寫 ： 「 醫生 話[waa6] ， 起碼 要 休養 半 年 。 」
       english: Then she picked up an eyebrow pencil and wrote on a tissue, "Doctor says at least six months' rest."
     - words: 阿蓮 揸 住 張 紙巾 ， 喊 到[dou3] 個 妝 都 溶 晒 。
@@ -218,7 +218,7 @@
       english: "The trade had its rule: you wrote what the customer said, and you didn't meddle."
     - words: 何況 人哋 做 阿媽 嘅 一片苦心 ， 佢 一 個 外人 ， 憑 乜嘢 拆穿 ？
       english: Besides, a mother was doing this out of love. What right had an outsider to give her away?
-    - words: 阿彩 見 佢 唔 出聲 ， 就 追問 ： 「 係咪 仲 有 嘢 呀[aa3] ？ 」
+    - words: 阿彩 見 佢 唔 出聲 ， 就 追問 ： 「 係咪 仲有 嘢 呀[aa3] ？ 」
       english: Seeing him fall silent, Choi pressed him. "Is there something else?"
     - words: 阿爺 除 低 眼鏡 ， 講 咗 佢 成世 唯一 一 個 大話 。
       english: Grandfather took off his glasses and told the only lie of his life.
@@ -261,7 +261,7 @@
       english: "\"A fine watch. Thirty thousand. Your father sweated for this, so make sure you come back for it.\""
     - words: 我 用 嗰 筆 錢 買 咗 架 二手 貨車 ， 由 幫 人 搬運 做 起 。
       english: With the money I bought a second-hand van and started again, doing removals.
-    - words: 每 次 攰 到[dou3] 想 放棄 ， 我 就 諗 起 阿爸 隻 錶 仲 鎖 喺 人哋 個 夾萬 度 。
+    - words: 每 次 攰 到[dou3] 想 放棄 ， 我 就 諗起 阿爸 隻 錶 仲 鎖 喺 人哋 個 夾萬 度 。
       english: Whenever I was tired enough to give up, I thought of Father's watch locked in someone else's safe.
     - words: 我 按時 返去 交 利息 ， 捱 咗 兩 年 ， 終於 贖 返 佢 。
       english: I paid the interest on time, and after two hard years I finally redeemed it.
@@ -275,7 +275,7 @@
       english: Poor Father had been cheated, and had died without knowing.
     - words: 我 即刻 趕 去 灣仔 ， 二叔公 已經 八 十 幾 歲 ， 仲 坐 喺 原本 個 位[wai2] 。
       english: I hurried to Wan Chai. The pawnbroker was over eighty by now, and still in the same seat.
-    - words: 我 問 佢 ， 當年 係咪 睇 走 咗 眼 。
+    - words: 我 問 佢 ， 當年 係咪 一時 走眼 。
       english: I asked whether his eye had failed him that day.
     - words: 佢 好 唔 高興 ： 「 我 做 咗 六 十 年 ， 未 試 過 走眼 。 」
       english: He was most put out. "In sixty years my eye has never failed me."
@@ -294,9 +294,9 @@
   level: 3
   note: Cantonese calls the tongue 脷, and 鑊氣 is the smoky taste that a very hot wok gives. 紙包唔住火 means that the truth will out.
   segments:
-    - words: 高 先生 係 全 城 最 有 影響力 嘅 食家 ， 一 篇 專欄 就 可以 決定 一 間 餐廳 嘅 生死 。
-      english: Mr Ko was the most influential food critic in town. One column could make or break a restaurant.
-    - words: 冇 人 知道 ， 兩 年 前 一 場 大 病 之後 ， 佢 已經 完全 失去 咗 味覺 。
+    - words: 李 先生 係 全 城 最 有 影響力 嘅 食家 ， 一 篇 專欄 就 可以 決定 一 間 餐廳 嘅 生死 。
+      english: Mr Lee was the most influential food critic in town. One column could make or break a restaurant.
+    - words: 冇 人 知道 ， 兩 年 前 一 場 大病 之後 ， 佢 已經 完全 失去 咗 味覺 。
       english: Nobody knew that a serious illness two years earlier had left him with no sense of taste at all.
     - words: 鮑魚 同 擦膠 ， 對 佢 嚟講 分別 唔 大 。
       english: To him there was little to choose between abalone and a rubber.
@@ -304,23 +304,23 @@
       english: To keep his livelihood, he took a portion away from every tasting, supposedly as a treat for his driver, Chuen.
     - words: 然後 喺 車 上面 扮 到[dou3] 漫不經心 咁[gam2] 問 ： 「 點 呀[aa3] ？ 等 我 考 下[haa5] 你 。 」
       english: Then in the car he'd ask, as casually as he could, "Well? Let me test you."
-    - words: 阿全 喺 大牌檔 長大 ， 書 讀 得 唔 多 ， 把 口 就 好 尖 。
+    - words: 阿全 喺 大牌檔 長大 ， 書 讀 得 唔 多 ， 不過 好 嘴尖 。
       english: Chuen had grown up at a street food stall. He'd had little schooling, but he had a very sharp palate.
     - words: 「 碟 牛河 唔 夠 鑊氣 ， 個 師傅 今日 有 心事 。 」
       english: "\"These beef noodles haven't had enough fire. The chef's got something on his mind today.\""
-    - words: 高 先生 將 呢啲 說話 潤飾 一 下[haa5] 就 交稿 ， 讀者 都 讚 佢 越 寫 越 有 人情味 。
-      english: Mr Ko would polish these remarks and file them, and readers said that his writing had never had so much heart.
+    - words: 李 先生 將 呢啲 說話 潤飾 下[haa5] 就 交稿 ， 讀者 都 讚 佢 越 寫 越 有 人情味 。
+      english: Mr Lee would polish these remarks and file them, and readers said that his writing had never had so much heart.
     - words: 不過 紙包唔住火 。
       english: But the truth will out.
     - words: 喺 一 個 直播 嘅 頒獎禮 上面 ， 主持 突然 請[ceng2] 佢 蒙 住 眼 試 一 碗 湯 ， 即席 評論 。
       english: At an awards ceremony shown live, the host suddenly asked him to taste a soup blindfold and review it on the spot.
     - words: 佢 騎虎難下 ， 唯有 硬着頭皮 講 ： 「 層次 豐富 ， 火候 十足 。 」
       english: With no way out, he steeled himself and said, "Richly layered, and simmered to perfection."
-    - words: 全場 鴉雀無聲 ， 因為 嗰 碗 係 畀 佢 先 漱口 嘅 暖水 。
+    - words: 全場 鴉雀無聲 ， 因為 嗰 碗 係 畀 佢 漱口 嘅 暖水 。
       english: You could have heard a pin drop. That bowl was the warm water for rinsing his mouth first.
-    - words: 主持 想 打圓場 ， 話[waa6] 高 先生 真係 幽默 。
-      english: The host tried to smooth things over by saying what a wit Mr Ko was.
-    - words: 佢 只要 跟 住 笑 一 笑 ， 就 可以 過關 。
+    - words: 主持 想 打圓場 ， 話[waa6] 李 先生 真係 幽默 。
+      english: The host tried to smooth things over by saying what a wit Mr Lee was.
+    - words: 佢 只要 跟住 笑 一 笑 ， 就 可以 過關 。
       english: He had only to laugh along and he'd have got away with it.
     - words: 但係 佢 除 低 眼罩 ， 見 到[dou2] 阿全 企 喺 門口 ， 手 上面 仲 幫 佢 拎 住 件 大褸 。
       english: But when he took off the blindfold he saw Chuen by the door, still holding his overcoat for him.
