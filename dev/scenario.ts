@@ -16,12 +16,31 @@ export const SCENARIO_OPTIONS = {
     "unavailable",
     "failing",
   ],
+  microphone: [
+    "real",
+    "tone1",
+    "tone2",
+    "tone3",
+    "tone4",
+    "tone5",
+    "tone6",
+    "between2And5",
+    "unlikeAnyTone",
+    "sentence",
+    "silence",
+    "mainsHum",
+    "tooShort",
+    "failing",
+  ],
   update: [...UPDATE_SCENARIOS, "noSource"],
   dictionary: ["available", "stalled", "failing"],
   screenReader: ["off", "on"],
   startup: ["normal", "failing", "largestText"],
   records: ["ownOnly", "sample"],
+  questionOrder: ["random", "seeded"],
 } as const;
+
+export const QUESTION_SEED = 1;
 
 export type Scenario = {
   [Name in keyof typeof SCENARIO_OPTIONS]: (typeof SCENARIO_OPTIONS)[Name][number];

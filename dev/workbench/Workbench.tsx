@@ -9,10 +9,12 @@ const SCENARIO_LABELS: Record<keyof Scenario, string> = {
   voice: "Cantonese voice",
   permission: "Microphone permission",
   recognizer: "Recogniser (simulated)",
+  microphone: "Microphone input",
   update: "Content update (restarts)",
   dictionary: "Dictionary (restarts)",
   screenReader: "Screen reader",
   startup: "Start-up (restarts)",
+  questionOrder: "Question order (restarts)",
   records: "Favourites and History (restarts)",
 };
 
@@ -61,7 +63,7 @@ export function Workbench(): ReactNode {
   return (
     <div style={styles.page}>
       <iframe
-        key={`${scenario.update}-${scenario.startup}-${scenario.records}`}
+        key={`${scenario.update}-${scenario.startup}-${scenario.records}-${scenario.questionOrder}`}
         title="Hoi Hau"
         src="?app"
         allow="microphone; clipboard-read"
@@ -86,7 +88,8 @@ export function Workbench(): ReactNode {
         ))}
         <small>
           Lessons are silent unless this browser has a Cantonese voice. The recogniser follows a
-          script and does not hear you. Tone Coach uses your real microphone.
+          script and does not hear you. Tone Coach uses your real microphone, with the browser’s own
+          permission, unless you choose a synthesised input.
         </small>
       </aside>
     </div>

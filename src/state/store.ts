@@ -4,9 +4,10 @@ import type { Settings, SpeechRate } from "@/src/domain/settings/settings";
 
 import { noteDraftsSlice } from "./noteDraftsSlice";
 import { settingsSlice } from "./settingsSlice";
+import { toneSessionsSlice } from "./toneSessionsSlice";
 import { voiceSlice } from "./voiceSlice";
 
-const rootReducer = combineSlices(noteDraftsSlice, settingsSlice, voiceSlice);
+const rootReducer = combineSlices(noteDraftsSlice, settingsSlice, toneSessionsSlice, voiceSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppStore = Store<RootState>;

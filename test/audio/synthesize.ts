@@ -1,4 +1,5 @@
-import { createNoise, createRandom } from "@/scripts/eval/tones/signals";
+import { createNoise } from "@/scripts/eval/tones/signals";
+import { createRandom } from "@/scripts/shared/createRandom";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import { createPitchTracker } from "@/src/domain/pitch/createPitchTracker";
 import { interpolateValues } from "@/src/domain/pitch/pitchMath";

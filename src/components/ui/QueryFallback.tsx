@@ -1,7 +1,8 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useHasElapsed } from "@/src/hooks/useHasElapsed";
 import { useTheme } from "@/src/hooks/useTheme";
 
 import { EmptyState } from "./EmptyState";
@@ -14,12 +15,7 @@ type Props = { query: Pick<UseQueryResult, "isError"> & { refetch(): unknown } }
 
 function DelayedSpinner(): ReactNode {
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={styles.spinner}>

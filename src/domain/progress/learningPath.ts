@@ -2,9 +2,9 @@ import clamp from "lodash/clamp";
 import sum from "lodash/sum";
 
 import { CATEGORIES, type Category, type CategoryCounts } from "@/src/domain/content/types";
+import { NUMBER_WORDS } from "@/src/domain/tone-practice/numberQuestions";
 
 export const JYUTPING_UNIT_COUNT = 78;
-const NUMBER_CHARACTER_COUNT = 12;
 
 export const PATH_STEPS = [
   "jyutping",
@@ -54,8 +54,7 @@ export function computePercentage(completedCount: number, totalCount: number): n
 
 export function computeStepPercentage(step: PathStep, counts: ProgressCounts): number {
   if (step === "jyutping") return computePercentage(counts.heardUnitCount, JYUTPING_UNIT_COUNT);
-  if (step === "tones")
-    return computePercentage(counts.identifiedNumberCount, NUMBER_CHARACTER_COUNT);
+  if (step === "tones") return computePercentage(counts.identifiedNumberCount, NUMBER_WORDS.length);
 
   const sumStepCounts = (categoryCounts: CategoryCounts): number =>
     sum(getStepCategories(step).map((category) => categoryCounts[category]));

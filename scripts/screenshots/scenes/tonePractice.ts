@@ -1,0 +1,106 @@
+import { QUESTION_SEED } from "@/dev/scenario";
+import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import { createRandom } from "@/scripts/shared/createRandom";
+import { CONTENT_DATABASE_PATH } from "@/scripts/shared/paths";
+import { openDatabaseFile } from "@/scripts/shared/sqlJsDatabase";
+import { createPronunciationRepository } from "@/src/data/content/pronunciationRepository";
+import type { Tone } from "@/src/domain/jyutping/tones";
+import { createNumberQuestions } from "@/src/domain/tone-practice/numberQuestions";
+import type { ToneQuestion } from "@/src/domain/tone-practice/session";
+import { createWordQuestions } from "@/src/domain/tone-practice/wordQuestions";
+
+/** The wrong answer that the scenes give for a tone, when it is among the choices. */
+const CONFUSED_TONES: Partial<Record<Tone, Tone>> = { 2: 5, 4: 6 };
+
+async function loadWordQuestions(): Promise<ToneQuestion[]> {
+  const database = await openDatabaseFile(CONTENT_DATABASE_PATH);
+  const toneSets = await createPronunciationRepository(database).listToneSets();
+  return createWordQuestions(toneSets, [], createRandom(QUESTION_SEED));
+}
+
+function selectAnswer({ target, choices }: ToneQuestion): Tone {
+  return (choices.find(({ tone }) => tone === CONFUSED_TONES[target.tone]) ?? target).tone;
+}
+
+/** Captures the first question of each choice count, the first of each result, and the summary. */
+async function captureSession(
+  { page, pressControl, captureScreen, waitForText }: SceneDriver,
+  namePrefix: string,
+  questions: ToneQuestion[],
+): Promise<void> {
+  const capturedStates = new Set<string>();
+  async function captureStateOnce(state: string): Promise<void> {
+    if (!capturedStates.has(state)) await captureScreen(`${namePrefix}-${state}`);
+    capturedStates.add(state);
+  }
+
+  for (const [index, question] of questions.entries()) {
+    const chosenTone = selectAnswer(question);
+    await waitForText(`Question ${index + 1} of`);
+    await captureStateOnce(`question-${question.choices.length}-choices`);
+    await page.getByTestId(`choice-${chosenTone}`).click();
+    await waitForText("to compare");
+    await captureStateOnce(chosenTone === question.target.tone ? "correct" : "incorrect");
+    await pressControl(/^(Next|See results)$/);
+  }
+  await waitForText("Your answers");
+  await captureStateOnce("summary");
+}
+
+async function captureChart(driver: SceneDriver, name: string, caption: string): Promise<void> {
+  await driver.waitForText(caption);
+  await driver.scrollToEnd();
+  await driver.captureScreen(name);
+}
+
+export const TONE_PRACTICE_SCENES: Scene[] = [
+  {
+    name: "tone-practice-numbers",
+    scenario: { questionOrder: "seeded" },
+    async run(driver) {
+      const questions = createNumberQuestions(createRandom(QUESTION_SEED));
+      await driver.pressControl("Practice");
+      await captureChart(driver, "tone-chart-empty", "to see your score");
+      await driver.pressControl("Tone Practice");
+      await captureSession(driver, "tone-practice", questions);
+      await driver.pressControl("Done");
+      await captureChart(driver, "tone-chart", "From your recent sessions");
+    },
+  },
+  {
+    name: "tone-practice-words",
+    scenario: { questionOrder: "seeded" },
+    async run(driver) {
+      await driver.pressControl("Practice");
+      await driver.pressControl("Ear training");
+      await captureSession(driver, "ear-training", await loadWordQuestions());
+      await driver.pressControl("Done");
+      await captureChart(driver, "tone-chart-partial", "From your recent sessions");
+    },
+  },
+  {
+    name: "tone-practice-interrupted",
+    scenario: { questionOrder: "seeded" },
+    async run({ pressControl, captureScreen, changeScenario, waitForText }) {
+      await pressControl(/^Step 2/);
+      await pressControl(/^Tone 1/);
+      await pressControl("Close");
+      await waitForText("Leave this session?");
+      await captureScreen("tone-practice-discard");
+      await pressControl("Stay");
+      await changeScenario({ voice: "failing" });
+      await pressControl("Next");
+      await waitForText("The question didn’t play");
+      await captureScreen("tone-practice-voice-failed");
+    },
+  },
+  {
+    name: "tone-practice-without-voice",
+    scenario: { voice: "missing" },
+    async run({ pressControl, captureScreen, waitForText }) {
+      await pressControl(/^Step 2/);
+      await waitForText("This needs a Cantonese voice");
+      await captureScreen("tone-practice-no-voice");
+    },
+  },
+];

@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/src/components/ui/Card";
+import { Notice } from "@/src/components/ui/Notice";
+import { Text } from "@/src/components/ui/Text";
+import type { ToneAccuracy } from "@/src/domain/tone-practice/accuracy";
+import { useTheme } from "@/src/hooks/useTheme";
+import { useToneAccuracies } from "@/src/hooks/useToneAccuracies";
+import { TONE_STROKES } from "@/src/theme/colors";
+
+const MAX_BAR_HEIGHT = 64;
+/** Keeps a bar of 0% visible. */
+const MIN_BAR_HEIGHT = 4;
+
+function AccuracyBar({ tone, percentage }: ToneAccuracy): ReactNode {
+  const { colors } = useTheme();
+  const hasData = percentage !== null;
+  const barStyle = hasData
+    ? {
+        height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * percentage) / 100),
+        backgroundColor: TONE_STROKES[tone],
+      }
+    : [styles.emptyBar, { borderColor: colors.border }];
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Tone ${tone}: ${hasData ? `${percentage}% correct` : "no answers yet"}`}
+      style={styles.column}
+    >
+      <Text variant="caption" color="textMuted" isCentered hasLimitedScale>
+        {hasData ? `${percentage}%` : "–"}
+      </Text>
+      <View style={[styles.bar, barStyle]} />
+      <Text variant="smallStrong" isCentered hasLimitedScale>
+        {tone}
+      </Text>
+    </View>
+  );
+}
+
+function describeCoverage(accuracies: ToneAccuracy[]): string {
+  const emptyCount = accuracies.filter(({ percentage }) => percentage === null).length;
+  if (emptyCount === 0) return "From your recent sessions.";
+  return emptyCount < accuracies.length
+    ? "From your recent sessions. Some tones haven’t come up yet."
+    : "Finish Tone Practice or Ear training to see your score for each tone.";
+}
+
+export function ToneAccuracyCard(): ReactNode {
+  const { data: accuracies, isError, refetch } = useToneAccuracies();
+
+  if (isError) {
+    return (
+      <Notice
+        icon="exclamation-circle"
+        color="danger"
+        title="Your tone chart didn’t load"
+        message="Nothing has been lost."
+        action={{ label: "Retry", onPress: () => refetch() }}
+      />
+    );
+  }
+  if (!accuracies) return null;
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <Text role="heading" variant="bodyStrong">
+          Tones you hear correctly
+        </Text>
+        <Text variant="small" color="textMuted">
+          {describeCoverage(accuracies)}
+        </Text>
+      </View>
+      <View style={styles.chart}>
+        {accuracies.map((accuracy) => (
+          <AccuracyBar key={accuracy.tone} {...accuracy} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, paddingHorizontal: 20, paddingVertical: 14 },
+  chart: { flexDirection: "row", alignItems: "flex-end", marginHorizontal: -5 },
+  column: { flex: 1, gap: 2 },
+  bar: { marginHorizontal: 5, borderRadius: 6 },
+  emptyBar: { height: MAX_BAR_HEIGHT, borderWidth: 2, borderStyle: "dashed" },
+});

@@ -1,0 +1,64 @@
+import { type ReactNode, useState } from "react";
+
+import { TONE_EXERCISE_TITLES } from "@/src/components/labels";
+import { PlayerScreen } from "@/src/components/player/PlayerScreen";
+import { type ToneSessionOptions, useToneSession } from "@/src/hooks/useToneSession";
+import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+
+import { DiscardGuard } from "./DiscardGuard";
+import { QuestionView } from "./QuestionView";
+import { SessionSummary } from "./SessionSummary";
+import { VoiceUnavailable } from "./VoiceUnavailable";
+
+type Props = ToneSessionOptions & { onRestart(): void };
+
+export function ToneSessionView({ exercise, sessionId, questions, onRestart }: Props): ReactNode {
+  const { questionIndex, attempts, hasSaveFailed, answerQuestion, showNextQuestion, retrySave } =
+    useToneSession({ exercise, sessionId, questions });
+  const isVoiceMissing = useIsVoiceMissing();
+  // Android also lists voices whose data is not downloaded.
+  const [hasVoiceFailed, setHasVoiceFailed] = useState(false);
+
+  const question = questions.at(questionIndex);
+  const attempt = attempts.at(questionIndex);
+  const isInProgress = attempts.length > 0 && attempts.length < questions.length;
+  const isBlocked = !attempt && (isVoiceMissing || hasVoiceFailed);
+
+  return (
+    <PlayerScreen
+      title={
+        question && !isBlocked
+          ? `Question ${questionIndex + 1} of ${questions.length}`
+          : TONE_EXERCISE_TITLES[exercise]
+      }
+      navigationButton="close"
+      progress={attempts.length / questions.length}
+    >
+      {question && isBlocked && <VoiceUnavailable onRetry={() => setHasVoiceFailed(false)} />}
+      {question && !isBlocked && (
+        <QuestionView
+          key={questionIndex}
+          exercise={exercise}
+          question={question}
+          attempt={attempt}
+          isLast={questionIndex === questions.length - 1}
+          onAnswer={answerQuestion}
+          onNext={showNextQuestion}
+          onVoiceFailure={() => setHasVoiceFailed(true)}
+        />
+      )}
+      {!question && (
+        <SessionSummary
+          // Remounting restarts the double tap interval when the primary button changes.
+          key={String(hasSaveFailed)}
+          questions={questions}
+          attempts={attempts}
+          hasSaveFailed={hasSaveFailed}
+          onRetrySave={retrySave}
+          onRestart={onRestart}
+        />
+      )}
+      <DiscardGuard isEnabled={isInProgress || hasSaveFailed} />
+    </PlayerScreen>
+  );
+}

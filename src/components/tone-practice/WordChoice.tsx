@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ToneContour } from "@/src/components/art/ToneContour";
+import { Hanzi } from "@/src/components/text/Hanzi";
+import { Jyutping } from "@/src/components/text/Jyutping";
+import { Text } from "@/src/components/ui/Text";
+
+import { type ChoiceProps, ChoiceTile } from "./ChoiceTile";
+
+export function WordChoice(props: ChoiceProps): ReactNode {
+  const { tone, hanzi, jyutping, english } = props.word;
+  return (
+    <ChoiceTile {...props} label={`${hanzi}, ${jyutping}, ${english}`}>
+      <View style={styles.row}>
+        <Hanzi size={30}>{hanzi}</Hanzi>
+        <ToneContour tone={tone} width={42} height={45} />
+      </View>
+      <Jyutping>{jyutping}</Jyutping>
+      <Text variant="caption" color="textMuted" isCentered>
+        {english}
+      </Text>
+    </ChoiceTile>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 6 },
+});
