@@ -1,6 +1,7 @@
 import type { Scene } from "@/scripts/screenshots/Scene";
 
 import { ABOUT_SCENES } from "./about";
+import { BACKUP_SCENES } from "./backup";
 import { FAVORITES_SCENES } from "./favorites";
 import { GUIDE_SCENES } from "./guide";
 import { HISTORY_SCENES } from "./history";
@@ -17,6 +18,7 @@ import { TONE_PRACTICE_SCENES } from "./tonePractice";
 import { WORD_SHEET_SCENES } from "./wordSheet";
 
 export const SCENES: Scene[] = [
+  ...BACKUP_SCENES,
   ...GUIDE_SCENES,
   ...HOME_SCENES,
   ...LESSON_SCENES,
