@@ -99,7 +99,14 @@ export const SPOKEN_READINGS: Partial<Record<string, string>> = {
   正所謂: "zing3 so2 wai6",
   靜靜: "zing6 zing2",
   哎吔: "ai1 jaa3",
+  層樓: "cang4 lau2",
   邊處: "bin1 syu3",
+  // Words in which 到 marks success
+  學到: "hok6 dou2",
+  遇到: "jyu6 dou2",
+  碰到: "pung3 dou2",
+  夢到: "mung6 dou2",
+  感覺到: "gam2 gok3 dou2",
   // Words whose Latin letters are read as syllables
   T恤: "ti1 seot1",
   卡拉OK: "kaa1 laa1 ou1 kei1",

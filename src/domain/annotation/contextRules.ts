@@ -21,9 +21,9 @@ const NOUN_MARKER = "[個啲嘅的]";
 const PRONOUN = "[我你妳佢]哋?";
 const ASPECT = "[咗緊住過完晒返埋吓下]";
 const AUXILIARY = "(唔|會|要|想|去|識|可以|鍾意|開始)";
-const REDUPLICATION = String.raw`(..?)\1`;
+const REDUPLICATION = "(..?)\\1";
 const CLASSIFIER = "[個日晚朝年世班間條隻本張碗杯架件塊堆座餐疊排把支部份盒袋箱]";
-const PERIOD = "(一?個(月|星期|禮拜|學期|世紀)|星期|禮拜|半)";
+const PERIOD = "(一?個(月|星期|禮拜|週末|學期|世紀)|星期|禮拜|半)";
 const COMMON_VERB = "[講話問答叫喊笑做諗睇望聽讀寫食飲行走跑打用搞落]";
 const ADJECTIVE =
   "([多少好大細耐快慢早夜遲遠近貴平靚高矮長短難易啱熱凍叻忙攰]|奇怪|犀利|緊要|麻煩|方便|開心|得閒)";
@@ -55,7 +55,7 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
     { jyutping: "gam3", before: ADJECTIVE },
     { jyutping: "gam3", after: "^", before: "$" },
     { jyutping: "gam2", before: `${CLAUSE_END}|${PRONOUN}|[就都又咪嘅先點]|${COMMON_VERB}` },
-    { jyutping: "gam2", after: `${REDUPLICATION}|[哋聲]|不[停斷]|${CLAUSE_START}|好(?!似)..` },
+    { jyutping: "gam2", after: `${REDUPLICATION}|[哋聲]|不[停斷]|猛|${CLAUSE_START}|好(?!似)..` },
     { jyutping: "gam3" },
   ],
   // A position ("on", "under", "last", "next") against a movement or a brief action.
@@ -96,7 +96,11 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   // "When" starts a clause; "treat as" follows a subject.
   當: [{ jyutping: "dong1", after: `${CLAUSE_START}|[但每而正]` }, { jyutping: "dong3" }],
   // "Please" starts a request; "invite" follows a subject.
-  請: [{ jyutping: "cing2", after: `${CLAUSE_START}|各位|大家|乘客` }, { jyutping: "ceng2" }],
+  請: [
+    { jyutping: "ceng2", before: `${ASPECT}|唔[起到請]` },
+    { jyutping: "cing2", after: `${CLAUSE_START}|各位|大家|乘客` },
+    { jyutping: "ceng2" },
+  ],
   // A result or a continuing state against "wear".
   着: ZOEK_RULES,
   著: ZOEK_RULES,
@@ -106,7 +110,10 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   話: [{ jyutping: "waa2", after: "[句啲講]|[咩乜]嘢?", before: CLAUSE_END }, { jyutping: "waa6" }],
   會: [{ jyutping: "wui2", after: `開(${ASPECT}|個)` }],
   畫: [{ jyutping: "waa2", after: `[幅張]|${NOUN_MARKER}` }, { jyutping: "waak6" }],
-  數: [{ jyutping: "sou3", after: `[條筆盤計錯]|${NOUN_MARKER}` }, { jyutping: "sou2" }],
+  數: [
+    { jyutping: "sou3", after: `[條筆盤錯]|[計入找]${ASPECT}?|${NOUN_MARKER}` },
+    { jyutping: "sou2" },
+  ],
   樣: [{ jyutping: "joeng6", after: `${DETERMINER}|[有多]` }, { jyutping: "joeng2" }],
   袋: [
     { jyutping: "doi6", after: DETERMINER },
@@ -121,6 +128,8 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
     { jyutping: "ding2" },
   ],
   隊: [{ jyutping: "deoi2", after: `條|排${ASPECT}` }],
+  片: [{ jyutping: "pin3", after: DETERMINER }, { jyutping: "pin2" }],
+  被: [{ jyutping: "pei5", after: "[張冚]" }],
   名: [{ jyutping: "ming4", after: NUMERAL }],
   面: [{ jyutping: "min2", after: "[冇畀俾]" }],
   // The object of a separable verb: 瞓咗覺, 放三日假, 考完試.
@@ -169,5 +178,6 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
   長: [{ jyutping: "coeng4" }],
   重: [{ jyutping: "zung6", headword: "仲", before: "[有未要係喺]" }, { jyutping: "cung5" }],
   為: [{ jyutping: "wai4", after: "[稱視變改分選譽列]|以.{1,4}" }, { jyutping: "wai6" }],
+  太: [{ jyutping: "taai2", after: "[陳李張黃何林王梁劉吳]" }],
   朝: [{ jyutping: "ziu1", after: `${DETERMINER}|[由今聽]` }],
 };

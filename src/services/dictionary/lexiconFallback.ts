@@ -3,6 +3,7 @@ import type { DictionaryRepository } from "@/src/data/dictionary/dictionaryRepos
 import { createLexiconRepository } from "@/src/data/dictionary/lexiconRepository";
 import { splitSentences } from "@/src/domain/annotation/splitSentences";
 import { parseSearchQuery } from "@/src/domain/search/searchQuery";
+import { foldText } from "@/src/domain/text/foldText";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
 import type { Dictionary } from "./dictionary";
@@ -16,7 +17,9 @@ const EMPTY_REPOSITORY: DictionaryRepository = {
   findByEnglish: async () => [],
   getEntries: async () => new Map(),
   listTerms: async () => [],
-  getFoldedCharacters: async () => new Map(),
+  // The lexicon's keys are folded too.
+  getFoldedCharacters: async (text) =>
+    new Map(Array.from(text, (character) => [character, foldText(character)])),
   matchSpellings: async () => [],
 };
 
