@@ -89,7 +89,9 @@ export async function openItem(categoryTitle: string, rowIndex = 0) {
 export async function openDrawerScreen(name: string) {
   await pressControl("Menu");
   // The animated style that reveals the drawer does not update under Jest.
-  await sendEvent(screen.getByRole("menuitem", { name, includeHiddenElements: true }), "press");
+  const menuItems = screen.getAllByRole("menuitem", { includeHiddenElements: true });
+  const menuItem = menuItems.find(({ props }) => props.accessibilityLabel === name);
+  await sendEvent(menuItem, "press");
 }
 
 export async function changeAppState(state: AppStateStatus) {
