@@ -22,7 +22,7 @@ export const FAILURE_MESSAGES: Record<PickFailure | ShareFailure, BackupMessage>
   empty: { title: "This file is empty", message: `Nothing was changed. ${RESEND_HINT}` },
   truncated: {
     title: "This backup is incomplete",
-    message: `Part of the file is missing, so nothing was changed. ${RESEND_HINT}`,
+    message: `Part of the file is missing or has been edited, so nothing was changed. ${RESEND_HINT}`,
   },
   damaged: {
     title: "This backup is damaged",

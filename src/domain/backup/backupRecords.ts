@@ -8,8 +8,16 @@ const id = z.string().min(1);
 const count = z.number().int().nonnegative().safe();
 const flag = z.union([z.literal(0), z.literal(1)]);
 const tone = z.number().int().min(1).max(6);
-/** The form of Date.toISOString, because the database compares timestamps as text. */
-export const timestamp = z.string().datetime({ precision: 3 });
+const rfc3339Timestamp = z
+  .string()
+  .transform((text) => text.replace(" ", "T"))
+  .pipe(z.string().datetime({ offset: true }))
+  .pipe(z.coerce.date());
+/** Yields the form of Date.toISOString, because the database compares timestamps as text. */
+export const timestamp = z
+  .string()
+  .datetime({ precision: 3 })
+  .or(rfc3339Timestamp.transform((instant) => instant.toISOString()));
 
 /** Each field is the camelCase name of its column. */
 export const RECORD_SCHEMAS = {
