@@ -673,7 +673,7 @@
   words:
     - { hanzi: 燈, jyutping: dang1, english: lamp }
     - { hanzi: 等, jyutping: dang2, english: to wait }
-    - { hanzi: 凳, jyutping: dang3, english: stool; chair }
+    - { hanzi: 櫈, jyutping: dang3, english: stool; chair }
     - { hanzi: 鄧, jyutping: dang6, english: Tang (a surname) }
 
 - syllable: daai

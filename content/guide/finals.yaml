@@ -94,7 +94,7 @@
   examples:
     - { hanzi: 等, jyutping: dang2, english: to wait }
     - { hanzi: 燈, jyutping: dang1, english: lamp }
-    - { hanzi: 凳, jyutping: dang3, english: stool; chair }
+    - { hanzi: 朋友, jyutping: pang4 jau5, english: friend }
 
 - symbol: ap
   hint: Like "up". Close your lips and hold the p in.
@@ -143,7 +143,7 @@
   examples:
     - { hanzi: 石, jyutping: sek6, english: stone }
     - { hanzi: 踢, jyutping: tek3, english: to kick }
-    - { hanzi: 尺, jyutping: cek3, english: foot (length) }
+    - { hanzi: 尺, jyutping: cek3, english: ruler }
 
 - symbol: i
   hint: Like the ee in "see".

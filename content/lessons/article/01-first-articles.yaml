@@ -19,9 +19,9 @@
       english: Before eating, many people rinse their cups and bowls in hot tea.
     - words: 點心 好 細 份 ， 所以 可以 叫 好多 樣[joeng6] ， 大家 分 嚟 食 。
       english: Dim sum portions are small, so you can order lots of things to share.
-    - words: 自己 飲 之前 ， 記得 幫 隔籬 嘅 人 加 茶 。
+    - words: 自己 飲 之前 ， 記得 幫 隔籬 嘅 人 斟 茶 。
       english: Remember to top up your neighbour's tea before you drink your own.
-    - words: 人哋 幫 你 加 茶 ， 你 可以 用 手指 敲 下[haa5] 張 枱 ， 意思 係 「 唔該 」 。
+    - words: 人哋 幫 你 斟 茶 ， 你 可以 用 手指 敲 下[haa5] 張 枱 ， 意思 係 「 唔該 」 。
       english: When someone pours for you, you can tap the table with your fingers to say thank you.
     - words: 冇 水 嘅話 ， 打開 茶壺 個 蓋 ， 就 會 有 人 嚟 加 水 。
       english: If the pot runs dry, leave the lid open and someone will come and refill it.
@@ -51,9 +51,9 @@
       english: The shopkeeper takes your money and says do1 ze6.
     - words: 佢 將 啲 嘢 交 畀 你 ， 你 就 講 「 唔該 」 。
       english: They hand you your things, and you say m4 goi1.
-    - words: 想 叫 人 過嚟 ， 或者 想 人 行[haang4] 開 少少 ， 都 可以 講 「 唔該 」 。
+    - words: 想 叫 人 過嚟 ， 或者 想 人 行開 少少 ， 都 可以 講 「 唔該 」 。
       english: You can also say m4 goi1 to call someone over or ask them to step aside.
-    - words: 如果 人哋 幫 咗 你 好多 ， 就 講 「 唔該 晒 」 。
+    - words: 如果 人哋 幫 咗 你 好多 ， 就 講 「 唔該晒 」 。
       english: If someone has helped you a lot, say m4 goi1 saai3.
     - words: 講 錯 咗 都 唔緊要 ， 點 都 好 過 唔 出聲 。
       english: It doesn't matter if you pick the wrong one. It's always better than saying nothing.
@@ -81,9 +81,9 @@
       english: You've barely ordered, and in a few minutes you're eating.
     - words: 人 多 嗰陣 ， 你 可能 要 同 唔 識 嘅 人 坐 埋 一齊 。
       english: When it's busy, you may have to sit with strangers.
-    - words: 唔 想 杯 嘢 太 甜 ， 可以 講 「 少 甜 」 。
+    - words: 唔 想 杯 嘢 太 甜 ， 可以 講 「 少甜 」 。
       english: If you don't want your drink too sweet, ask for "less sweet".
-    - words: 唔 想 要 冰 ， 就 講 「 走 冰 」 。
+    - words: 唔 想 要 冰 ， 就 講 「 走冰 」 。
       english: If you don't want ice, say "hold the ice".
     - words: 凍 嘅 嘢飲 ， 通常 要 加 幾 蚊 。
       english: Cold drinks usually cost a few dollars more.
@@ -129,7 +129,7 @@
   segments:
     - words: 香港 有啲 地方 冇 地鐵 ， 搭 小巴 就 最 方便 。
       english: Some parts of Hong Kong have no MTR, and a minibus is the easiest way there.
-    - words: 小巴 比 巴士 細 ， 唔 可以 企 ， 個個 都 要 坐 。
+    - words: 小巴 細 過 巴士 ， 唔 可以 企 ， 個個 都 要 坐 。
       english: Minibuses are smaller than buses. There's no standing, so everyone must have a seat.
     - words: 如果 冇 位[wai2] ， 架 車 就 唔 會 停 。
       english: If there are no seats left, it won't stop for you.
@@ -157,8 +157,8 @@
   topic: customs
   note: Take a red packet with both hands, say 多謝, and do not open it in front of the giver.
   segments:
-    - words: 對 好多 香港 人 嚟講 ， 過年 係 一 年 最 重要 嘅 日子 。
-      english: For many Hong Kong people, New Year is the most important time of the year.
+    - words: 好多 香港 人 都 覺得 ， 過年 係 一 年 最 重要 嘅 日子 。
+      english: Many Hong Kong people feel that New Year is the most important time of the year.
     - words: 過年 有時 喺 一月 ， 有時 喺 二月 。
       english: It falls sometimes in January and sometimes in February.
     - words: 過年 之前 ， 大家 會 將 屋企 執 乾淨 ， 再 去 買 花 。
@@ -169,7 +169,7 @@
       english: Over the next few days, everyone puts on new clothes and pays New Year visits.
     - words: 見 到[dou2] 人 ， 就 要 講 「 恭喜發財 」 、 「 身體 健康 」 。
       english: When you meet people, you wish them prosperity and good health.
-    - words: 已經 結婚 嘅 人 ， 會 畀 利是 啲 小朋友 。
+    - words: 已經 結婚 嘅 人 ， 會 派 利是 畀 啲 小朋友 。
       english: Married people give red packets to the children.
     - words: 利是 多數 係 紅色 嘅 ， 入面 有 錢 。
       english: The packets are usually red, with money inside.
@@ -191,19 +191,19 @@
   segments:
     - words: 香港 人 好 鍾意 「 八 」 呢個 數字 。
       english: Hong Kong people love the number eight.
-    - words: 因為 「 八 」 聽 落 好似 「 發 」 ， 即係 賺 好多 錢 。
+    - words: 因為 「 八 」 聽落 好似 「 發 」 ， 即係 賺 好多 錢 。
       english: That's because "eight" sounds like "prosper", meaning to make a lot of money.
     - words: 「 三 」 都 唔錯 ， 因為 似 「 生 」 。
       english: Three is good too, because it sounds like "life".
-    - words: 「 二 」 同 「 易 」 一樣 音 ， 所以 「 二 八 」 就 係 「 易 發 」 。
+    - words: 「 二 」 同 「 易 」 個 音 一樣 ， 所以 「 二 八 」 就 係 「 易 發 」 。
       english: "\"Two\" sounds the same as \"easy\", so \"two eight\" means \"prosper easily\"."
     - words: 有 人 會 用 好多 錢 ， 買 一 個 有 「 八 」 字 嘅 車牌 。
       english: Some people pay a fortune for a number plate with an eight in it.
     - words: 大家 最 唔 鍾意 嘅 係 「 四 」 。
       english: The number people like least is four.
-    - words: 因為 「 四 」 同 「 死 」 聽 落 差唔多 。
+    - words: 因為 「 四 」 同 「 死 」 聽落 差唔多 。
       english: That's because "four" sounds much like "die".
-    - words: 「 十 四 」 仲 差 ， 聽 落 好似 「 實 死 」 。
+    - words: 「 十 四 」 仲 差 ， 聽落 好似 「 實 死 」 。
       english: "Fourteen is even worse: it sounds like \"sure to die\"."
     - words: 所以 有啲 大廈 冇 四 樓 ， 亦都 冇 十 四 樓 。
       english: So some buildings have no fourth floor and no fourteenth.
@@ -251,11 +251,11 @@
       english: "Hong Kong Island has a very old form of transport: the tram."
     - words: 電車 一 九 零 四 年 開始 行[haang4] ， 已經 有 一 百 幾 年 。
       english: The trams began running in 1904, well over a hundred years ago.
-    - words: 佢 會 出 「 叮叮 」 聲 ， 所以 大家 都 叫 佢 做 「 叮叮 」 。
+    - words: 佢 行[haang4] 嗰陣 會 有 「 叮叮 」 聲 ， 所以 大家 都 叫 佢 做 「 叮叮 」 。
       english: They go "ding ding", so that's what everyone calls them.
     - words: 最 早 嗰啲 得 一 層 ， 而家 嘅 有 兩 層 。
       english: The earliest trams had one deck, and today's have two.
-    - words: 以前 ， 佢 好多 時候 都 係 喺 海邊 行[haang4] 。
+    - words: 以前 ， 佢 行[haang4] 嘅 路 多數 都 喺 海邊 。
       english: They used to run along the waterfront for much of the way.
     - words: 後來 好多 海 變 咗 地 ， 所以 而家 兩 邊 都 係 樓 。
       english: Later much of the sea became land, so now there are buildings on both sides.
@@ -279,7 +279,7 @@
       english: Hong Kong's old airport was called Kai Tak, and it was in Kowloon.
     - words: 機場 附近 有 山 ， 有 海 ， 仲 住 咗 好多 人 。
       english: There were hills and sea around it, and a great many people lived nearby.
-    - words: 飛機 落嚟 之前 ， 好多 時候 要 喺 好 低 嘅 地方 轉[zyun3] 右 。
+    - words: 飛機 落嚟 之前 ， 好多 時候 要 飛 到[dou3] 好 低 先 轉[zyun3] 右 。
       english: Before landing, planes often had to turn right when they were already very low.
     - words: 所以 喺 嗰度 揸 飛機 ， 一啲 都 唔 容易 。
       english: So flying there wasn't easy at all.

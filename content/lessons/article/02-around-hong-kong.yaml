@@ -9,7 +9,7 @@
       english: Many visitors are startled when they first hear of "silk-stocking milk tea".
     - words: 放心 ， 沖 茶 用 嘅 唔 係 真 嘅 絲襪 ， 而 係 一 個 布袋 。
       english: Don't worry. The tea is made with a cloth bag, not a real stocking.
-    - words: 個 袋[doi2] 用 得 耐 ， 畀 茶 染 到[dou3] 變 咗 啡色 ， 睇 落 先至 似 絲襪 。
+    - words: 個 袋[doi2] 用 得 耐 ， 畀 茶 染 到[dou3] 變 咗 啡色 ， 睇落 先至 似 絲襪 。
       english: It only looks like one because long use stains it brown.
     - words: 飲 茶 加 奶 嘅 習慣 ， 係 由 英國 人 帶 嚟 香港 嘅 。
       english: The habit of taking milk in tea came to Hong Kong with the British.
@@ -37,7 +37,7 @@
   topic: food
   note: 彈牙, literally "bouncing off the teeth", describes springy noodles. In an old-style shop, ask for 細蓉 to get a small bowl.
   segments:
-    - words: 雲吞麵 睇 落 簡單 ， 其實 好 講究 。
+    - words: 雲吞麵 睇落 簡單 ， 其實 好 講究 。
       english: Wonton noodles look simple, but a great deal of care goes into them.
     - words: 呢[ni1] 種 麵 以前 喺 廣州 好 流行 ， 後來 傳 到[dou3] 嚟 香港 。
       english: The dish was popular in Guangzhou before it spread to Hong Kong.
@@ -64,20 +64,20 @@
 
 - id: article-herbal-tea
   title: 熱氣 同 涼茶
-  english: Hot air and cooling tea
+  english: Inner heat and cooling tea
   level: 2
   topic: food
   note: 熱氣 has nothing to do with temperature. It is the traditional name for the sore, spotty feeling blamed on fried food and late nights.
   segments:
     - words: 廣東 人 成日 講 「 熱氣 」 ， 但係 呢個 詞 好 難 翻譯 。
-      english: Cantonese people are always talking about "hot air", but the term is hard to translate.
+      english: Cantonese people are always talking about "inner heat", but the term is hard to translate.
     - words: 喉嚨痛 、 生 暗瘡 、 口 乾 ， 長輩 都 會 話[waa6] 你 熱氣 。
       english: "Sore throat, spots or a dry mouth: your elders will put them all down to it."
     - words: 按照 傳統 嘅 講法 ， 食 得 多 煎炸 嘢 ， 或者 成日 捱夜 ， 就 會 熱氣 。
       english: Tradition has it that it comes from too much fried food or too many late nights.
     - words: 佢哋 嘅 解決 方法 ， 就 係 飲 涼茶 。
       english: Their solution is to drink "cooling tea".
-    - words: 涼茶 多數 冇 茶葉 ， 係 用 草藥 煲 出嚟 嘅 ， 而且 好多 時候 係 熱 飲 。
+    - words: 涼茶 多數 冇 茶葉 ， 係 用 草藥 煲 出嚟 嘅 ， 而且 好多 時候 係 飲 熱 嘅 。
       english: It usually has no tea leaves in it, being brewed from herbs, and it's often drunk hot.
     - words: 華南 天氣 又 熱 又 潮濕 ， 所以 涼茶 喺 呢[ni1] 一帶 特別 普遍 。
       english: South China is hot and humid, which is why it's so common in the region.
@@ -163,7 +163,7 @@
   topic: places
   note: 纜車 covers both funiculars and cable cars. 斜 is read ce3 when it means steep.
   segments:
-    - words: 太平山 係 香港島 最 高 嘅 山 ， 本地 人 通常 就 咁[gam2] 叫 佢 做 「 山頂 」 。
+    - words: 太平山 係 香港島 最 高 嘅 山 ， 本地 人 通常 就咁 叫 佢 做 「 山頂 」 。
       english: Victoria Peak is the highest hill on Hong Kong Island, and locals usually just call it the Peak.
     - words: 山頂 夏天 比 市區 涼爽 ， 所以 十 九 世紀 已經 有 富商 喺 上面 起 別墅 。
       english: It's cooler than the town in summer, so rich merchants were already building villas there in the nineteenth century.
@@ -179,7 +179,7 @@
       english: The whole route is under a kilometre and a half, but it's extremely steep.
     - words: 坐 喺 車廂 望 出去 ， 兩 邊 嘅 大廈 好似 全部 都 歪 咗 。
       english: Seen from the carriage, the tower blocks on both sides all seem to lean.
-    - words: 其實 啲 樓 冇 事 ， 只不過 係 錯覺 。
+    - words: 其實 啲 樓 冇事 ， 只不過 係 錯覺 。
       english: There's nothing wrong with the buildings. It's only an illusion.
     - words: 上[soeng5] 到[dou3] 去 ， 可以 望 到[dou2] 維多利亞港 同 對岸 嘅 九龍 。
       english: From the top you can see Victoria Harbour, and Kowloon on the far side.
@@ -207,7 +207,7 @@
       english: In the old town, churches and temples are often just a few steps apart.
     - words: 最 著名 嘅 地標 係 大三巴 。
       english: The best-known landmark is the Ruins of St Paul's.
-    - words: 佢 本來 係 一 座 教堂 ， 一 八 三 五 年 火燭 之後 ， 主要 就 剩 返 正面 嗰 幅 牆 。
+    - words: 佢 本來 係 一 座 教堂 ， 一 八 三 五 年 火燭 之後 ， 差唔多 淨係 剩 返 正面 嗰 幅 牆 。
       english: It was once a church, but after a fire in 1835 little remained except the front wall.
     - words: 二 零 零 五 年 ， 澳門 嘅 歷史 城區 成為 世界 遺產 。
       english: In 2005 Macau's historic centre became a World Heritage Site.
@@ -262,7 +262,7 @@
     - words: 九龍城 有 個 好 清靜 嘅 公園 ， 好 難 想像 佢 以前 係 咩 樣[joeng2] 。
       english: There's a peaceful park in Kowloon City, and it's hard to imagine what it once looked like.
     - words: 呢度 本來 係 清朝 嘅 軍事 據點 ， 四面 有 城牆 。
-      english: It began as a military post of the Qing dynasty, with walls on all four sides.
+      english: It was once a military post of the Qing dynasty, with walls on all four sides.
     - words: 第二 次 世界 大戰 期間 ， 啲 城牆 畀 人 拆 咗 ， 攞 去 擴建 機場 。
       english: During the Second World War the walls were pulled down and used to extend the airport.
     - words: 戰後 好多 人 搬 入去 住 ， 但係 長期 冇 人 管理 ， 大家 就 叫 佢 做 「 三不管 」 。
@@ -281,8 +281,8 @@
       english: With nowhere to play, children went up on the roofs to watch the planes.
     - words: 城寨 喺 一 九 九 三 年 開始 清拆 ， 第二 年 拆 完 。
       english: Demolition began in 1993 and was finished the following year.
-    - words: 今日 公園 入面 ， 仲 保留 住 當年 嘅 衙門 同 南門 嘅 遺跡 。
-      english: The park still preserves the old magistrate's office and the remains of the South Gate.
+    - words: 今日 個 公園 係 散步 、 捉 棋 嘅 好 地方 ， 入面 仲 保留 住 當年 嘅 衙門 同 南門 嘅 遺跡 。
+      english: Today the park is a good place for a stroll or a game of chess, and still preserves the old magistrate's office and the remains of the South Gate.
 
 - id: article-mid-autumn
   title: 中秋節
@@ -299,9 +299,9 @@
       english: Afterwards everyone goes to a park or the waterfront to admire the moon.
     - words: 小朋友 最 期待 嘅 ， 係 玩 燈籠 。
       english: What the children look forward to most is carrying lanterns.
-    - words: 應節 嘅 食物 有 碌柚 、 楊桃 ， 當然 仲有 月餅 。
-      english: The seasonal foods are pomelo, star fruit and, of course, mooncakes.
-    - words: 傳統 月餅 用 蓮蓉 同 鹹蛋黃 做 餡 ， 好 飽肚 ， 通常 會 切 開 分 嚟 食 。
+    - words: 應節 嘅 食物 有 碌柚 、 楊桃 同 梨 ， 當然 仲有 月餅 。
+      english: The seasonal foods are pomelos, star fruit, pears and, of course, mooncakes.
+    - words: 傳統 月餅 用 蓮蓉 同 鹹蛋黃 做 餡 ， 好 飽肚 ， 通常 會 切開 分 嚟 食 。
       english: A traditional one is filled with lotus paste and salted egg yolk, and is so rich that it's usually cut up and shared.
     - words: 怕 膩 嘅 人 ， 可以 揀 要 放 雪櫃 嘅 冰皮 月餅 。
       english: If that's too heavy for you, there's the snow-skin kind, which is kept in the fridge.
@@ -311,7 +311,7 @@
       english: The dragon is over sixty metres long, and bristles with burning incense sticks.
     - words: 相傳 十 九 世紀 條 村 發生 瘟疫 ， 村民 舞 完 火龍 之後 就 平安無事 。
       english: Legend says that a plague struck the village in the nineteenth century, and all was well once the dragon had danced.
-    - words: 香港 嘅 公眾 假期 唔 係 中秋 當日 ， 而 係 第二 日 。
+    - words: 香港 嘅 公眾假期 唔 係 中秋 當日 ， 而 係 第二 日 。
       english: Hong Kong's public holiday falls not on the festival itself but on the day after.
     - words: 所以 大家 可以 放心 玩 到[dou3] 半夜 。
       english: So everyone can happily stay out until midnight.
@@ -328,15 +328,15 @@
     - words: 喜帖 多數 係 紅色 ， 收 到[dou2] 就 要 使錢 ， 所以 有 人 笑 佢 係 「 紅色 炸彈 」 。
       english: Invitations are usually red and always cost you money, so they're jokingly called "red bombs".
     - words: 賓客 一般 唔 送 禮物 ， 而 係 送 現金 或者 禮券 ， 叫做 「 做人情 」 。
-      english: Guests generally give cash or a gift voucher instead of a present.
+      english: Guests generally give cash or a gift voucher instead of a present, which is called "doing the courtesy".
     - words: 畀 幾多 ， 就 要 睇 交情 ， 同埋 喺 酒店 定 酒樓 擺酒 。
       english: How much depends on how close you are, and whether it's at a hotel or a restaurant.
     - words: 結婚 嗰 朝 ， 新郎 要 帶 住 班 兄弟 去 接 新娘 。
       english: On the morning of the wedding, the groom and his groomsmen go to fetch the bride.
     - words: 班 姊妹 會 出 難題 玩 佢哋 ， 收 夠 利是 先 肯 開 門 。
       english: The bridesmaids set them silly challenges, and won't open the door until the red packet is big enough.
-    - words: 跟住 一 對 新人 要 跪 低 ， 向 長輩 敬茶 。
-      english: Then the couple kneel and serve tea to their elders.
+    - words: 跟住 一 對 新人 要 跪 低 ， 向 長輩 敬茶 ， 有啲 長輩 仲 會 送 金器 或者 玉 畀 新娘 。
+      english: Then the couple kneel and serve tea to their elders, some of whom give the bride gold jewellery or jade.
     - words: 夜晚 嘅 酒席 通常 八 點 左右 開始 ， 早 到[dou3] 嘅 人 可以 打麻雀 。
       english: The banquet usually starts at about eight, and early arrivals can play mahjong.
     - words: 一 圍 枱 一般 坐 十 二 個 人 ， 第一 道 菜 多數 係 乳豬 。
@@ -363,10 +363,10 @@
       english: In transport there are the words for bus, taxi and parking.
     - words: 食 嘅 就 有 「 多士 」 、 「 芝士 」 、 「 朱古力 」 同 「 士多啤梨 」 。
       english: For food there's toast, cheese, chocolate and strawberry.
-    - words: 呢啲 字 係 跟 讀音 寫 嘅 ， 唔 可以 逐 個 字 解 。
+    - words: 呢啲 字 係 跟 讀音 寫 嘅 ， 唔 可以 逐個 字 解 。
       english: They're written by sound, and can't be understood one character at a time.
     - words: 所以 「 沙律 」 入面 冇 沙 ， 「 三文治 」 同 政治 都 冇 關係 。
-      english: So there's no sand in "salad", though it's written with that character, and "sandwich" has nothing to do with politics.
+      english: So there's no sand in "salad" and no politics in "sandwich", whatever their characters suggest.
     - words: 廣東話 嘅 音節 結構 比較 簡單 ， 英文 字 借 過嚟 往往 會 變 長[coeng4] 。
       english: Cantonese syllables are simpler in shape, so English words often grow longer when borrowed.
     - words: 例如 「 貼士 」 ， 英文 本來 得 一 個 音節 ， 而家 變 咗 兩 個 。
@@ -407,7 +407,7 @@
       english: With laa1, you may well be haggling.
     - words: 助詞 仲 可以 兩 三 個 連 住 用 ， 例如 「 五 十 蚊 㗎 咋 喎 」 。
       english: You can even string two or three together, as in "It's only fifty dollars, you know".
-    - words: 完全 唔 用 助詞 ， 文法 雖然 冇 錯 ， 但係 聽 落 會 好 生硬 ， 甚至 似 發脾氣 。
+    - words: 完全 唔 用 助詞 ， 文法 雖然 冇 錯 ， 但係 聽落 會 好 生硬 ， 甚至 似 發脾氣 。
       english: Leaving them out isn't bad grammar, but it sounds stiff, or even bad-tempered.
     - words: 最 有效 嘅 學習 方法 唔 係 死記 ， 而 係 多 啲 聽 ， 多 啲 模仿 。
       english: The best way to learn them is not by rote but by listening and imitating.

@@ -41,7 +41,7 @@
       english: The peel comes first, and the most renowned is from Xinhui in Jiangmen.
     - words: 一般 生果 係 食 肉 唔 要 皮 ， 新會 柑 就 啱啱 相反 ， 塊 皮 先 係 主角 。
       english: "With most fruit you eat the flesh and discard the skin. The Xinhui mandarin is the reverse: the peel is the star."
-    - words: 每 年 秋冬 ， 果農 將 果皮 剝 成[sing4] 三 瓣 ， 底部 相連 ， 再 攤 開 曬 乾 。
+    - words: 每 年 秋冬 ， 果農 將 果皮 剝 成[sing4] 三 瓣 ， 底部 相連 ， 再 攤開 曬 乾 。
       english: Every autumn and winter, growers open the peel into three petals joined at the base, and spread it in the sun to dry.
     - words: 曬 乾 只係 開始 ， 通常 要 存放 三 年 以上 ， 先 有 資格 叫 陳皮 。
       english: Drying is just the start. It normally has to be kept for at least three years to earn the name.
@@ -49,11 +49,11 @@
       english: During that time it's aired in the sun regularly to keep off mould and insects.
     - words: 年份 越 耐 ， 顏色 越 深 ， 香氣 亦 越 醇厚 。
       english: The older it is, the darker the colour and the mellower the scent.
-    - words: 蒸 魚 、 煲湯 、 煮 紅豆沙 ， 落 一 小 塊 就 可以 辟腥 ， 又 夠 香 。
+    - words: 蒸 魚 、 煲湯 、 煮 紅豆沙 ， 落 一 細 塊 就 可以 辟腥 ， 又 夠 香 。
       english: A small piece in steamed fish, soup or red bean dessert removes any rank taste and lifts the aroma.
     - words: 中醫 就 認為 佢 可以 化痰 ， 幫助 消化 。
       english: Chinese medicine holds that it clears phlegm and aids digestion.
-    - words: 幾 十 年 嘅 珍藏 價值 不菲 ， 所以 有 「 一 兩[loeng2] 陳皮 一 兩[loeng2] 金 」 嘅 講法 。
+    - words: 幾 十 年 嘅 珍藏 非常之 值錢 ， 所以 有 「 一 兩[loeng2] 陳皮 一 兩[loeng2] 金 」 嘅 講法 。
       english: Peel that's been treasured for decades is worth a great deal, hence the saying "an ounce of peel, an ounce of gold".
     - words: 不過 年份 好 難 憑 肉眼 分辨 ， 外行 人 都 係 搵 信譽 好 嘅 舖頭 穩陣 啲 。
       english: But its age is hard to tell by eye, so a novice is safer going to a reputable shop.
@@ -87,8 +87,8 @@
       english: Many owners meant to come home for good, but in the end whole families moved abroad and left the towers empty.
     - words: 二 零 零 七 年 ， 開平 碉樓 同 村落 列入 世界 遺產 名錄 。
       english: In 2007 the towers and their villages were added to the World Heritage List.
-    - words: 佢哋 見證 嘅 ， 係 幾 代 人 嘅 辛酸 同 鄉愁 。
-      english: They bear witness to generations of hardship and homesickness.
+    - words: 呢啲 碉樓 見證 嘅 ， 係 幾 代 人 嘅 辛酸 同 鄉愁 。
+      english: The towers bear witness to generations of hardship and homesickness.
 
 - id: article-mai-po
   title: 米埔 嘅 候鳥
@@ -105,8 +105,8 @@
       english: Every winter, tens of thousands of migrant birds fly in from the north.
     - words: 另外 有啲 只係 過境 ， 補充 體力 之後 ， 再 繼續 飛 去 澳洲 。
       english: Others are only passing through, and refuel before flying on to Australia.
-    - words: 區 內 錄得 嘅 雀鳥 超過 四 百 種 ， 其中 最 受 矚目 嘅 係 黑臉琵鷺 。
-      english: Over four hundred species have been recorded in the area, and the one that draws most attention is the black-faced spoonbill.
+    - words: 區 內 錄得 嘅 雀鳥 有 幾 百 種 ， 其中 最 受 矚目 嘅 係 黑臉琵鷺 。
+      english: Hundreds of species have been recorded in the area, and the one that draws most attention is the black-faced spoonbill.
     - words: 佢 個 嘴 又 長[coeng4] 又 扁 ， 形狀 似 琵琶 ， 全球 數量 一度 跌 到[dou3] 得 幾 百 隻 。
       english: Its long, flat bill is shaped like a Chinese lute, and its world population once fell to a few hundred.
     - words: 經過 各地 多 年 嘅 保育 ， 而家 已經 回升 到[dou3] 幾 千 隻 。
@@ -127,7 +127,7 @@
   english: The Thirteen Factories of Canton
   level: 3
   topic: history
-  note: 行 is read hong4 when it means a trade or trading house, and it gave English the word "hong".
+  note: 行 is read hong4 when it means a trade or trading house, and it gave English the word "hong". In 商行 it rises to hong2.
   segments:
     - words: 早 喺 香港 開埠 之前 ， 廣州 已經 係 舉世 聞名 嘅 港口 。
       english: Long before Hong Kong opened as a port, Guangzhou was famous throughout the world.
@@ -151,7 +151,7 @@
       english: When the Opium War ended in 1842, five ports were opened to trade and the system fell apart.
     - words: 十 幾 年 後 ， 商館 喺 一 場 大火 入面 化為 灰燼 。
       english: A little over a decade later, the factories were burnt to ashes.
-    - words: 今日 廣州 仲 有 條 十三行 路 ， 附近 係 熱鬧 嘅 服裝 批發 市場 。
+    - words: 今日 廣州 仲有 條 十三行 路 ， 附近 係 熱鬧 嘅 服裝 批發 市場 。
       english: Guangzhou still has a road named after them, surrounded by bustling wholesale clothing markets.
 
 - id: article-the-shek-kip-mei-fire
@@ -209,8 +209,8 @@
       english: There was little welfare then. No work meant no food, and overtime was routine.
     - words: 到[dou3] 咗 七 八 十 年代 ， 香港 嘅 成衣 、 玩具 同 鐘錶 出口 都 名列前茅 。
       english: By the seventies and eighties, Hong Kong was among the world's top exporters of clothing, toys and watches.
-    - words: 高峰期 ， 製造業 僱用 咗 大約 九 十 萬 人 。
-      english: At its peak, manufacturing employed about nine hundred thousand people.
+    - words: 高峰期 ， 製造業 僱用 咗 幾 十 萬 人 。
+      english: At its peak, manufacturing employed hundreds of thousands of people.
     - words: 其後 地價 同 工資 上升 ， 廠商 陸續 將 生產線 搬 去 珠江 三角洲 。
       english: Then land prices and wages rose, and manufacturers gradually moved production to the Pearl River Delta.
     - words: 經濟 成功 轉型 ， 不過 好多 熟練 工人 人 到[dou3] 中年 ， 被迫 轉行 。
@@ -255,7 +255,7 @@
   english: Villain hitting at Goose Neck Bridge
   level: 3
   topic: customs
-  note: A 小人 is someone who harms you behind your back, and a 貴人 is someone who turns up to help you.
+  note: A 小人 is someone who harms you behind your back, and a 貴人 is someone who turns up to help you. In 打小人 the last syllable rises to jan2.
   segments:
     - words: 銅鑼灣 同 灣仔 交界 嘅 鵝頸橋 底 ， 長年 都 傳 出 拍打 嘅 聲音 。
       english: All year round, the sound of slapping comes from under the Canal Road flyover, where Causeway Bay meets Wan Chai.
@@ -273,13 +273,13 @@
       english: The busiest day of the year is the Waking of Insects, in early March.
     - words: 傳說 春雷 一 響 ， 冬眠 嘅 蛇蟲鼠蟻 都 會 甦醒 ， 白虎 亦 會 開口 傷人 。
       english: It's said that the first spring thunder wakes every hibernating pest, and the White Tiger opens its jaws to do harm.
-    - words: 所以 要 用 肥 豬肉 抹 紙 老虎 個 嘴 ， 等 佢 食 飽 咗 就 唔 再 作惡 。
-      english: So the paper tiger's mouth is smeared with fatty pork, to leave it too full for mischief.
+    - words: 所以 要 用 肥 豬肉 抹 紙 老虎 個 嘴 ， 等 佢 食 飽 咗 就 冇 咁[gam3] 惡 。
+      english: So the paper tiger's mouth is smeared with fatty pork, to leave it too full to be fierce.
     - words: 顧客 唔單止 有 老人家 ， 仲有 白領 同 慕名而來 嘅 遊客 。
       english: The customers aren't only the elderly. There are office workers too, and tourists drawn by its fame.
     - words: 靈 唔 靈 就 見仁見智 ， 有 人 純粹 當[dong3] 係 一 種 發泄 。
       english: Whether it works is a matter of opinion, and some treat it purely as a way to let off steam.
-    - words: 畢竟 使 少少 錢 就 消 到[dou2] 啖 氣 ， 總 好 過 同 上司 正面 衝突 。
+    - words: 畢竟 使 少少 錢 就 消 到[dou2] 啖 氣 ， 點 都 好 過 同 上司 正面 衝突 。
       english: After all, paying a little to get it out of your system beats a head-on clash with the boss.
 
 - id: article-words-to-avoid
@@ -296,9 +296,9 @@
     - words: 空 屋 個 「 空 」 同 凶險 個 「 凶 」 同音 ， 所以 冇 人 住 嘅 單位 叫 「 吉屋 」 。
       english: "\"Empty\" sounds the same as \"ill-omened\", so a vacant flat is a \"lucky flat\"."
     - words: 做 生意 最 忌 蝕本 ， 而 「 舌 」 同 「 蝕 」 讀音 相近 ， 豬 舌 就 變 咗 「 豬脷 」 ， 取 盈利 嘅 意思 。
-      english: Traders dread a loss, and "tongue" sounds like "lose money", so a pig's tongue became its "profit".
-    - words: 廣東 人 以 水 為[wai4] 財 ， 「 肝 」 聽 落 似 「 乾 」 ， 豬 肝 於是 改名 做 「 豬膶 」 。
-      english: Water stands for wealth and "liver" sounds like "dry", so pig's liver was renamed its "moist".
+      english: Traders dread a loss, and "tongue" sounds like "lose money", so pig's tongue was renamed after the word for "profit".
+    - words: 廣東 人 以 水 為[wai4] 財 ， 「 肝 」 聽落 似 「 乾 」 ， 豬 肝 於是 改名 做 「 豬膶 」 。
+      english: Water stands for wealth and "liver" sounds like "dry", so pig's liver was renamed after the word for "moist".
     - words: 曆書 本來 叫 「 通書 」 ， 但係 冇 人 想 通通 都 輸 ， 結果 變成 「 通勝 」 。
       english: The almanac's name sounded like "lose everything", which nobody wants, so it became "win everything".
     - words: 苦瓜 個 「 苦 」 字 唔 討好 ， 菜牌 上面 就 寫 「 涼瓜 」 。
@@ -307,9 +307,9 @@
       english: Lucky puns, on the other hand, are the more the merrier.
     - words: 過年 食 生菜 代表 「 生財 」 ， 食 蠔豉 就 寓意 「 好市 」 。
       english: At New Year, lettuce stands for "making money", and dried oysters for "good business".
-    - words: 送禮 亦 有 禁忌 ， 千祈 唔好 送 鐘 ， 因為 同 「 送終 」 一模一樣 。
+    - words: 送禮 亦 有 禁忌 ， 千祈 唔好 送 鐘 ， 因為 讀音 同 「 送終 」 一模一樣 。
       english: Gifts have their taboos too. Never give a clock, as it sounds exactly like attending someone's deathbed.
-    - words: 你 可以 話[waa6] 呢啲 係 迷信 ， 但係 佢哋 早已 融入 詞彙 ， 講 嘅 人 根本 唔 察覺 。
+    - words: 你 可以 話[waa6] 呢啲 係 迷信 ， 但係 呢啲 講法 早已 融入 詞彙 ， 講 嘅 人 根本 唔 察覺 。
       english: You may call it superstition, but these words are so much part of the vocabulary that speakers don't even notice.
     - words: 語言 就 好似 化石 ， 保存 咗 前人 嘅 恐懼 同 盼望 。
       english: Language is like a fossil, preserving the fears and hopes of those who went before.
@@ -325,7 +325,7 @@
       english: Many people suppose that spoken Cantonese is coarse and unfit for polite company.
     - words: 其實 好多 日常 字眼 ， 喺 古籍 入面 都 搵 得 到[dou2] 。
       english: In fact many of its everyday words can be found in the ancient books.
-    - words: 我哋 講 「 食 」 、 「 飲 」 、 「 行[haang4] 」 ， 用法 同 二 千 年 前 嘅 文言文 一脈相承 。
+    - words: 我哋 講 「 食 」 、 「 飲 」 、 「 行[haang4] 」 ， 用法 同 兩 千 年 前 嘅 文言文 一脈相承 。
       english: Our words for eat, drink and walk come straight down from the Classical Chinese of two thousand years ago.
     - words: 問 人 「 幾時 」 ， 正正 就 係 蘇東坡 問 明月 嗰 兩 個 字 。
       english: Our word for "when" is the very one that the poet Su Dongpo put to the moon.
@@ -363,9 +363,9 @@
       english: An oxhide lantern lets out no light, so it "never brightens however you light it", a dig at someone slow on the uptake.
     - words: 有啲 就 玩 諧音 ， 要 轉[zyun3] 多 個 彎 先 諗 得 通 。
       english: Others are puns, and take one more step to work out.
-    - words: 「 外甥 打 燈籠 」 係 幫 舅父 照 路 ， 「 照 舅 」 聽 落 就 似 「 照舊 」 。
-      english: A nephew carrying a lantern is lighting the way for his uncle, and "lighting Uncle" sounds like "same as ever".
-    - words: 「 和尚 擔 遮 」 ， 既 冇 頭髮 ， 又 見 唔 到[dou2] 個 天 ， 所以 係 「 無法無天 」 。
+    - words: 「 老公 撥 扇 」 ， 涼 嘅 係 老婆 ， 「 妻 涼 」 聽落 就 係 「 淒涼 」 。
+      english: When a husband waves the fan, it's his wife who is cooled, and "wife cool" sounds just like "wretched".
+    - words: 「 和尚 擔遮 」 ， 既 冇 頭髮 ， 又 見 唔 到[dou2] 個 天 ， 所以 係 「 無法無天 」 。
       english: "A monk under an umbrella has no hair and no sky, which sounds like \"no law and no heaven\": utterly lawless."
     - words: 仲有 一啲 反映 舊 社會 嘅 生活 ， 譬如 「 年晚 煎堆 ， 人 有 我 有 」 。
       english: "Others reflect life in the old days, such as \"sesame balls on New Year's Eve: everyone has them, so I must too\"."

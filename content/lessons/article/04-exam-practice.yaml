@@ -11,7 +11,7 @@
       english: On behalf of everyone at the college, I offer each graduate our heartfelt congratulations.
     - words: 過去 兩 年 ， 你哋 日間 工作 ， 晚上 進修 ， 克服 咗 唔少 困難 。
       english: For the past two years you have worked by day and studied by night, overcoming many difficulties.
-    - words: 今日 嘅 成果 ， 全 靠 你哋 嘅 努力 同 耐性 。
+    - words: 今日 嘅 成果 ， 全靠 你哋 嘅 努力 同 耐性 。
       english: Today's achievement is due entirely to your effort and perseverance.
     - words: 本 學院 成立 以來 ， 一直 秉持 終身 學習 嘅 理念 。
       english: Since its foundation, this college has held to the ideal of lifelong learning.
@@ -117,7 +117,7 @@
   topic: exam practice
   note: Keep final n, ng and m distinct. Compare 身 san1 with 生活 sang1 and 心 sam1, and 簡單 daan1 with 生冷 laang5. 健康 gin6 hong1 has n and then ng, and 恆心 hang4 sam1 has ng and then m.
   segments:
-    - words: 健康 係 人生 最 寶貴 嘅 財富 ， 可惜 往往 要 失去 之後 ， 先 有 人 懂得 珍惜 。
+    - words: 健康 係 人生 最 寶貴 嘅 財富 ， 可惜 往往 要 失去 之後 ， 先 有 人 識得 珍惜 。
       english: Health is life's most precious asset, but often we value it only once it is lost.
     - words: 都市人 生活 節奏 緊張 ， 身心 長期 承受 沉重 嘅 壓力 。
       english: City dwellers live at a hectic pace, with body and mind under heavy strain for long periods.
@@ -219,7 +219,7 @@
       english: In the long run sensible investment helps wealth to grow, but higher returns usually mean greater risk.
     - words: 每逢 人生 進入 新 嘅 階段 ， 都 要 重新 檢討 ， 調整 計劃 。
       english: At each new stage of life, review your plans afresh and adjust them.
-    - words: 總括 而言 ， 量入為出 ， 未雨綢繆 ， 就 係 理財 嘅 基本 原則 。
+    - words: 總括而言 ， 量入為出 ， 未雨綢繆 ， 就 係 理財 嘅 基本 原則 。
       english: In short, the basic principles are to live within your means and to save for a rainy day.
 
 - id: article-exam-music-and-growing-up
@@ -245,7 +245,7 @@
       english: Beethoven was almost wholly deaf in his later years, yet still composed immortal works.
     - words: 可惜 部分 家長 只 着重 考試 同 證書 ， 勉強 子女 操練 。
       english: Sadly, some parents care only for exams and certificates, and force their children to practise.
-    - words: 結果 適得其反 ， 扼殺 咗 孩子 原有 嘅 興趣 。
+    - words: 結果 適得其反 ， 扼殺 咗 小朋友 原有 嘅 興趣 。
       english: This has the opposite effect, and stifles the interest that the child once had.
     - words: 唯有 發自 內心 嘅 愛好 ， 先至 可以 陪伴 一 個 人 成長 。
       english: Only a love that comes from the heart can stay with a person as they grow.
@@ -266,8 +266,8 @@
     - words: 起初 我 好 驚 冷場 ， 於是 滔滔不絕 ， 佢 卻 連 我 個 名 都 記 唔 住 。
       english: At first I so feared silence that I talked without pause, yet he could not even remember my name.
     - words: 有 一 次 我 喉嚨 發炎 ， 冇 晒 聲 ， 只好 坐 近 啲 ， 靜靜 咁[gam2] 陪 住 佢 。
-      english: Once I had a sore throat and lost my voice, so I could only sit closer and keep him quiet company.
-    - words: 令 我 驚訝 嘅 係 ， 佢 竟然 主動 講 起 年輕 時 嘅 往事 。
+      english: Once I had a sore throat and lost my voice, so I could only sit closer and quietly keep him company.
+    - words: 令 我 驚訝 嘅 係 ， 佢 竟然 主動 講起 年輕 時 嘅 往事 。
       english: To my surprise, he began of his own accord to talk about his youth.
     - words: 嗰個 下午 我 一言不發 ， 彼此 反而 比 以往 更加 親近 。
       english: I said not a word that afternoon, yet we grew closer than ever before.

@@ -177,5 +177,5 @@
       speechText: 掌幼序，友與朋。
     - words: 君 則 敬 ， 臣 則 忠 。
       english: from the ruler, regard; from the minister, loyalty.
-    - words: 此 十 義 ， 人所同 。
+    - words: 此 十 義 ， 人 所 同 。
       english: These ten duties are the same for everyone.

@@ -74,7 +74,7 @@
   title: 風水 到[dou3] 時
   english: When our luck comes round
   level: 1
-  note: This mnemonic gives the traditional nine tones in order. The first six syllables are tones 1 to 6, and 必發達 steps down through high, mid and low, each cut off by a silent t.
+  note: This mnemonic gives the traditional nine tones in order. The first six syllables are tones 1 to 6, and 必發達 steps down through high, mid and low, each cut off by a t that you hold in.
   segments:
     - words: 風水 到[dou3] 時 ， 我哋 必 發達 。
       english: When our luck comes round, we're sure to get rich.

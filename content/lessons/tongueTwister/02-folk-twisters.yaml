@@ -35,7 +35,7 @@
   title: 入 實驗室 撳 緊急 掣
   english: The emergency button
   level: 2
-  note: Hong Kong's best-known twister trains the endings p, t, m and n after a short a. Your lips close for 入 jap6, 驗 jim6, 撳 gam6 and 急 gap1, and stay open for 實 sat6, 室 sat1 and 緊 gan2.
+  note: Hong Kong's best-known twister trains the endings p, t, m and n, mostly after a short a. Your lips close for 入 jap6, 驗 jim6, 撳 gam6 and 急 gap1, and stay open for 實 sat6, 室 sat1 and 緊 gan2.
   segments:
     - words: 入 實驗室 ， 撳 緊急 掣 。
       english: Go into the laboratory and press the emergency button.
@@ -159,10 +159,13 @@
   segments:
     - words: 獅子山 上[soeng6] 獅山寺 ， 山寺 門 前 四 獅子 。
       english: On Lion Hill stands Lion Hill Temple, with four lions before its gate.
+      speechText: 獅子山上獅山子，山子門前四獅子。
     - words: 山寺 是 禪寺 ， 獅子 是 石獅 。
       english: The temple is a Zen temple, and the lions are stone lions.
+      speechText: 山子是蟬子，獅子是石獅。
     - words: 獅子 看守 獅山寺 ， 禪寺 保護 石 獅子 。
       english: The lions guard Lion Hill Temple, and the Zen temple shelters the stone lions.
+      speechText: 獅子看守獅山子，蟬子保護石獅子。
 
 - id: twister-the-round-moon
   title: 圓圓 叫 圓月
@@ -172,6 +175,7 @@
   segments:
     - words: 圓圓 遠遠 叫 圓月 ， 叫 來 圓月 來 賞 月 。
       english: From far away Yuen Yuen calls Yuen Yuet, calls Yuen Yuet to come and admire the moon.
+      speechText: 圓圓遠遠叫圓月，叫來圓月來賞越。
     - words: 圓圓 說 ： 「 月 月 圓 。 」
       english: Yuen Yuen says, "It's round every month."
     - words: 圓月 說 ： 「 圓 圓 月 。 」
@@ -185,8 +189,9 @@
   segments:
     - words: 東 、 董 、 凍 、 篤 。
       english: East, to oversee, cold, to poke.
-    - words: 英 、 影 、 應[jing3] 、 益 。
-      english: Hero, shadow, to answer, benefit.
+    - words: 登 、 等 、 櫈 、 德 。
+      english: To ascend, to wait, stool, virtue.
+      speechText: 登、等、凳、德。
     - words: 剛 、 講 、 降[gong3] 、 角 。
       english: Firm, to speak, to descend, corner.
       speechText: 剛、講、鋼、各。
@@ -203,4 +208,4 @@
       english: The Son of Heaven is holy and wise.
     - words: 平[ping4] 、 上[soeng5] 、 去 、 入 。
       english: Level, rising, departing, entering.
-      speechText: 評、上、去、入。
+      speechText: 評，上去，入。
