@@ -39,7 +39,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<"History">): React
           <EmptyState
             art="dialogue"
             title="No history yet"
-            message="Your speaking attempts and tone sessions will appear here, ready to play back and compare."
+            message="Your speaking attempts and tone sessions will appear here."
             action={{ label: "Start practising", onPress: openPracticeTab }}
           />
         </ScrollPage>

@@ -5,6 +5,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { formatTimeOfDay } from "@/src/domain/history/formatHistory";
 import type { ToneSessionEntry } from "@/src/domain/history/types";
+import { countCorrectAnswers } from "@/src/domain/tone-practice/accuracy";
 
 import { HistoryRow } from "./HistoryRow";
 import { ResultRing } from "./ResultRing";
@@ -20,7 +21,7 @@ type Props = {
 export function ToneSessionRow({ entry, isExpanded, onToggle, onDelete }: Props): ReactNode {
   const { answers } = entry;
   const title = TONE_EXERCISE_TITLES[entry.exercise];
-  const correctCount = answers.filter((answer) => answer.chosenTone === answer.correctTone).length;
+  const correctCount = countCorrectAnswers(answers);
   const summary = `${correctCount} of ${answers.length} correct`;
   const time = formatTimeOfDay(entry.createdAt);
 
