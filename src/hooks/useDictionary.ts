@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { Segment, Word } from "@/src/domain/content/types";
 import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
-import { createReaderLine } from "@/src/domain/listen/freeText";
+import { createReaderLines } from "@/src/domain/listen/freeText";
 import { findLexiconWord, type WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { useServices } from "./useServices";
@@ -64,11 +64,11 @@ export function useAnnotatedLines(text: string): FallbackQueries<ReaderLine[]> {
   const { dictionary, lexiconFallback } = useServices();
   const dictionaryQuery = useQuery({
     queryKey: ["content", "annotation", text],
-    queryFn: async () => (await dictionary.annotateText(text)).map(createReaderLine),
+    queryFn: async () => createReaderLines(await dictionary.annotateText(text)),
   });
   const fallbackQuery = useQuery({
     queryKey: ["content", "lexiconAnnotation", text],
-    queryFn: async () => (await lexiconFallback.annotateText(text)).map(createReaderLine),
+    queryFn: async () => createReaderLines(await lexiconFallback.annotateText(text)),
     enabled: dictionaryQuery.isError,
   });
   return {

@@ -38,7 +38,7 @@ export const LISTEN_SCENES: Scene[] = [
       await pressControl("Play line 1");
       await captureScreen("listen-reader");
       await page.getByTestId("word-听日").click();
-      await waitForText("Characters");
+      await waitForText(/^Characters$/);
       await captureScreen("listen-word");
     },
   },

@@ -23,8 +23,28 @@ export const SEARCH_SCENES: Scene[] = [
       await captureScreen("search-no-lessons");
       await pressControl("Show words");
       await page.getByTestId("dictionary-row").first().click();
-      await waitForText("Characters");
+      await waitForText(/^Characters$/);
       await captureScreen("search-dictionary-word");
+    },
+  },
+  {
+    name: "search-readings",
+    async run({ pressControl, typeText, waitForText, captureScreen }) {
+      await pressControl("Search");
+      await typeText(FIELD_LABEL, "到");
+      await pressControl(/^到, dou3/);
+      await waitForText("Other readings");
+      await captureScreen("search-word-readings");
+    },
+  },
+  {
+    name: "search-loading",
+    scenario: { dictionary: "stalled" },
+    async run({ page, pressControl, typeText, captureScreen }) {
+      await pressControl("Search");
+      await typeText(FIELD_LABEL, "xylophone");
+      await page.getByLabel("Loading").waitFor();
+      await captureScreen("search-loading");
     },
   },
   {

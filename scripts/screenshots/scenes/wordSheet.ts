@@ -7,15 +7,23 @@ async function openWordInDialogue({ page, pressControl, waitForText }: SceneDriv
   await waitForText("In the lessons");
 }
 
+async function expandSheet({ page, holdControl }: SceneDriver): Promise<void> {
+  await holdControl("Bottom sheet handle");
+  await page.mouse.move(0, 0, { steps: 10 });
+  await page.mouse.up();
+}
+
 export const WORD_SHEET_SCENES: Scene[] = [
   {
     name: "word-sheet",
     async run(driver) {
-      const { pressControl, waitForText, scrollToEnd, captureScreen } = driver;
+      const { page, waitForText, scrollToEnd, captureScreen } = driver;
       await openWordInDialogue(driver);
       await waitForText("Made of");
       await captureScreen("word-sheet");
-      await pressControl(/^包, /);
+      await expandSheet(driver);
+      // A real click would first scroll the sheet's clipping container, which no finger can do.
+      await page.getByLabel(/^包, /).dispatchEvent("click");
       await waitForText("Tone Coach");
       await captureScreen("word-sheet-character");
       await scrollToEnd();

@@ -1,4 +1,4 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
@@ -24,6 +24,7 @@ type Selection = { word?: WordSummary; item?: RootStackParamList["ItemDetail"] }
 
 export function SearchScreen(): ReactNode {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { isWide } = useLayout();
   const [query, setQuery] = useState("");
   const [field, setField] = useState({ key: 0, initialText: "" });
@@ -89,7 +90,10 @@ export function SearchScreen(): ReactNode {
           <SearchStart onSearch={searchExample} />
         )}
       </Screen>
-      {word && !isWide && <WordSheet words={[word]} onClose={() => setSelection({})} />}
+      {/* Rotating a tablet turns the pane into a sheet, which must not cover another tab. */}
+      {word && !isWide && isFocused && (
+        <WordSheet words={[word]} onClose={() => setSelection({})} />
+      )}
     </SplitView>
   );
 }

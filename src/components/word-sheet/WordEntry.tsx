@@ -6,10 +6,10 @@ import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { DictionaryStatus } from "./DictionaryStatus";
 import { ExampleRows } from "./ExampleRows";
+import { RelatedWords } from "./RelatedWords";
 import { WordActions } from "./WordActions";
 import { WordHeader } from "./WordHeader";
 import { DictionaryMeaning, LexiconMeaning, WrittenSenses } from "./WordMeanings";
-import { WordRows } from "./WordRows";
 
 type Props = { word: WordReading; onOpenWord(word: WordReading): void; onClose(): void };
 
@@ -40,9 +40,7 @@ export function WordEntry({ word, onOpenWord, onClose }: Props): ReactNode {
       />
       {details && (
         <>
-          <WordRows title="Made of" words={details.componentWords} onOpenWord={onOpenWord} />
-          <WordRows title="Characters" words={details.characters} onOpenWord={onOpenWord} />
-          <WordRows title="Also read" words={details.alternativeReadings} onOpenWord={onOpenWord} />
+          <RelatedWords details={details} onOpenWord={onOpenWord} />
           <WrittenSenses details={details} />
         </>
       )}

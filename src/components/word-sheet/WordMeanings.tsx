@@ -33,6 +33,11 @@ export function DictionaryMeaning({ details }: { details: WordDetails }): ReactN
           ? "Standard written Chinese. People may use another word in speech."
           : "It may be a name, or a rare or informal character."}
       </Text>
+      {details.alternativeReadings.length > 0 && (
+        <Text variant="small" color="textMuted">
+          The meaning and the voice may follow another reading.
+        </Text>
+      )}
     </View>
   );
 }
