@@ -143,6 +143,7 @@
 
 - id: gen-z-fui
   title: 灰
+  english: disheartened; bleak
   level: 2
   topic: reactions
   literal: grey

@@ -62,7 +62,7 @@
   note: Say 唔好劇透 before a friend starts on a film that you haven't seen.
   register: slang
   examples:
-    - words: 我 仲 未 睇 ， 唔好 劇透 呀[aa3] ！
+    - words: 我 仲未 睇 ， 唔好 劇透 呀[aa3] ！
       english: I haven't seen it yet. No spoilers!
 
 - id: gen-z-pi-tou
@@ -123,6 +123,7 @@
 
 - id: gen-z-sik-faa-sang
   title: 食花生
+  english: to sit back and watch the drama
   level: 2
   topic: online
   literal: to eat peanuts
@@ -189,6 +190,7 @@
 
 - id: gen-z-daai-tau-kwai
   title: 戴頭盔
+  english: to hedge; to add a disclaimer
   level: 3
   topic: online
   literal: to put on a helmet

@@ -119,11 +119,12 @@
   note: 'Use it of an unfair deal. The victim can go in the middle: 搵我笨.'
   register: slang
   examples:
-    - words: 一 碟 菜 得 三 條 ， 搵笨 嘅 ！
+    - words: 一 碟 菜 得 三 條 ， 真係 搵笨 ！
       english: Three stalks of greens on the plate? What a rip-off!
 
 - id: slang-daai-ceot-hyut
   title: 大出血
+  english: to spend a fortune; to slash prices
   level: 2
   topic: money
   literal: heavy bleeding

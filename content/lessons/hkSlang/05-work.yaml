@@ -14,7 +14,7 @@
   level: 1
   topic: work
   literal: to stir-fry squid
-  note: Squid curls up in the wok like the bedroll of a dismissed worker. It is often shortened to 炒.
+  note: The usual explanation is that squid curls up in the wok like the bedroll of a dismissed worker. It is often shortened to 炒.
   register: slang
   examples:
     - words: 佢 日日 都 遲 ， 結果 畀 人 炒魷魚 。
@@ -59,7 +59,7 @@
   level: 2
   topic: work
   literal: to pick up what is alive
-  note: It comes from the opera stage. 你自己執生 means "you'll have to handle it as best you can".
+  note: It is said to come from the opera stage. 你自己執生 means "you'll have to handle it as best you can".
   register: slang
   examples:
     - words: 冇 時間 綵排 喇 ， 到時 大家 執生 。
@@ -199,6 +199,7 @@
 
 - id: slang-ziu-fai
   title: 照肺
+  english: to be given a dressing-down
   level: 3
   topic: work
   literal: to X-ray the lungs

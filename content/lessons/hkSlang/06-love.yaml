@@ -12,6 +12,7 @@
 
 - id: slang-din-dang-daam
   title: 電燈膽
+  english: a gooseberry; a third wheel
   level: 1
   topic: love
   literal: light bulb
@@ -151,7 +152,7 @@
   note: It is mostly used of dating two people at the same time.
   register: slang
   examples:
-    - words: 佢 一腳踏兩船 ， 遲早 兩 邊 都 失去 。
+    - words: 佢 一腳踏兩船 ， 遲早 兩 個 都 冇 晒 。
       english: He's two-timing them, and sooner or later he'll lose them both.
 
 - id: slang-sik-jyun-faan

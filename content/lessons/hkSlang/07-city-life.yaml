@@ -70,7 +70,7 @@
   level: 2
   topic: city life
   literal: to burst the theatre shed
-  note: It comes from opera played in bamboo theatres. After a feeling or a quality, it means overflowing, as in 信心爆棚.
+  note: It is said to come from opera played in bamboo theatres. After a feeling or a quality, it means overflowing, as in 信心爆棚.
   register: slang
   examples:
     - words: 星期日 間間 酒樓 都 爆棚 。
@@ -84,7 +84,7 @@
   note: Use it when a queue doubles back on itself again and again.
   register: slang
   examples:
-    - words: 地鐵 壞 咗 ， 巴士 站 打蛇餅 。
+    - words: 地鐵 壞 咗 ， 巴士站 打蛇餅 。
       english: The MTR has broken down and the bus queue is snaking round and round.
 
 - id: slang-ngau-juk-gon
@@ -93,7 +93,7 @@
   level: 2
   topic: city life
   literal: beef jerky
-  note: The ticket is a thin, flat slip like the snack. Being given one is 畀人抄牌.
+  note: The ticket is said to look like a thin slice of the snack. Being given one is 畀人抄牌.
   register: slang
   examples:
     - words: 泊 咗 五 分鐘 就 收 到[dou2] 張 牛肉乾 。
@@ -198,5 +198,5 @@
   note: Say it when a gathering breaks up. Someone leaving a job hands round 散水餅, farewell cakes.
   register: slang
   examples:
-    - words: 餐廳 就嚟 打烊 ， 影 埋 張 合照 就 散水 。
+    - words: 餐廳 就嚟 閂門 ， 影 埋 張 合照 就 散水 。
       english: The restaurant's about to close. One group photo and then we'll be off.

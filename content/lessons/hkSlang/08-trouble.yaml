@@ -81,7 +81,7 @@
   level: 2
   topic: trouble
   literal: to bump into the beat
-  note: It comes from singing out of time in opera. Use it of a setback caused by carelessness or inexperience.
+  note: It is said to come from singing out of time in opera. Use it of a setback caused by carelessness or inexperience.
   register: slang
   examples:
     - words: 唔 問 清楚 就 做 ， 實 撞板 啦 。
@@ -102,7 +102,7 @@
   title: 符碌
   level: 2
   topic: trouble
-  literal: from the English word "fluke"
+  literal: probably from the English word "fluke"
   note: Use it modestly of your own success, or teasingly of a friend's.
   register: slang
   examples:
@@ -114,7 +114,7 @@
   level: 2
   topic: trouble
   literal: to have no magic charm left
-  note: It pictures a priest with no spell for the ghost. 冇佢符 means that you can do nothing with someone.
+  note: It is said to picture a priest with no spell for the ghost. 冇佢符 means that you can do nothing with someone.
   register: slang
   examples:
     - words: 部 電腦 點 都 開 唔 到[dou2] ， 我 都 冇符 。
@@ -162,7 +162,7 @@
   register: slang
   examples:
     - words: 我 唔 識 韓文 ， 同 個 司機 雞同鴨講 。
-      english: I don't speak Korean, so the driver and I couldn't understand a word of each other.
+      english: I don't speak Korean, so the driver and I couldn't understand a word the other said.
 
 - id: slang-gau-m-daap-baat
   title: 九唔搭八
@@ -224,7 +224,7 @@
   level: 3
   topic: trouble
   literal: to get only a mandarin
-  note: 空, "empty", sounds like 凶, "ill-fated", so people say its opposite 吉, which sounds like the fruit.
+  note: The usual explanation is that 空, "empty", sounds like 凶, "ill-fated", so people say its opposite 吉, which sounds like the fruit.
   register: slang
   examples:
     - words: 籌備 咗 半 年 ， 最後 得個桔 。
@@ -249,7 +249,7 @@
   note: Use it of someone who takes a liberty and hopes that nobody will notice.
   register: slang
   examples:
-    - words: 佢 想 趁 人 多 搏懵 ， 唔 買 飛 就 入場 。
+    - words: 佢 想 趁 人 多 搏懵 ， 唔 買飛 就 入場 。
       english: He tried to use the crowd to slip in without a ticket.
 
 - id: slang-lou-dim

@@ -41,7 +41,7 @@
   keyChar: 食
   note: 宵夜 is a fourth meal, often noodles, congee or a sweet soup.
   examples:
-    - words: 睇 完 戲 去 食 宵夜 囉 。
+    - words: 睇 完 戲 去 食 宵夜 啦 。
       english: Let's get a late bite after the film.
 
 - id: phrase-sik6-zaai1

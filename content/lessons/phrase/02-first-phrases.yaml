@@ -70,7 +70,7 @@
       english: I tidied his desk and got told off for it. No good deed goes unpunished.
 
 - id: phrase-m4-goi1-saai3
-  title: 唔該 晒
+  title: 唔該晒
   english: thank you very much
   level: 1
   keyChar: 唔
@@ -369,7 +369,7 @@
       english: Times have changed. You can't run a business by the same old rules for ever.
 
 - id: phrase-do1-ze6-saai3
-  title: 多謝 晒
+  title: 多謝晒
   english: thanks so much
   level: 1
   keyChar: 多

@@ -502,7 +502,7 @@
   level: 2
   keyChar: 過
   literal: to cross the sea
-  note: It means going between Hong Kong Island and Kowloon. It can also mean a trip to Macau.
+  note: It means going between Hong Kong Island and Kowloon. A trip to Macau is 過大海.
   examples:
     - words: 司機 ， 過海 去 灣仔 吖 。
       english: Across the harbour to Wan Chai, please, driver.

@@ -317,12 +317,12 @@
       english: Your dog's so obedient.
 
 - id: phrase-teng1-lok6
-  title: 聽 落
+  title: 聽落
   english: it sounds; on hearing it
   level: 2
   keyChar: 聽
   examples:
-    - words: 呢個 計劃 聽 落 唔錯 。
+    - words: 呢個 計劃 聽落 唔錯 。
       english: The plan sounds pretty good.
 
 - id: phrase-teng1-ceot1-ji5-jau4
@@ -812,8 +812,8 @@
   level: 3
   keyChar: 執
   examples:
-    - words: 冇 時間 綵排 喇 ， 到時 大家 執生 。
-      english: There's no time to rehearse. We'll all have to play it by ear.
+    - words: 我 聽日 唔 返工 ， 有 咩 事 你 自己 執生 。
+      english: I'm off tomorrow. If anything comes up, you'll have to play it by ear.
 
 - id: phrase-zap1-syu1
   title: 執輸

@@ -27,13 +27,13 @@
       english: It's crowded everywhere on Sundays.
 
 - id: phrase-zou6-jan4-cing4
-  title: 做 人情
+  title: 做人情
   english: to give a gift of money
   level: 2
   keyChar: 人
   note: Wedding guests give cash or a bank gift voucher rather than a present.
   examples:
-    - words: 同事 結婚 ， 我 又 要 做 人情 。
+    - words: 同事 結婚 ， 我 又 要 做人情 。
       english: A colleague's getting married, so that's another wedding gift to pay for.
 
 - id: phrase-jan4-saan1-jan4-hoi2
@@ -801,7 +801,7 @@
   keyChar: 老
   literal: an old horse knows the road
   examples:
-    - words: 佢 老馬識途 ， 跟 住 佢 行[haang4] 唔 會 蕩失路 。
+    - words: 佢 老馬識途 ， 跟住 佢 行[haang4] 唔 會 蕩失路 。
       english: He knows these paths of old. Follow him and you won't get lost.
 
 - id: phrase-gaa1-jau5-jat1-lou5-jyu4-jau5-jat1-bou2
@@ -877,4 +877,4 @@
   literal: the people are strange and the roads unfamiliar
   examples:
     - words: 我 初初 嚟 到[dou3] ， 人生路不熟 ， 好彩 有 鄰居 照應 。
-      english: When I first came I knew no one and nowhere, but luckily the neighbours looked out for me.
+      english: When I first came I didn't know anyone or my way around, but luckily the neighbours looked out for me.

@@ -378,8 +378,8 @@
   literal: to give face
   note: When 面 means dignity, its tone rises.
   examples:
-    - words: 多謝 大家 咁[gam3] 畀面 ， 嚟 我 個 生日會 。
-      english: Thank you all for doing me the honour of coming to my birthday party.
+    - words: 老闆 請[ceng2] 食飯 ， 點 都 要 畀面 啦 。
+      english: The boss is treating us to dinner, so it's only polite to go.
 
 - id: phrase-mou5-min2
   title: 冇面

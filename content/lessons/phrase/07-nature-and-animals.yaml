@@ -162,7 +162,7 @@
   level: 2
   keyChar: 氣
   literal: hot air
-  note: In traditional medicine such food causes spots and sore throats, and herbal tea is the cure.
+  note: Such food is traditionally blamed for spots and sore throats, and herbal tea is the usual remedy.
   examples:
     - words: 炸雞 好 熱氣 ， 唔好 食 咁[gam3] 多 。
       english: Fried chicken is very heaty. Don't eat so much.
@@ -384,8 +384,8 @@
   keyChar: 魚
   note: A dozing head bobs like a fishing rod.
   examples:
-    - words: 佢 上堂 成日 釣魚 。
-      english: He's always nodding off in class.
+    - words: 套 戲 好 悶 ， 我 睇 到[dou3] 釣魚 。
+      english: The film was so dull that I kept nodding off.
 
 - id: phrase-caau2-jau4-jyu2
   title: 炒魷魚
@@ -393,7 +393,7 @@
   level: 2
   keyChar: 魚
   literal: to stir-fry squid
-  note: Squid curls up in the wok like the bedroll of a worker who has been told to leave.
+  note: The usual explanation is that squid curls up in the wok like the bedroll of a worker who has been told to leave.
   examples:
     - words: 再 遲到 就 會 畀 人 炒魷魚 。
       english: Be late again and you'll get the sack.

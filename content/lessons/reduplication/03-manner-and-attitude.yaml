@@ -289,7 +289,7 @@
   level: 3
   pattern: AABB
   examples:
-    - words: 我 唔記得 熄 燈 啫 ， 佢 就 吟吟沉沉 咗 成[seng4] 晚 。
+    - words: 我 唔記得 熄 燈 啫 ， 佢 就 吟吟沉沉 講 咗 成[seng4] 晚 。
       english: All I did was leave a light on, and he went on about it all evening.
 
 - id: reduplication-sau1-sau1-maai4-maai4

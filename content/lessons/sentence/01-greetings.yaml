@@ -13,7 +13,7 @@
   note: Use 早晨 until about noon, with neighbours, colleagues and the security guard downstairs.
 
 - id: sentence-thanks-for-your-help
-  title: 唔該 晒 你 ！
+  title: 唔該晒 你 ！
   english: Thanks so much for your help!
   level: 1
   topic: greetings

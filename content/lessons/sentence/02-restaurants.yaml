@@ -95,7 +95,7 @@
   note: You will hear this at the counter. Signs use 堂食 for eating in and 外賣 for takeaway.
 
 - id: sentence-iced-lemon-tea-less-sugar
-  title: 凍檸茶 ， 少 甜 走冰 。
+  title: 凍檸茶 ， 少甜 走冰 。
   english: An iced lemon tea, less sugar and no ice.
   level: 2
   topic: restaurants
@@ -115,7 +115,7 @@
   note: Sharing with strangers is normal at busy times. Answer 冇所謂 if you don't mind.
 
 - id: sentence-more-water-for-the-tea
-  title: 唔該 幫 我哋 個 茶壺 加 啲 滾水 。
+  title: 唔該 幫 我哋 加 啲 滾水 落 個 茶壺 度 。
   english: Could you top up our teapot with hot water?
   level: 2
   topic: restaurants
@@ -134,7 +134,7 @@
   topic: restaurants
 
 - id: sentence-food-has-not-come
-  title: 我 個 炒飯 仲 未 嚟 ， 可唔可以 幫 我 催 下[haa5] ？
+  title: 我 個 炒飯 仲未 嚟 ， 可唔可以 幫 我 催 下[haa5] ？
   english: My fried rice still hasn't come. Could you chase it up?
   level: 2
   topic: restaurants

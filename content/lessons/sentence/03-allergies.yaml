@@ -65,7 +65,7 @@
 
 - id: sentence-son-cannot-have-prawns
   title: 我 個 仔 一 食 蝦 就 會 嘔 。
-  english: My son is sick whenever he eats prawns.
+  english: My son vomits whenever he eats prawns.
   level: 1
   topic: allergies
   note: Prawn is easy to miss in wontons, siu mai, turnip cake and XO sauce.
@@ -75,7 +75,7 @@
   english: I have a severe nut allergy. Eating them could kill me.
   level: 2
   topic: allergies
-  note: 果仁 covers nuts in general. Name peanuts, 花生, separately if you react to them too.
+  note: 果仁 covers nuts in general, and labels often say 堅果. Name peanuts, 花生, separately if you react to them too.
 
 - id: sentence-cooked-in-peanut-oil
   title: 你哋 係咪 用 花生油 煮 嘢食 㗎 ？
@@ -100,7 +100,7 @@
 
 - id: sentence-leave-out-the-sesame
   title: 千祈 唔好 落 芝麻 ， 麻油 都 唔好 落 。
-  english: Please be sure not to add sesame, or sesame oil either.
+  english: Whatever you do, don't add any sesame or sesame oil.
   level: 2
   topic: allergies
   note: 落 is the cook's word for adding an ingredient.
@@ -160,6 +160,7 @@
   english: There's an adrenaline pen in my bag. Inject it into my outer thigh.
   level: 3
   topic: allergies
+  note: 腎上腺素 is a medical word, so point to the pen as you say it. Add 快啲叫救護車, "call an ambulance quickly", because the pen does not replace emergency care.
 
 - id: sentence-use-a-clean-wok
   title: 麻煩 師傅 洗 乾淨 隻 鑊 同 砧板 先 ， 我 掂[dim3] 到[dou2] 少少 都 會 有 反應 。

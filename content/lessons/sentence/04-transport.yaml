@@ -36,7 +36,7 @@
   topic: transport
 
 - id: sentence-minibus-stop-ahead
-  title: 前面 有 落 ， 唔該 ！
+  title: 前面 有落 ， 唔該 ！
   english: Stop just ahead, please!
   level: 1
   topic: transport
@@ -62,7 +62,7 @@
   note: 班 is the classifier for a scheduled service, whether a boat, a bus or a flight.
 
 - id: sentence-do-i-need-to-change
-  title: 搭 地鐵 去 使唔使 轉[zyun3] 車 呀[aa3] ？
+  title: 搭 地鐵 去 使唔使 轉車 呀[aa3] ？
   english: Do I have to change if I go by MTR?
   level: 1
   topic: transport

@@ -118,7 +118,7 @@
   note: 𨋢 comes from the English word "lift". The ground floor is 地下.
 
 - id: sentence-you-have-gone-past-it
-  title: 你 行[haang4] 過 咗 頭 喇 ， 要 返 轉頭 行[haang4] 兩 個 街口 。
+  title: 你 行[haang4] 過 咗 頭 喇 ， 要 返轉頭 行[haang4] 兩 個 街口 。
   english: You've gone past it. You need to go back two blocks.
   level: 2
   topic: directions
@@ -130,7 +130,7 @@
   topic: directions
 
 - id: sentence-follow-the-signs
-  title: 搭 扶手電梯 上去 ， 再 跟 住 啲 指示牌 行[haang4] 。
+  title: 搭 扶手電梯 上去 ， 再 跟住 啲 指示牌 行[haang4] 。
   english: Take the escalator up, then follow the signs.
   level: 2
   topic: directions
@@ -160,14 +160,14 @@
   topic: directions
 
 - id: sentence-going-round-in-circles
-  title: 我 跟 住 導航 兜 咗 幾 個 圈 ， 行[haang4] 咗 好多 冤枉路 。
+  title: 我 跟住 導航 兜 咗 幾 個 圈 ， 行[haang4] 咗 好多 冤枉路 。
   english: I followed the satnav round in circles and went miles out of my way.
   level: 3
   topic: directions
   note: 冤枉路 is distance that you need not have walked.
 
 - id: sentence-any-landmarks
-  title: 我 冇 乜 方向感 ， 附近 有冇 啲 易 認 嘅 地標 ？
+  title: 我 冇乜 方向感 ， 附近 有冇 啲 易 認 嘅 地標 ？
   english: I haven't much sense of direction. Are there any obvious landmarks nearby?
   level: 3
   topic: directions

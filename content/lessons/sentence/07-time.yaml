@@ -62,7 +62,7 @@
   topic: time
 
 - id: sentence-no-rush
-  title: 仲 早 ， 慢慢 嚟 啦 。
+  title: 仲 早 ， 慢慢嚟 啦 。
   english: It's still early. Take your time.
   level: 1
   topic: time
@@ -130,7 +130,7 @@
   topic: time
 
 - id: sentence-still-jet-lagged
-  title: 我 仲 未 適應 時差 ， 半夜 三 點 就 醒 咗 。
+  title: 我 仲未 適應 時差 ， 半夜 三 點 就 醒 咗 。
   english: I'm still jet-lagged. I woke up at three in the morning.
   level: 2
   topic: time
@@ -148,7 +148,7 @@
   topic: time
 
 - id: sentence-time-flies
-  title: 時間 過 得 真 快 ， 唔經唔覺 已經 嚟 咗 十 年 。
+  title: 時間 過 得 真係 快 ， 唔經唔覺 已經 嚟 咗 十 年 。
   english: How time flies. I've been here ten years without even noticing.
   level: 3
   topic: time

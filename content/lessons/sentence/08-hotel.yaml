@@ -53,7 +53,7 @@
   topic: hotel
 
 - id: sentence-no-hot-water
-  title: 冇 熱 水 沖涼 呀[aa3] 。
+  title: 冇 熱水 沖涼 呀[aa3] 。
   english: There's no hot water for the shower.
   level: 1
   topic: hotel

@@ -117,7 +117,7 @@
   topic: health
 
 - id: sentence-will-it-make-me-drowsy
-  title: 呢[ni1] 隻 感冒 藥 食 咗 會 唔 會 眼瞓 㗎 ？
+  title: 呢[ni1] 隻 感冒藥 食 咗 會 唔 會 眼瞓 㗎 ？
   english: Will this cold medicine make me drowsy?
   level: 2
   topic: health

@@ -149,7 +149,7 @@
 
 - id: sentence-contact-my-consulate
   title: 我 要求 聯絡 領事館 ， 同埋 安排 律師 同 翻譯 。
-  english: I am asking to contact my consulate, and for a lawyer and an interpreter.
+  english: I want to contact my consulate, and to have a lawyer and an interpreter arranged.
   level: 3
   topic: emergencies
 

@@ -26,7 +26,7 @@
   topic: family
 
 - id: sentence-my-husband-is-from-hong-kong
-  title: 我 老公 係 香港 人 。
+  title: 我 老公 係 香港人 。
   english: My husband is from Hong Kong.
   level: 1
   topic: family
@@ -77,7 +77,7 @@
 
 - id: sentence-i-am-an-only-child
   title: 我 係 獨生女 ， 不過 同 啲 表姐 好 親 。
-  english: I'm an only child, but I'm very close to my older cousins.
+  english: I'm an only child, but I'm very close to my older female cousins.
   level: 2
   topic: family
   note: 獨生女 is an only daughter. An only son is 獨生子.

@@ -1,5 +1,5 @@
 - id: sentence-hello-who-is-calling
-  title: 喂 ， 請問 邊 位[wai2] 呀[aa3] ？
+  title: 喂 ， 請問 邊位 呀[aa3] ？
   english: Hello, who's calling, please?
   level: 1
   topic: phone

@@ -31,7 +31,7 @@
   topic: feelings
 
 - id: sentence-i-am-fine
-  title: 我 冇 事 ， 想 自己 靜 下[haa5] 啫 。
+  title: 我 冇事 ， 想 自己 靜 下[haa5] 啫 。
   english: I'm fine. I just want a bit of quiet on my own.
   level: 1
   topic: feelings
@@ -109,7 +109,7 @@
   topic: feelings
 
 - id: sentence-i-am-touched
-  title: 估 唔 到[dou2] 你 仲 記得 ， 我 好 感動 。
+  title: 估唔到 你 仲 記得 ， 我 好 感動 。
   english: I never thought you'd remember. I'm really touched.
   level: 2
   topic: feelings
@@ -134,7 +134,7 @@
   topic: feelings
 
 - id: sentence-not-in-the-mood
-  title: 我 今日 冇 乜 心情 ， 下次 先 啦 。
+  title: 我 今日 冇乜 心情 ， 下次 先 啦 。
   english: I'm not really in the mood today. Let's leave it till next time.
   level: 2
   topic: feelings

@@ -53,7 +53,7 @@
   english: Do you like cats?
   level: 1
   topic: grammar
-  note: When a two-syllable word makes a yes-no question, only its first syllable comes before 唔. So 鍾意 becomes 鍾唔鍾意.
+  note: When a two-syllable word makes a yes-no question, usually only its first syllable comes before 唔. So 鍾意 becomes 鍾唔鍾意.
   examples:
     - words: 我 可唔可以 入嚟 呀[aa3] ？
       english: May I come in?
@@ -173,7 +173,7 @@
       english: I'll wait for you at the entrance.
 
 - id: sentence-grammar-time-before-the-verb
-  title: 我 聽日 去 睇 戲 。
+  title: 我 聽日 去 睇戲 。
   english: I'm going to see a film tomorrow.
   level: 1
   topic: grammar
@@ -203,7 +203,7 @@
       english: It didn't rain yesterday.
 
 - id: sentence-grammar-mei-not-yet
-  title: 我 仲 未 做 完 。
+  title: 我 仲未 做 完 。
   english: I haven't finished yet.
   level: 1
   topic: grammar
