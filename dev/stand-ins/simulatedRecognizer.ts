@@ -1,4 +1,4 @@
-import { readScenario, type Scenario, writeScenario } from "@/dev/scenario";
+import { readScenario, type Scenario } from "@/dev/scenario";
 import { encodeWav } from "@/src/domain/audio/encodeWav";
 import type { FileStore } from "@/src/platform/files/FileStore";
 import type {
@@ -8,6 +8,7 @@ import type {
 } from "@/src/platform/speech/Recognizer";
 import { waitForDelay } from "@/src/services/audio/waitForDelay";
 
+import { simulatedPermission } from "./simulatedPermission";
 import { showSimulationLabel } from "./simulationLabel";
 
 const TICK_MS = 80;
@@ -54,7 +55,7 @@ async function reportUntilStopped(
 ): Promise<void> {
   for (let tick = 0; !options.signal.aborted && !options.stopSignal.aborted; tick++) {
     const heardCount = Math.floor(tick / TICKS_PER_CHARACTER);
-    options.onLevel(heardCount < characters.length ? 0.25 + 0.75 * Math.abs(Math.sin(tick)) : 0);
+    options.onLevel(characters.length > 0 ? 0.25 + 0.75 * Math.abs(Math.sin(tick)) : 0);
     options.onTranscript(characters.slice(0, heardCount).join(""));
     await waitForDelay(TICK_MS, options.stopSignal);
   }
@@ -72,13 +73,7 @@ export function createRecording(): Uint8Array {
 /** Never listens: it derives its transcript from the target and the selected scenario. */
 export function createSimulatedRecognizer(files: FileStore): Recognizer {
   return {
-    getPermission: async () => readScenario().permission,
-    async requestPermission() {
-      const scenario = readScenario();
-      if (scenario.permission === "undetermined")
-        writeScenario({ ...scenario, permission: "granted" });
-      return readScenario().permission;
-    },
+    ...simulatedPermission,
     isAvailable: async () => readScenario().recognizer !== "unavailable",
     canDownloadOfflineModel: async () => readScenario().recognizer === "offline",
     downloadOfflineModel: async () => "pending",

@@ -7,6 +7,7 @@ import type {
   ItemSearchResult,
   ItemSummary,
   JyutpingUnit,
+  ToneSet,
 } from "@/src/domain/content/types";
 
 import { useServices } from "./useServices";
@@ -46,4 +47,12 @@ export function useTopics(category: Category): string[] {
 export function useJyutpingUnits(): UseQueryResult<JyutpingUnit[]> {
   const { pronunciation } = useServices().content;
   return useQuery({ queryKey: ["content", "units"], queryFn: () => pronunciation.listUnits() });
+}
+
+export function useToneSets(): UseQueryResult<ToneSet[]> {
+  const { pronunciation } = useServices().content;
+  return useQuery({
+    queryKey: ["content", "toneSets"],
+    queryFn: () => pronunciation.listToneSets(),
+  });
 }

@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 
-import { type Tone, TONE_CONTOURS } from "@/src/domain/jyutping/tones";
+import { PITCH_LEVELS, type Tone, TONE_CONTOURS } from "@/src/domain/jyutping/tones";
 import { useTheme } from "@/src/hooks/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
-const PITCH_LEVELS = [5, 4, 3, 2, 1];
 const DOT_RADIUS = 4.5;
 
 type Props = { tone: Tone; width: number; height: number; showsLevels?: boolean };

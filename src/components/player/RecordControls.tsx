@@ -20,6 +20,8 @@ export type RecordControlsProps = {
   /** Also called on release after the recording has ended by itself. */
   onStop(): void;
   onListen(): void;
+  /** False hides "My recording". */
+  offersPlayback?: boolean;
   /** Without it, "My recording" is disabled. */
   onPlayRecording?(): void;
 };
@@ -33,6 +35,7 @@ export function RecordControls({
   onStart,
   onStop,
   onListen,
+  offersPlayback = true,
   onPlayRecording,
 }: RecordControlsProps): ReactNode {
   const isToggle = useScreenReaderEnabled();
@@ -46,14 +49,16 @@ export function RecordControls({
       caption={instruction}
       onListen={isRecording ? undefined : onListen}
       trailingControl={
-        <CaptionedButton
-          isLarge
-          icon="play"
-          label="My recording"
-          color="onPlayer"
-          disabled={isRecording || !onPlayRecording}
-          onPress={onPlayRecording}
-        />
+        offersPlayback && (
+          <CaptionedButton
+            isLarge
+            icon="play"
+            label="My recording"
+            color="onPlayer"
+            disabled={isRecording || !onPlayRecording}
+            onPress={onPlayRecording}
+          />
+        )
       }
     >
       <RecordButton

@@ -117,11 +117,13 @@ export type JyutpingUnit = {
   toneNumber: Tone | null;
 };
 
+export type ToneWord = Expression & { tone: Tone };
+
 /** One-syllable words that differ only in tone. */
 export type ToneSet = {
   /** The shared syllable, without a tone digit. */
   syllable: string;
-  words: (Expression & { tone: Tone })[];
+  words: ToneWord[];
 };
 
 export type PackInfo = { version: number; itemCount: number };

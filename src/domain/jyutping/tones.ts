@@ -1,6 +1,9 @@
 export const TONES = [1, 2, 3, 4, 5, 6] as const;
 export type Tone = (typeof TONES)[number];
 
+/** From the top of the voice to its bottom. */
+export const PITCH_LEVELS = [5, 4, 3, 2, 1];
+
 /** Start and end pitch on the five-level scale, where 5 is the top of the voice. */
 export type ToneContour = readonly [start: number, end: number];
 

@@ -39,7 +39,8 @@ export type ToneCoachAttempt = {
   hanzi: string;
   jyutping: string;
   targetTone: Tone;
-  heardTone: Tone;
+  /** Null when the pitch was unlike any tone. */
+  heardTone: Tone | null;
   /** Set when the verdict was between two tones. */
   secondHeardTone: Tone | null;
   createdAt: string;

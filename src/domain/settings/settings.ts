@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { voiceProfileSchema } from "@/src/domain/pitch/voiceProfile";
+
 export const SPEECH_RATES = [0.75, 1, 1.25] as const;
 export type SpeechRate = (typeof SPEECH_RATES)[number];
 
@@ -17,6 +19,8 @@ export const settingsSchema = z.object({
   speechRate: z.custom<SpeechRate>((value) => SPEECH_RATES.includes(value)).catch(1),
   textScale: z.number().min(MIN_TEXT_SCALE).max(MAX_TEXT_SCALE).catch(1),
   theme: z.enum(["system", "light", "dark"]).catch("system"),
+  /** Null until the Tone Coach set-up has been completed. */
+  voiceProfile: voiceProfileSchema.nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,175 @@
+import type { Scenario } from "@/dev/scenario";
+import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import { type Tone, TONES } from "@/src/domain/jyutping/tones";
+
+import { openDialogue } from "./speaking";
+
+const RECORD_BUTTON = /^Hold to /;
+
+async function startRecording(
+  driver: SceneDriver,
+  microphone: Scenario["microphone"],
+): Promise<void> {
+  await driver.changeScenario({ microphone });
+  await driver.holdControl(RECORD_BUTTON);
+  await driver.waitForText(microphone === "failing" ? "That didn’t record" : "Listening…");
+}
+
+async function finishRecording(driver: SceneDriver): Promise<void> {
+  await driver.page.mouse.up();
+  await driver.page.getByText("Listening…").waitFor({ state: "hidden" });
+}
+
+async function recordInput(driver: SceneDriver, microphone: Scenario["microphone"]): Promise<void> {
+  await startRecording(driver, microphone);
+  await finishRecording(driver);
+}
+
+async function recordTones(driver: SceneDriver, tones: readonly Tone[]): Promise<void> {
+  for (const tone of tones) await recordInput(driver, `tone${tone}`);
+}
+
+async function captureResult(
+  driver: SceneDriver,
+  microphone: Scenario["microphone"],
+  expectedText: string,
+  screenshotName: string,
+): Promise<void> {
+  await recordInput(driver, microphone);
+  await driver.waitForText(expectedText);
+  await driver.captureScreen(screenshotName);
+}
+
+async function openToneCoach({ pressControl }: SceneDriver): Promise<void> {
+  await pressControl("Practice");
+  await pressControl("Tone Coach");
+}
+
+async function completeSetup(driver: SceneDriver): Promise<void> {
+  await driver.pressControl("Start");
+  await recordTones(driver, TONES);
+  await driver.pressControl("Start practising");
+}
+
+async function openRecordAndCompare(driver: SceneDriver): Promise<void> {
+  await driver.pressControl("Practise speaking");
+  await driver.pressControl("Record and compare");
+}
+
+export const TONE_COACH_SCENES: Scene[] = [
+  {
+    name: "coach-setup",
+    scenario: { microphone: "silence", permission: "undetermined" },
+    async run(driver) {
+      await openToneCoach(driver);
+      await driver.captureScreen("coach-setup-introduction");
+      await driver.pressControl("Start");
+      await driver.captureScreen("coach-setup-permission");
+      await driver.pressControl("Continue");
+      await recordTones(driver, [1, 2]);
+      await driver.captureScreen("coach-setup-word");
+      await captureResult(driver, "mainsHum", "We didn’t hear a voice", "coach-setup-no-voice");
+      await driver.pressControl("Skip this one");
+      for (let wordIndex = 3; wordIndex < TONES.length; wordIndex++) {
+        await recordInput(driver, "silence");
+        await driver.pressControl("Skip this one");
+      }
+      await driver.waitForText("We couldn’t learn your voice");
+      await driver.captureScreen("coach-setup-failed");
+    },
+  },
+  {
+    name: "coach-drill",
+    scenario: { microphone: "silence", questionOrder: "seeded" },
+    async run(driver) {
+      await openToneCoach(driver);
+      await driver.pressControl("Start");
+      await recordTones(driver, TONES);
+      await driver.captureScreen("coach-setup-completed");
+      await driver.pressControl("Start practising");
+      await driver.captureScreen("coach-menu");
+      await driver.pressControl(/^Tone 2, /);
+      await driver.captureScreen("coach-ready");
+      await startRecording(driver, "tone5");
+      await driver.waitForText(/^You$/);
+      await driver.captureScreen("coach-recording");
+      await finishRecording(driver);
+      await driver.waitForText("Finish higher");
+      await driver.captureScreen("coach-advice");
+      await captureResult(driver, "between2And5", "between 2 and 5", "coach-between");
+      await captureResult(driver, "unlikeAnyTone", "any of the six tones", "coach-no-tone");
+      await captureResult(driver, "tone1", "Start lower", "coach-start-lower");
+      await captureResult(driver, "silence", "We didn’t hear a voice", "coach-no-voice");
+      await captureResult(driver, "tooShort", "Keep holding", "coach-quick-tap");
+      await captureResult(driver, "failing", "That didn’t record", "coach-failed");
+      await captureResult(driver, "tone2", "That’s tone 2", "coach-match");
+      for (let wordIndex = 1; wordIndex < 6; wordIndex++) {
+        await driver.pressControl("Next word");
+        if (wordIndex % 2 === 1) await recordInput(driver, "tone2");
+      }
+      await driver.pressControl("Done");
+      await driver.captureScreen("coach-summary");
+    },
+  },
+  {
+    name: "coach-no-model-voice",
+    scenario: { microphone: "silence", voice: "missing", questionOrder: "seeded" },
+    async run(driver) {
+      await openToneCoach(driver);
+      await completeSetup(driver);
+      await driver.pressControl(/^4 and 6, /);
+      await captureResult(driver, "tone6", "Finish lower", "coach-no-model-voice");
+    },
+  },
+  {
+    name: "coach-word",
+    scenario: { microphone: "silence" },
+    async run(driver) {
+      await openDialogue(driver);
+      await driver.page.getByTestId("word-呀").first().click();
+      await driver.pressControl("Tone Coach");
+      await completeSetup(driver);
+      await driver.captureScreen("coach-word");
+      await captureResult(driver, "tone2", "Keep it level", "coach-word-advice");
+    },
+  },
+  {
+    name: "coach-denied",
+    scenario: { microphone: "silence", permission: "denied" },
+    async run(driver) {
+      await openToneCoach(driver);
+      await driver.pressControl("Start");
+      await driver.waitForText("Open Settings");
+      await driver.captureScreen("coach-denied");
+    },
+  },
+  {
+    name: "compare-line",
+    scenario: { microphone: "sentence", recognizer: "unavailable" },
+    async run(driver) {
+      await openDialogue(driver);
+      await openRecordAndCompare(driver);
+      for (let lineIndex = 0; lineIndex < 3; lineIndex++) await driver.pressControl("Next line");
+      await driver.captureScreen("compare-ready");
+      await startRecording(driver, "sentence");
+      await driver.page.getByTestId("pitch-trace").nth(2).waitFor();
+      await driver.captureScreen("compare-recording");
+      await finishRecording(driver);
+      await driver.waitForText("Play both");
+      await driver.captureScreen("compare-result");
+      await captureResult(driver, "silence", "We didn’t hear a voice", "compare-no-voice");
+    },
+  },
+  {
+    name: "compare-long-line",
+    scenario: { microphone: "sentence", recognizer: "unavailable", voice: "missing" },
+    async run(driver) {
+      await driver.pressControl(/^Articles, /);
+      await driver.page.getByTestId("item-row").first().click();
+      await openRecordAndCompare(driver);
+      await driver.pressControl("Next line");
+      await driver.pressControl("Next line");
+      await captureResult(driver, "sentence", "Hold to try again", "compare-long-line");
+    },
+  },
+];

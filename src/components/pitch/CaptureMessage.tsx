@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { getPermissionExplanations } from "@/src/components/player/PermissionGate";
+import type { PlayerMessageProps } from "@/src/components/player/PlayerMessage";
+import { RECORDING_FAILURE_MESSAGES } from "@/src/components/player/recordingFailureMessages";
+import { Icon } from "@/src/components/ui/Icon";
+import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useLayout } from "@/src/hooks/useLayout";
+import type { RejectionReason } from "@/src/hooks/useVoiceCapture";
+import type { ColorName } from "@/src/theme/colors";
+
+export const REJECTION_MESSAGES: Record<RejectionReason, PlayerMessageProps> = {
+  ...RECORDING_FAILURE_MESSAGES,
+  noVoice: {
+    icon: "comment-slash",
+    title: "We didn’t hear a voice",
+    message: "Speak closer to your phone, or find somewhere quieter, and try again.",
+  },
+  permissionDenied: getPermissionExplanations("microphone").denied,
+};
+
+export type CaptureMessageProps = {
+  icon?: string;
+  color?: ColorName;
+  title: string;
+  message: string;
+  /** False for a message that appears while the app plays audio. */
+  isAnnounced?: boolean;
+};
+
+/** A hint or a result, inside a card. */
+export function CaptureMessage({
+  icon,
+  color,
+  title,
+  message,
+  isAnnounced = true,
+}: CaptureMessageProps): ReactNode {
+  const { isCompact } = useLayout();
+  useAnnouncement(isAnnounced ? `${title}. ${message}` : null);
+
+  return (
+    <View accessible style={styles.message}>
+      <View style={styles.titleRow}>
+        {icon ? <Icon name={icon} color={color} /> : null}
+        <Text variant={isCompact ? "bodyStrong" : "heading"} color={color} style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text variant="small" color="textMuted">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { gap: 2 },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: 8 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,127 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
+import { CaptureMessage, REJECTION_MESSAGES } from "@/src/components/pitch/CaptureMessage";
+import { CHART_CARD_PADDING } from "@/src/components/pitch/PitchChart";
+import { AdvanceButton } from "@/src/components/player/AdvanceButton";
+import { TargetLineCard } from "@/src/components/player/TargetLineCard";
+import { AttemptBody } from "@/src/components/speaking/AttemptBody";
+import { Button } from "@/src/components/ui/Button";
+import { Card } from "@/src/components/ui/Card";
+import { Text } from "@/src/components/ui/Text";
+import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
+import type { ReaderLine } from "@/src/domain/content/expressions";
+import { traceLine, type TracePoint } from "@/src/domain/pitch/tracePitch";
+import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
+import { listLineTones } from "@/src/domain/tone-coach/listLineTones";
+import { useSettings } from "@/src/hooks/useSettings";
+import { useSpeech } from "@/src/hooks/useSpeech";
+import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { type CaptureState, useVoiceCapture } from "@/src/hooks/useVoiceCapture";
+import type { CapturedAudio } from "@/src/services/audio/captureVoice";
+import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
+
+import { LineChart } from "./LineChart";
+
+function getPolylines(
+  state: CaptureState<TracePoint[][]>,
+  profile: VoiceProfile | null,
+): TracePoint[][] {
+  if (state.status === "recording") return traceLine(state.frames, profile);
+  return state.status === "analyzed" ? state.analysis : [];
+}
+
+type Props = { lines: ReaderLine[]; lineIndex: number; onAdvance(): void };
+
+export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNode {
+  const line = lines[lineIndex];
+  const { voiceProfile } = useSettings();
+  const isVoiceMissing = useIsVoiceMissing();
+  const { spokenHanzi, startSpeech } = useSpeech();
+  const capture = useVoiceCapture({
+    maxDurationMs: MAX_RECORDING_MS,
+    analyzeFrames(frames) {
+      const polylines = traceLine(frames, voiceProfile);
+      return polylines.length > 0 ? polylines : null;
+    },
+  });
+  const { state, hasEnded } = capture;
+
+  async function playComparison(audio: CapturedAudio): Promise<void> {
+    if (!isVoiceMissing && (await startSpeech(line)) === "cancelled") return;
+    await capture.playAudio(audio);
+  }
+
+  async function recordLine(): Promise<void> {
+    const finalState = await capture.startCapture();
+    if (finalState.status === "analyzed") await playComparison(finalState.audio);
+  }
+
+  function advanceLine(): void {
+    capture.clearCapture();
+    onAdvance();
+  }
+
+  const chartCard = (
+    <Card style={styles.card}>
+      {state.status === "rejected" && <CaptureMessage {...REJECTION_MESSAGES[state.reason]} />}
+      <LineChart
+        lineTones={listLineTones(line.tokens)}
+        polylines={getPolylines(state, voiceProfile)}
+        isRecording={state.status === "recording"}
+        isModelPlaying={spokenHanzi !== null}
+        isRecordingPlaying={capture.isPlaying}
+      />
+      {!hasEnded && (
+        <Text variant="small" color="textMuted">
+          Say the line, then compare the rises and falls. There’s no score.
+        </Text>
+      )}
+      {state.status === "analyzed" && !isVoiceMissing && (
+        <Button
+          variant="secondary"
+          icon="play"
+          label="Play both"
+          accessibilityHint="Plays the model voice, then your recording."
+          onPress={() => playComparison(state.audio)}
+        />
+      )}
+    </Card>
+  );
+
+  return (
+    <>
+      <AttemptBody
+        lineIndex={lineIndex}
+        currentLine={<TargetLineCard line={line} />}
+        feedback={
+          <>
+            {chartCard}
+            <VoiceBanner isOnPlayer />
+          </>
+        }
+        visibleSection={hasEnded ? "feedback" : "line"}
+      />
+      <CaptureFooter
+        showsTimer
+        capture={capture}
+        stopVerb="finish"
+        onStart={recordLine}
+        onListen={() => startSpeech(line)}
+      >
+        {(lines.length > 1 || hasEnded) && (
+          <AdvanceButton
+            label="Next line"
+            isLast={lineIndex === lines.length - 1}
+            onPress={advanceLine}
+          />
+        )}
+      </CaptureFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingHorizontal: CHART_CARD_PADDING, paddingVertical: 14 },
+});

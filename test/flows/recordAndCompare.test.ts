@@ -1,0 +1,143 @@
+import { screen } from "@testing-library/react-native";
+
+import { decodeWav } from "@/scripts/eval/tones/decodeWav";
+import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
+import { joinSignals, synthesizeSilence, synthesizeTone } from "@/test/audio/synthesize";
+import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
+import { advanceTime, launchApp, pressControl, restartApp } from "@/test/support/appDriver";
+import { loadBuiltItem } from "@/test/support/builtContent";
+import {
+  listCoachAttempts,
+  listRecordingFiles,
+  recordSignal,
+  startCapture,
+} from "@/test/support/captureDriver";
+import { practiseDialogue } from "@/test/support/speakingDriver";
+
+const THREE_SYLLABLES = joinSignals(synthesizeTone(5), synthesizeTone(2), synthesizeTone(3));
+
+async function openRecordAndCompare({ hasVoice = true } = {}) {
+  const platform = await launchApp(({ recognizer, speaker }) => {
+    recognizer.isAvailable = async () => false;
+    speaker.availability = hasVoice ? "available" : "missing";
+  });
+  await practiseDialogue();
+  await pressControl("Record and compare");
+  return platform;
+}
+
+test("the chart shows the tones of the line", async () => {
+  const { segments } = await loadBuiltItem({ category: "dialogue" });
+
+  await openRecordAndCompare();
+
+  const expectedTones = segments[0].jyutping.match(/\d/g)!.join(", ");
+  expect(screen.getByLabelText(`Tones ${expectedTones}`)).toBeOnTheScreen();
+});
+
+test("the pitch of each syllable is drawn live, without a voice set-up", async () => {
+  await startCapture(await openRecordAndCompare(), THREE_SYLLABLES);
+
+  expect(screen.getAllByTestId("pitch-trace")).toHaveLength(3);
+});
+
+test("the recording plays after the model voice, and again with Play both", async () => {
+  const platform = await openRecordAndCompare();
+  const { speaker, audioPlayer } = platform;
+
+  await recordSignal(platform, THREE_SYLLABLES);
+  expect(speaker.isSpeaking).toBe(true);
+  expect(audioPlayer.playFile).not.toHaveBeenCalled();
+
+  await advanceTime(UTTERANCE_DURATION_MS);
+  await pressControl("Play both");
+  await advanceTime(UTTERANCE_DURATION_MS);
+  expect(speaker.utterances).toHaveLength(2);
+  expect(audioPlayer.playFile).toHaveBeenCalledTimes(2);
+});
+
+test("without a model voice, the whole recording plays alone", async () => {
+  const platform = await openRecordAndCompare({ hasVoice: false });
+  const writeBytes = jest.spyOn(platform.files, "writeBytes");
+
+  await recordSignal(platform, THREE_SYLLABLES);
+
+  const [path, bytes] = writeBytes.mock.lastCall!;
+  expect(platform.audioPlayer.playFile).toHaveBeenCalledWith(path, expect.anything());
+  expect(decodeWav(Buffer.from(bytes)).samples).toHaveLength(THREE_SYLLABLES.length);
+  expect(screen.queryByLabelText("Play both")).toBeNull();
+});
+
+test("the recording still plays when the model voice fails", async () => {
+  const platform = await openRecordAndCompare();
+  platform.speaker.isFailing = true;
+
+  await recordSignal(platform, THREE_SYLLABLES);
+
+  expect(platform.audioPlayer.playFile).toHaveBeenCalledTimes(1);
+});
+
+test("a comparison leaves no attempt and no file", async () => {
+  const platform = await openRecordAndCompare();
+
+  await recordSignal(platform, THREE_SYLLABLES);
+  await advanceTime(UTTERANCE_DURATION_MS);
+
+  expect(await platform.userDatabase.queryRows("SELECT * FROM speaking_attempt")).toEqual([]);
+  expect(await listCoachAttempts(platform)).toEqual([]);
+  expect(await listRecordingFiles(platform)).toEqual([]);
+});
+
+test("a file left by termination during playback is deleted at the next launch", async () => {
+  const platform = await openRecordAndCompare({ hasVoice: false });
+  platform.audioPlayer.playFile.mockReturnValue(new Promise(() => {}));
+  await recordSignal(platform, THREE_SYLLABLES);
+  expect(await listRecordingFiles(platform)).toHaveLength(1);
+
+  await restartApp(platform);
+
+  expect(await listRecordingFiles(platform)).toEqual([]);
+});
+
+test("a full disk reports the failed playback and keeps the chart", async () => {
+  const platform = await openRecordAndCompare({ hasVoice: false });
+  jest.spyOn(platform.files, "writeBytes").mockRejectedValue(new Error("ENOSPC"));
+
+  await recordSignal(platform, THREE_SYLLABLES);
+
+  expect(screen.getByText("Your recording couldn’t be played.")).toBeOnTheScreen();
+  expect(screen.getAllByTestId("pitch-trace")).toHaveLength(3);
+});
+
+test("the recording ends by itself after 15 seconds", async () => {
+  const platform = await openRecordAndCompare();
+  await startCapture(platform, THREE_SYLLABLES);
+
+  await advanceTime(MAX_RECORDING_MS - 500);
+  expect(screen.getByText("0:14 / 0:15")).toBeOnTheScreen();
+
+  await advanceTime(500);
+  expect(platform.microphone.isCapturing).toBe(false);
+  expect(screen.getByLabelText("Play both")).toBeOnTheScreen();
+});
+
+test("silence is explained and not played back", async () => {
+  const platform = await openRecordAndCompare({ hasVoice: false });
+
+  await recordSignal(platform, synthesizeSilence(1000));
+
+  expect(screen.getByText("We didn’t hear a voice")).toBeOnTheScreen();
+  expect(platform.audioPlayer.playFile).not.toHaveBeenCalled();
+});
+
+test("Next line stops the comparison and clears the chart", async () => {
+  const platform = await openRecordAndCompare();
+  await recordSignal(platform, THREE_SYLLABLES);
+
+  await pressControl("Next line");
+  await advanceTime(UTTERANCE_DURATION_MS);
+
+  expect(screen.getByLabelText(/^Line 2 of /)).toBeOnTheScreen();
+  expect(screen.queryByTestId("pitch-trace")).toBeNull();
+  expect(platform.audioPlayer.playFile).not.toHaveBeenCalled();
+});
