@@ -6,14 +6,9 @@ import { Button } from "@/src/components/ui/Button";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
 import type { Backup } from "@/src/domain/backup/backupFile";
+import { formatCalendarDate, toCalendarDate } from "@/src/domain/review/calendarDate";
 
 import { describeCounts } from "./backupMessages";
-
-const DATE_FORMAT = new Intl.DateTimeFormat("en-GB", {
-  day: "numeric",
-  month: "long",
-  year: "numeric",
-});
 
 type Props = { backup: Backup; isRestoring: boolean; onRestore(): void; onClose(): void };
 
@@ -26,7 +21,7 @@ export function BackupPreview({ backup, isRestoring, onRestore, onClose }: Props
   return (
     <>
       <Text role="heading" variant="heading">
-        {`Backup from ${DATE_FORMAT.format(new Date(backup.createdAt))}`}
+        {`Backup from ${formatCalendarDate(toCalendarDate(new Date(backup.createdAt)))}`}
       </Text>
       <View style={styles.contents}>
         {contents.map(({ text, icon }) => (

@@ -15,6 +15,8 @@ import type { MergeResult } from "@/src/storage/backupRepository";
 export type BackupMessage = { title: string; message: string };
 
 const MAX_SIZE = prettyBytes(MAX_BACKUP_BYTES);
+/** A longer list reads badly as a sentence, and the preview has just shown it. */
+const MAX_LISTED_PART_COUNT = 3;
 const FILE_NAME_HINT = "Choose the file whose name starts with “hoi-hau-backup”.";
 const RESEND_HINT = "Download it again, or save a new backup on your other phone.";
 
@@ -75,14 +77,22 @@ export function describeCounts(counts: RecordCounts): { text: string; icon: stri
   });
 }
 
+function formatList(parts: string[]): string {
+  return parts.length === 1 ? parts[0] : `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}`;
+}
+
 export function describeMergeResult({ changeCounts, changedSettings }: MergeResult): BackupMessage {
   const parts = describeCounts(changeCounts).map(({ text }) => text);
   if (!isEmpty(changedSettings)) parts.push("your settings");
 
-  const lastPart = parts.pop();
-  if (!lastPart) {
+  if (parts.length === 0) {
     return { title: "Nothing new", message: "Everything in this backup is already on this phone." };
   }
-  const list = parts.length > 0 ? `${parts.join(", ")} and ${lastPart}` : lastPart;
-  return { title: "Backup restored", message: `${upperFirst(list)} restored.` };
+  return {
+    title: "Backup restored",
+    message:
+      parts.length > MAX_LISTED_PART_COUNT
+        ? "Everything in this backup is now on this phone."
+        : `${upperFirst(formatList(parts))} restored.`,
+  };
 }

@@ -14,6 +14,8 @@ export type WordRepository = {
   listMostUsedWordIds(): Promise<string[]>;
   /** Returns lesson sentences that use the word, easiest first. */
   listExampleSegments(wordId: string, limit: number): Promise<Segment[]>;
+  /** Returns the easiest lesson sentence of each word that has one, by word id. */
+  getEasiestExamples(wordIds: string[]): Promise<Map<string, Segment>>;
 };
 
 const WORD_COLUMNS = `word.id, word.hanzi, word.jyutping, word.english, word.register, word.note,
@@ -61,6 +63,17 @@ export function createWordRepository(database: SqlReader): WordRepository {
         [wordId, limit],
       );
       return rows.map(parseSegmentRow);
+    },
+
+    async getEasiestExamples(wordIds) {
+      const rows = await database.queryRows<SegmentRow & { wordId: string }>(
+        `SELECT word.id AS wordId, ${SEGMENT_COLUMNS} FROM word
+         JOIN segment ON segment.example_rank =
+           (SELECT min(example_rank) FROM word_example WHERE word_number = word.number)
+         WHERE word.id IN (SELECT value FROM json_each(?))`,
+        [JSON.stringify(wordIds)],
+      );
+      return new Map(rows.map(({ wordId, ...row }) => [wordId, parseSegmentRow(row)]));
     },
   };
 }

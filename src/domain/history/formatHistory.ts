@@ -3,20 +3,14 @@ import groupBy from "lodash/groupBy";
 import {
   type CalendarDate,
   countDaysBetween,
+  formatCalendarDate,
   toCalendarDate,
 } from "@/src/domain/review/calendarDate";
 
 const RELATIVE_DAY_NAMES = ["Today", "Yesterday"];
-// A calendar date parses as midnight UTC.
-const DATE_FORMAT = new Intl.DateTimeFormat("en-GB", {
-  day: "numeric",
-  month: "long",
-  year: "numeric",
-  timeZone: "UTC",
-});
 
 function formatDay(date: CalendarDate, today: CalendarDate): string {
-  return RELATIVE_DAY_NAMES[countDaysBetween(date, today)] ?? DATE_FORMAT.format(new Date(date));
+  return RELATIVE_DAY_NAMES[countDaysBetween(date, today)] ?? formatCalendarDate(date);
 }
 
 /** Inserts a heading before the first entry of each local day. `entries` must be sorted by time. */

@@ -3,6 +3,12 @@ export type CalendarDate = string;
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
+const DATE_FORMAT = new Intl.DateTimeFormat("en-GB", {
+  day: "numeric",
+  month: "long",
+  year: "numeric",
+  timeZone: "UTC",
+});
 
 function formatUtcDate(timeMs: number): CalendarDate {
   return new Date(timeMs).toISOString().slice(0, 10);
@@ -20,4 +26,9 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+/** Returns text such as "4 December 2026". */
+export function formatCalendarDate(date: CalendarDate): string {
+  return DATE_FORMAT.format(new Date(date));
 }

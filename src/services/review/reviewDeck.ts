@@ -35,13 +35,12 @@ export function createReviewDeck(
     }));
   }
 
-  async function attachExample(savedWord: SavedWord): Promise<ReviewEntry> {
-    const [example] = await words.listExampleSegments(savedWord.word.id, 1);
-    return { ...savedWord, example: example ?? null };
-  }
-
   async function createEntries(cards: ReviewCard[]): Promise<ReviewEntry[]> {
-    return Promise.all((await attachWords(cards)).map(attachExample));
+    const examples = await words.getEasiestExamples(cards.map((card) => card.wordId));
+    return (await attachWords(cards)).map((savedWord) => ({
+      ...savedWord,
+      example: examples.get(savedWord.word.id) ?? null,
+    }));
   }
 
   return {

@@ -19,4 +19,5 @@ export const CREATE_REVIEW_CARD_TABLE = `
     -- A corrected lexicon row keeps its id, so one word can arrive under two ids.
     UNIQUE (hanzi, jyutping)
   );
+  CREATE INDEX review_card_by_time ON review_card (created_at);
 `;

@@ -58,3 +58,11 @@ test("limits the example sentences", async () => {
 test("an example of one reading is no example of another", async () => {
   expect(await words.listExampleSegments("呀-aa4", 10)).toEqual([]);
 });
+
+test("gets the easiest example of each word that has one", async () => {
+  const [expectedSegment] = await words.listExampleSegments("食-sik6", 1);
+
+  expect(await words.getEasiestExamples(["食-sik6", "呀-aa4", "missing"])).toEqual(
+    new Map([["食-sik6", expectedSegment]]),
+  );
+});
