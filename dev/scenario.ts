@@ -37,6 +37,7 @@ export const SCENARIO_OPTIONS = {
   screenReader: ["off", "on"],
   startup: ["normal", "failing", "largestText"],
   records: ["ownOnly", "sample"],
+  userDatabase: ["available", "failing"],
   questionOrder: ["random", "seeded"],
 } as const;
 

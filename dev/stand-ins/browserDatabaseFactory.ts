@@ -5,11 +5,14 @@ import { createExpoConnection } from "@/src/platform/database/expoConnection";
 import type { DatabaseFactory } from "@/src/platform/database/SqlDatabase";
 import type { FileStore } from "@/src/platform/files/FileStore";
 
+import { applyUserDatabaseScenario } from "./userDatabaseScenario";
+
 /** Uses expo-sqlite's WebAssembly build, which works in one tab at a time. */
 export function createBrowserDatabaseFactory(files: FileStore): DatabaseFactory {
   return {
     async openUserDatabase() {
-      return createSerialDatabase(createExpoConnection(await openDatabaseAsync("user.db")));
+      const connection = createExpoConnection(await openDatabaseAsync("user.db"));
+      return createSerialDatabase(applyUserDatabaseScenario(connection));
     },
 
     async openReadOnlyDatabase(path) {

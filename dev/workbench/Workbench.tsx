@@ -14,6 +14,7 @@ const SCENARIO_LABELS: Record<keyof Scenario, string> = {
   dictionary: "Dictionary (restarts)",
   screenReader: "Screen reader",
   startup: "Start-up (restarts)",
+  userDatabase: "Learner’s database",
   questionOrder: "Question order (restarts)",
   records: "Favourites and History (restarts)",
 };

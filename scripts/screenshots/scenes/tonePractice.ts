@@ -6,7 +6,7 @@ import { openDatabaseFile } from "@/scripts/shared/sqlJsDatabase";
 import { createPronunciationRepository } from "@/src/data/content/pronunciationRepository";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import { createNumberQuestions } from "@/src/domain/tone-practice/numberQuestions";
-import type { ToneQuestion } from "@/src/domain/tone-practice/session";
+import { QUESTION_COUNT, type ToneQuestion } from "@/src/domain/tone-practice/session";
 import { createWordQuestions } from "@/src/domain/tone-practice/wordQuestions";
 
 /** The wrong answer that the scenes give for a tone, when it is among the choices. */
@@ -92,6 +92,26 @@ export const TONE_PRACTICE_SCENES: Scene[] = [
       await pressControl("Next");
       await waitForText("The question didn’t play");
       await captureScreen("tone-practice-voice-failed");
+    },
+  },
+  {
+    name: "tone-practice-failing-database",
+    scenario: { questionOrder: "seeded" },
+    async run(driver) {
+      const { pressControl, captureScreen, changeScenario, waitForText } = driver;
+      await pressControl(/^Step 2/);
+      await changeScenario({ userDatabase: "failing" });
+      for (let index = 0; index < QUESTION_COUNT; index++) {
+        await pressControl(/^Tone 1/);
+        await pressControl(/^(Next|See results)$/);
+      }
+      await waitForText("Not saved yet");
+      await captureScreen("tone-practice-save-failed");
+      for (const label of ["Done", "Leave", "Practice"]) await pressControl(label);
+      await captureChart(driver, "tone-chart-load-failed", "Your tone chart didn’t load");
+      await pressControl("Ear training");
+      await waitForText("This didn’t load");
+      await captureScreen("ear-training-load-failed");
     },
   },
   {

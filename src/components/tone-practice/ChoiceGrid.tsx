@@ -3,7 +3,6 @@ import type { ReactNode } from "react";
 import { Grid } from "@/src/components/ui/Grid";
 import type { ToneWord } from "@/src/domain/content/types";
 import type { ToneAttempt, ToneExercise } from "@/src/domain/records/types";
-import { useLayout } from "@/src/hooks/useLayout";
 
 import { ToneChoice } from "./ToneChoice";
 import { WordChoice } from "./WordChoice";
@@ -23,9 +22,8 @@ export function ChoiceGrid({
   spokenHanzi,
   onPressChoice,
 }: Props): ReactNode {
-  const { isCompact } = useLayout();
   const Choice = exercise === "numbers" ? ToneChoice : WordChoice;
-  const hasTwoColumns = [2, 4].includes(choices.length) || (isCompact && exercise === "words");
+  const hasTwoColumns = [2, 4].includes(choices.length);
 
   return (
     <Grid columnCount={hasTwoColumns ? 2 : 3} gap={8}>

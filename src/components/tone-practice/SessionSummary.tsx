@@ -1,23 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
-import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Notice } from "@/src/components/ui/Notice";
 import { WordSection } from "@/src/components/word-sheet/WordSection";
 import type { ToneAttempt } from "@/src/domain/records/types";
 import type { ToneQuestion } from "@/src/domain/tone-practice/session";
-import { useHasElapsed } from "@/src/hooks/useHasElapsed";
 import { useSpeech } from "@/src/hooks/useSpeech";
 
 import { AnswerRow } from "./AnswerRow";
 import { ButtonPair } from "./ButtonPair";
 import { ScoreCard } from "./ScoreCard";
-
-/** The buttons would receive the second press of a double tap on "See results" or "Save again". */
-export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 type Props = {
   questions: ToneQuestion[];
@@ -36,7 +31,9 @@ export function SessionSummary({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const { startSpeech } = useSpeech();
-  const acceptsPresses = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  const primaryAction = hasSaveFailed
+    ? { label: "Save again", onPress: onRetrySave }
+    : { label: "Go again", onPress: onRestart };
 
   return (
     <>
@@ -65,16 +62,11 @@ export function SessionSummary({
         </Card>
       </PlayerBody>
       <PlayerFooter>
-        <View style={!acceptsPresses && styles.inert}>
-          <ButtonPair
-            secondary={{ label: "Done", onPress: () => navigation.goBack() }}
-            primary={
-              hasSaveFailed
-                ? { label: "Save again", onPress: onRetrySave }
-                : { label: "Go again", onPress: onRestart }
-            }
-          />
-        </View>
+        <ButtonPair
+          key={primaryAction.label}
+          secondary={{ label: "Done", onPress: () => navigation.goBack() }}
+          primary={primaryAction}
+        />
       </PlayerFooter>
     </>
   );
@@ -82,5 +74,4 @@ export function SessionSummary({
 
 const styles = StyleSheet.create({
   answers: { paddingHorizontal: 16, paddingVertical: 6 },
-  inert: { pointerEvents: "none" },
 });

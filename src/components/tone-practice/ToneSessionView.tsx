@@ -49,8 +49,6 @@ export function ToneSessionView({ exercise, sessionId, questions, onRestart }: P
       )}
       {!question && (
         <SessionSummary
-          // Remounting restarts the double tap interval when the primary button changes.
-          key={String(hasSaveFailed)}
           questions={questions}
           attempts={attempts}
           hasSaveFailed={hasSaveFailed}
