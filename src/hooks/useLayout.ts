@@ -8,12 +8,16 @@ import { useTheme } from "./useTheme";
 /** Below this width per unit of text scale, side-by-side text no longer fits. */
 const MIN_REGULAR_LAYOUT_WIDTH = 300;
 const MIN_WIDE_LAYOUT_HEIGHT = 500;
+/** Per unit of text scale. */
+const MIN_TALL_LAYOUT_HEIGHT = 760;
 
 export type Layout = {
   /** The app's text size setting multiplied by the system's. */
   totalTextScale: number;
   /** True for large text on a small screen: stack what would sit side by side. */
   isCompact: boolean;
+  /** True when an exercise has to shrink its parts to fit above its controls. */
+  isShort: boolean;
   /** True on a tablet. */
   isWide: boolean;
 };
@@ -24,6 +28,7 @@ export function useLayout(): Layout {
   return {
     totalTextScale,
     isCompact: width / totalTextScale < MIN_REGULAR_LAYOUT_WIDTH,
+    isShort: height / totalTextScale < MIN_TALL_LAYOUT_HEIGHT,
     isWide: width >= MIN_WIDE_LAYOUT_WIDTH && height >= MIN_WIDE_LAYOUT_HEIGHT,
   };
 }

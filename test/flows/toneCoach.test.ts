@@ -46,7 +46,7 @@ test("the contour is drawn over the target while the button is held", async () =
 });
 
 test.each([
-  ["Tone 2", "That’s tone 2", /just as it should be/, synthesizeTone(2)],
+  ["Tone 2", "That’s tone 2", /heard a high rising tone/, synthesizeTone(2)],
   ["Tone 2", "Finish higher", /closer to tone 5/, synthesizeTone(5)],
   ["Tone 2", "Start lower", /closer to tone 1/, synthesizeTone(1)],
   ["Tone 2", "Start lower", /any of the six tones/, UNLIKE_ANY_TONE],

@@ -20,7 +20,8 @@ import { TONE_STROKES } from "@/src/theme/colors";
 
 const AXIS_WIDTH = 20;
 /** Leaves room for "You" to the right of a finished trace. */
-const HORIZONTAL_INSET = 36;
+const HORIZONTAL_INSET = 40;
+const TRACE_LABEL_OFFSET = 31;
 const BAND_WIDTH_IN_LEVELS = 0.7;
 const DOT_RADIUS = 6;
 const LABEL_WIDTH = 60;
@@ -112,11 +113,7 @@ export function SyllableChart({ tone, points, height }: Props): ReactNode {
           Target
         </ChartLabel>
         {traceEnd && (
-          <ChartLabel
-            x={traceEnd.x + DOT_RADIUS + HORIZONTAL_INSET / 2}
-            y={traceEnd.y}
-            color={colors.text}
-          >
+          <ChartLabel x={traceEnd.x + TRACE_LABEL_OFFSET} y={traceEnd.y} color={colors.text}>
             You
           </ChartLabel>
         )}

@@ -10,7 +10,7 @@ import { useIsVoiceMissing } from "@/src/hooks/useVoice";
 
 /** The word that the learner is asked to say. */
 export function WordHeading({ word }: { word: Expression }): ReactNode {
-  const isStacked = useLayout().isTall;
+  const isStacked = !useLayout().isShort;
   const caption = [word.jyutping, word.english].filter(Boolean).join(" · ");
   // Otherwise the model voice speaks each new word.
   useAnnouncement(useIsVoiceMissing() ? caption : null);

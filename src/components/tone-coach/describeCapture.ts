@@ -41,7 +41,7 @@ function describeAssessment({ verdict, advice }: ToneAssessment, tone: Tone): Ca
       icon: "check-circle",
       color: "success",
       title: `That’s tone ${tone}`,
-      message: `${TONE_NAMES[tone]}, just as it should be.`,
+      message: `We heard a ${TONE_NAMES[tone].toLowerCase()} tone.`,
     };
   }
   const hint = advice === "startHigher" || advice === "startLower" ? START_HINT : TONE_HINTS[tone];
