@@ -479,6 +479,7 @@
 
 - id: character-seoi2-water
   title: 水
+  english: water
   level: 1
   topic: menus
   note: In slang it also means money.

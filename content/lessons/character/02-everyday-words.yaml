@@ -66,7 +66,7 @@
   note: In an address it follows the street number.
   examples:
     - words: 號碼
-    - words: 信號
+    - words: 訊號
 
 - id: character-jat6-day
   title: 日
@@ -349,6 +349,7 @@
 
 - id: character-daa2-hit
   title: 打
+  english: to hit; to play (a sport); to phone
   level: 1
   topic: actions
   note: As "a dozen" it is daa1.
@@ -415,6 +416,7 @@
   english: also; all; capital city
   level: 1
   topic: grammar
+  note: Meaning "also" or "all", it comes after the subject and before the verb.
   examples:
     - words: 亦都
     - words: 首都

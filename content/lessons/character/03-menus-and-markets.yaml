@@ -409,12 +409,14 @@
   english: set; cover
   level: 2
   topic: menus
+  note: As a classifier it counts films, suits and anything that comes as a set.
   examples:
     - words: 套餐
     - words: 外套
 
 - id: character-jyun4-dollar
   title: 元
+  english: dollar (in writing); first
   level: 2
   topic: shopping
   note: It is printed on price tags, but people say 蚊.
@@ -512,6 +514,7 @@
 
 - id: character-gam1-gold
   title: 金
+  english: gold; money; metal
   level: 2
   topic: shopping
   note: On the left of a character it marks metals, as in 銀 and 鐵.
@@ -559,6 +562,7 @@
   english: open space; venue
   level: 2
   topic: shopping
+  note: As a classifier it counts matches, showings and spells of rain.
   examples:
     - words: 商場
     - words: 廣場

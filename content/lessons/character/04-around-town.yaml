@@ -46,7 +46,7 @@
   title: 飛
   level: 2
   topic: places
-  note: The sense "ticket" comes from the English word "fare".
+  note: The sense "ticket" is usually traced to the English word "fare".
   examples:
     - words: 起飛
     - words: 戲飛
@@ -407,6 +407,7 @@
 
 - id: character-jip6-business
   title: 業
+  english: business; trade
   level: 2
   topic: signs
   examples:

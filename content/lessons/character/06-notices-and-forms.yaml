@@ -34,7 +34,7 @@
   title: 臘
   level: 3
   topic: menus
-  note: It is named after the twelfth lunar month, when meat was cured.
+  note: It also names the twelfth lunar month, the traditional time for curing meat.
   examples:
     - words: 臘味
     - words: 燒臘
@@ -241,6 +241,7 @@
 
 - id: character-cang4-layer
   title: 層
+  english: layer; storey
   level: 3
   topic: signs
   examples:
@@ -533,7 +534,7 @@
 - id: character-si6-in
   title: 是
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is the written partner of 係.
   examples:
     - words: 於是
@@ -542,7 +543,7 @@
 - id: character-zoi6-at
   title: 在
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is the written partner of 喺.
   examples:
     - words: 實在
@@ -551,7 +552,7 @@
 - id: character-taa1-he
   title: 他
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is the written partner of 佢. "She" is 她, with the same sound.
   examples:
     - words: 其他
@@ -560,7 +561,7 @@
 - id: character-liu5-finish
   title: 了
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: In writing it does the jobs of 咗 and 喇.
   examples:
     - words: 了解
@@ -569,7 +570,7 @@
 - id: character-mut6-not
   title: 沒
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: 沒有 is the written partner of 冇.
   examples:
     - words: 沒收
@@ -578,7 +579,7 @@
 - id: character-mou4-without
   title: 無
   level: 3
-  topic: written chinese
+  topic: formal writing
   examples:
     - words: 無論
     - words: 無聊
@@ -586,7 +587,7 @@
 - id: character-loi4-come
   title: 來
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is the written partner of 嚟.
   examples:
     - words: 原來
@@ -595,7 +596,7 @@
 - id: character-hon3-look
   title: 看[hon3]
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is the written partner of 睇. It is hon1 when it means "to watch over", as in 看更.
   examples:
     - words: 看法
@@ -604,7 +605,7 @@
 - id: character-syut3-say
   title: 說
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is the written partner of 講. It is seoi3 in 遊說, "to talk someone round".
   examples:
     - words: 小說
@@ -613,7 +614,7 @@
 - id: character-ci2-this
   title: 此
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: 此路不通 on a sign means "no through road".
   examples:
     - words: 因此
@@ -622,7 +623,7 @@
 - id: character-kap6-and
   title: 及
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: Notices use it where people say 同埋.
   examples:
     - words: 以及
@@ -631,7 +632,7 @@
 - id: character-waak6-or
   title: 或
   level: 3
-  topic: written chinese
+  topic: formal writing
   examples:
     - words: 或者
     - words: 抑或
@@ -639,7 +640,7 @@
 - id: character-ze2-one
   title: 者
   level: 3
-  topic: written chinese
+  topic: formal writing
   examples:
     - words: 長者
     - words: 作者
@@ -648,7 +649,7 @@
   title: 之
   english: of; it (in set words)
   level: 3
-  topic: written chinese
+  topic: formal writing
   examples:
     - words: 之後
     - words: 總之
@@ -656,7 +657,7 @@
 - id: character-jyu1-at
   title: 於
   level: 3
-  topic: written chinese
+  topic: formal writing
   examples:
     - words: 終於
     - words: 關於
@@ -665,7 +666,7 @@
   title: 至
   english: to; until; most
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: In opening hours it joins the first and last day or time.
   examples:
     - words: 甚至
@@ -674,7 +675,7 @@
 - id: character-fei1-not
   title: 非
   level: 3
-  topic: written chinese
+  topic: formal writing
   examples:
     - words: 非常
     - words: 除非
@@ -683,7 +684,7 @@
   title: 本
   english: root; this (shop or firm); (classifier for books)
   level: 3
-  topic: written chinese
+  topic: formal writing
   note: It is a tree, 木, with a stroke marking the root. 本店 on a notice is "this shop".
   examples:
     - words: 本地
@@ -716,6 +717,7 @@
 
 - id: character-ging1-go
   title: 經
+  english: to go through; to manage
   level: 3
   topic: news
   examples:
@@ -756,6 +758,7 @@
 
 - id: character-sai3-world
   title: 世
+  english: world; lifetime; generation
   level: 3
   topic: news
   examples:
@@ -860,6 +863,7 @@
   english: to tie; to conclude
   level: 3
   topic: news
+  note: Its left side is a narrow form of 糸, "silk", which marks threads and ties.
   examples:
     - words: 結婚
     - words: 結果
@@ -874,6 +878,7 @@
 
 - id: character-tung1-pass
   title: 通
+  english: to pass through; common
   level: 3
   topic: news
   examples:

@@ -71,7 +71,7 @@
       words: 唔使 ， 食 完 先 去 門口 畀 。
       english: No need. Pay at the door when you've finished.
     - speaker: B
-      words: 好 ， 唔該 晒 ！
+      words: 好 ， 唔該晒 ！
       english: Right, thanks very much!
 
 - id: dialogue-say-it-more-slowly
@@ -176,7 +176,7 @@
       words: 唔使 ， 你 入去 就 得 㗎 喇 。
       english: No, you can just go in.
     - speaker: A
-      words: 唔該 晒 你 ！
+      words: 唔該晒 你 ！
       english: Thank you so much!
     - speaker: B
       words: 唔使 唔該 。
@@ -249,7 +249,7 @@
       words: 差唔多 廿 分鐘 啦 。 有 車 喇 ， 快啲 上[soeng5] 啦 ！
       english: About twenty minutes. Here's the train. Quick, get on!
     - speaker: A
-      words: 好 ， 唔該 晒 ！
+      words: 好 ， 唔該晒 ！
       english: Right, thanks very much!
 
 - id: dialogue-taking-a-taxi

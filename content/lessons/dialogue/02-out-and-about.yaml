@@ -33,7 +33,7 @@
       words: 可以 㗎 喇 。 有 咩 需要 ， 打電話 落嚟 就 得 。
       english: Yes, it's ready. If you need anything, just ring down.
     - speaker: B
-      words: 好 ， 唔該 晒 。
+      words: 好 ， 唔該晒 。
       english: Lovely, thank you very much.
 
 - id: dialogue-octopus-top-up
@@ -220,7 +220,7 @@
       words: 冇 問題 。 嗱 ， 你 睇 下[haa5] 鍾唔鍾意 。
       english: No problem. Here, see if you like it.
     - speaker: A
-      words: 好 靚 呀[aa3] ！ 唔該 晒 你 。
+      words: 好 靚 呀[aa3] ！ 唔該晒 你 。
       english: It's lovely! Thank you so much.
     - speaker: B
       words: 唔使 客氣 ， 玩 得 開心 啲 ！
@@ -296,7 +296,7 @@
       words: 我 都 係 去 公園 ， 你 跟 我 行[haang4] 啦 。
       english: I'm going to the park myself. Come with me.
     - speaker: A
-      words: 你 真係 好人 ， 唔該 晒 ！
+      words: 你 真係 好人 ， 唔該晒 ！
       english: That's so kind of you. Thank you very much!
 
 - id: dialogue-ferry-to-cheung-chau
@@ -331,5 +331,5 @@
       words: 有 ， 好 夜 都 有 。 快啲 入去 啦 ， 就嚟 開 船 喇 ！
       english: Yes, even late at night. Hurry through, it's about to leave!
     - speaker: A
-      words: 唔該 晒 ！
+      words: 唔該晒 ！
       english: Thanks very much!

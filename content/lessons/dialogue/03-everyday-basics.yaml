@@ -100,7 +100,7 @@
       words: 唔緊要 啦 ， 攞 去 用 啦 。
       english: It's no trouble. Take it.
     - speaker: B
-      words: 唔該 晒 ！ 我 今晚 還 返 畀 你 。
+      words: 唔該晒 ！ 我 今晚 還 返 畀 你 。
       english: Thanks so much! I'll give it back tonight.
     - speaker: A
       words: 唔使 急 。 小心 行[haang4] 呀[aa3] ！
@@ -249,7 +249,7 @@
       words: 你 等 一陣 ， 我 打電話 問 下[haa5] 。 搵 到[dou2] 喇 ， 喺 下[haa6] 一 個 站 ！
       english: Wait a moment while I ring and ask. They've found it. It's at the next station!
     - speaker: A
-      words: 真係 好彩 ！ 我 即刻 去 攞 ， 唔該 晒 ！
+      words: 真係 好彩 ！ 我 即刻 去 攞 ， 唔該晒 ！
       english: What luck! I'll go and get it right away. Thank you so much!
 
 - id: dialogue-dinner-at-grandmas

@@ -341,7 +341,7 @@
       english: It's a fair way, about half an hour on the metro.
 
 - id: dialogue-morning-tea-in-guangzhou
-  title: 西關 歎 早茶
+  title: 西關 嘆 早茶
   english: Morning tea in Guangzhou
   level: 2
   topic: food
@@ -357,7 +357,7 @@
       words: 我 喺 香港 上嚟 玩 ， 聽講 西關 啲 茶樓 最 地道 。
       english: I'm visiting from Hong Kong. I hear Xiguan has the most authentic tea houses.
     - speaker: B
-      words: 你 嚟 啱 地方 喇 。 我 退休 之後 ， 朝朝 都 嚟 歎 一盅兩件 。
+      words: 你 嚟 啱 地方 喇 。 我 退休 之後 ， 朝朝 都 嚟 嘆 一盅兩件 。
       english: You've come to the right place. Since I retired, I've been here every morning for tea and a couple of dishes.
     - speaker: A
       words: 咁[gam2] 你 有 咩 好 介紹 呀[aa3] ？

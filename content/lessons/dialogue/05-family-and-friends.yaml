@@ -454,7 +454,7 @@
       words: 唔使 喇 ， 病 就 唞 下[haa5] 。 好 返 先 好 返嚟 ， 費事 傳染 成[seng4] 間 公司 。
       english: No need. If you're ill, rest. Don't come back until you're better, or you'll infect the whole office.
     - speaker: A
-      words: 唔該 晒 。 我 返嚟 補 返 張 醫生紙 。
+      words: 唔該晒 。 我 返嚟 補 返 張 醫生紙 。
       english: Thank you. I'll hand in a doctor's note when I'm back.
 
 - id: dialogue-first-day-at-work

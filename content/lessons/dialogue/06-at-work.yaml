@@ -106,7 +106,7 @@
       words: 客戶 會 唔 會 覺得 我哋 貨不對辦 ？
       english: Won't the client feel they're not getting what they ordered?
     - speaker: B
-      words: 事先 解釋 清楚 ， 總 好 過 事後 洩漏 資料 。 到時 賠償 事 小 ， 聲譽 受損 事 大 。
+      words: 事先 解釋 清楚 ， 總 好 過 事後 泄漏 資料 。 到時 賠償 事 小 ， 聲譽 受損 事 大 。
       english: Explaining beforehand beats a data leak afterwards. Compensation would be the least of it, next to the damage to our reputation.
     - speaker: A
       words: 有 道理 。 你 今日 之內 草擬 個 方案 ， 我 親自 同 佢哋 講 。

@@ -122,7 +122,7 @@
       english: Yesterday he got halfway through and suddenly stopped.
     - words: 我 等 咗 一陣 ， 忍唔住 幫 佢 唱 埋 落去 。
       english: I waited a moment, then couldn't help finishing it for him.
-    - words: 跟住 我 聽 到[dou2] 佢 話[waa6] ： 「 唔該 晒 ！ 我 唔記得 咗 呢[ni1] 句 呀[aa3] ！ 」
+    - words: 跟住 我 聽 到[dou2] 佢 話[waa6] ： 「 唔該晒 ！ 我 唔記得 咗 呢[ni1] 句 呀[aa3] ！ 」
       english: Then I heard him call, "Thanks! I'd forgotten that line!"
 
 - id: mini-story-saving-the-fare

@@ -230,7 +230,7 @@
   title: 喂
   level: 1
   examples:
-    - words: 喂 ， 邊 位[wai2] 呀[aa3] ？
+    - words: 喂 ， 邊位 呀[aa3] ？
       english: Hello, who's calling?
 - id: word-haang4
   title: 行[haang4]
@@ -242,7 +242,7 @@
   title: 你哋
   level: 1
   examples:
-    - words: 你哋 幾 點 開 門 呀[aa3] ？
+    - words: 你哋 幾 點 開門 呀[aa3] ？
       english: What time do you open?
 - id: word-geng1
   title: 驚
@@ -375,7 +375,7 @@
   level: 1
   examples:
     - words: 老師 ， 我 有 個 問題 。
-      english: Miss, I have a question.
+      english: Excuse me, Miss, I have a question.
 - id: word-bin1go3
   title: 邊個
   level: 1

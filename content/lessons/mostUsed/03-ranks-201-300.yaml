@@ -182,7 +182,7 @@
   title: 答
   level: 1
   examples:
-    - words: 你 仲 未 答 我 。
+    - words: 你 仲未 答 我 。
       english: You still haven't answered me.
 - id: word-hei2
   title: 起
@@ -530,7 +530,7 @@
   title: 小朋友
   level: 1
   examples:
-    - words: 小朋友 唔使 買 飛 。
+    - words: 小朋友 唔使 買飛 。
       english: Children don't need a ticket.
 - id: word-tung1soeng4
   title: 通常
@@ -590,7 +590,7 @@
   title: 然後
   level: 1
   examples:
-    - words: 我哋 食飯 先 ， 然後 去 睇 戲 。
+    - words: 我哋 食飯 先 ， 然後 去 睇戲 。
       english: We'll eat first and then go to see a film.
 - id: word-maan6-ten-thousand
   title: 萬

@@ -98,8 +98,8 @@
   title: 考
   level: 1
   examples:
-    - words: 我 聽日 考 中文 。
-      english: I've got a Chinese exam tomorrow.
+    - words: 我 終於 考 完 試[si5] 喇 。
+      english: I've finally finished my exams.
 - id: word-gai3
   title: 計
   level: 1
@@ -206,7 +206,7 @@
   title: 八
   level: 1
   examples:
-    - words: 間 舖頭 八 點 閂 門 。
+    - words: 間 舖頭 八 點 閂門 。
       english: The shop closes at eight.
 - id: word-faan1gung1
   title: 返工
@@ -404,7 +404,7 @@
   title: 鐘
   level: 1
   examples:
-    - words: 搭 船 要 一 個 鐘 。
+    - words: 搭船 要 一 個 鐘 。
       english: It takes an hour by ferry.
 - id: word-faat3jin6
   title: 發現
@@ -494,7 +494,7 @@
   title: 一路
   level: 1
   examples:
-    - words: 一路 直 行[haang4] 就 見 到[dou2] 㗎 喇 。
+    - words: 一路 直行 就 見 到[dou2] 㗎 喇 。
       english: Keep going straight and you'll see it.
 - id: word-coeng4-long
   title: 長[coeng4]

@@ -1,8 +1,8 @@
 - id: word-go2bin1
   title: 嗰邊
-  level: 2
+  level: 1
   examples:
-    - words: 巴士 站 喺 嗰邊 。
+    - words: 巴士站 喺 嗰邊 。
       english: The bus stop is over there.
 - id: word-sin1zi3
   title: 先至
@@ -12,7 +12,7 @@
       english: I only found out today.
 - id: word-saam1-clothes
   title: 衫
-  level: 2
+  level: 1
   examples:
     - words: 我 想 去 買 衫 。
       english: I want to go clothes shopping.
@@ -36,7 +36,7 @@
       english: I've spent a lot of money today.
 - id: word-maan6maan2
   title: 慢慢
-  level: 2
+  level: 1
   examples:
     - words: 慢慢 講 ， 唔使 緊張 。
       english: Take your time. There's no need to be nervous.
@@ -48,7 +48,7 @@
       english: Where would you like to go on holiday?
 - id: word-meng2
   title: 名
-  level: 2
+  level: 1
   examples:
     - words: 你 有冇 中文 名 呀[aa3] ？
       english: Do you have a Chinese name?
@@ -66,7 +66,7 @@
       english: I'd like to have a wander round.
 - id: word-jit6
   title: 熱
-  level: 2
+  level: 1
   examples:
     - words: 小心 ， 杯 茶 好 熱 。
       english: Careful, the tea's very hot.
@@ -114,7 +114,7 @@
       english: Let's walk up.
 - id: word-hai6mai6
   title: 係咪
-  level: 2
+  level: 1
   examples:
     - words: 你 係咪 陳 先生 呀[aa3] ？
       english: Are you Mr Chan?
@@ -150,7 +150,7 @@
       english: His so-called short walk takes half an hour.
 - id: word-faan1hok6
   title: 返學
-  level: 2
+  level: 1
   examples:
     - words: 聽日 唔使 返學 。
       english: There's no school tomorrow.
@@ -162,21 +162,21 @@
       english: Please stop just ahead.
 - id: word-fei1gei1
   title: 飛機
-  level: 2
+  level: 1
   examples:
     - words: 我 好 驚 搭 飛機 。
       english: I'm scared of flying.
 - id: word-ming4baak6
   title: 明白
-  level: 2
+  level: 1
   examples:
     - words: 我 明白 你 嘅 意思 。
       english: I understand what you mean.
 - id: word-haa6
   title: 下[haa6]
-  level: 2
+  level: 1
   examples:
-    - words: 我 下[haa6] 個 月 搬 屋 。
+    - words: 我 下[haa6] 個 月 搬屋 。
       english: I'm moving house next month.
 - id: word-git3gwo2
   title: 結果
@@ -216,7 +216,7 @@
       english: I still owe you fifty dollars.
 - id: word-je6maan5
   title: 夜晚
-  level: 2
+  level: 1
   examples:
     - words: 呢度 夜晚 好 靜 。
       english: It's very quiet here at night.
@@ -234,7 +234,7 @@
       english: He lives next door to me.
 - id: word-naam4zai2
   title: 男仔
-  level: 2
+  level: 1
   examples:
     - words: 嗰個 男仔 好 高 。
       english: That boy's very tall.
@@ -246,13 +246,13 @@
       english: I've basically finished.
 - id: word-ji3si1
   title: 意思
-  level: 2
+  level: 1
   examples:
     - words: 呢[ni1] 句 係 咩 意思 呀[aa3] ？
       english: What does this sentence mean?
 - id: word-soeng6
   title: 上[soeng6]
-  level: 2
+  level: 1
   examples:
     - words: 我 上[soeng6] 個 星期 見 過 佢 。
       english: I saw her last week.
@@ -260,7 +260,7 @@
   title: 換
   level: 2
   examples:
-    - words: 可唔可以 換 件 大 啲 嘅 呀[aa3] ？
+    - words: 換 件 大 啲 嘅 得 唔 得 呀[aa3] ？
       english: Could I exchange it for a bigger one?
 - id: word-ling6
   title: 令
@@ -308,7 +308,7 @@
   title: 喊
   level: 2
   examples:
-    - words: 唔好 喊 啦 ， 冇 事 嘅 。
+    - words: 唔好 喊 啦 ， 冇事 嘅 。
       english: Don't cry. It'll be all right.
 - id: word-lok6lai4
   title: 落嚟
@@ -324,19 +324,19 @@
       english: What do you want to be when you grow up?
 - id: word-hok6saang1
   title: 學生
-  level: 2
+  level: 1
   examples:
     - words: 呢[ni1] 班 有 三 十 個 學生 。
       english: There are thirty pupils in this class.
 - id: word-gaai1
   title: 街
-  level: 2
+  level: 1
   examples:
     - words: 呢[ni1] 條 街 叫 咩 名 呀[aa3] ？
       english: What's this street called?
 - id: word-tou5ngo6
   title: 肚餓
-  level: 2
+  level: 1
   examples:
     - words: 我 好 肚餓 ， 有冇 嘢食 呀[aa3] ？
       english: I'm starving. Is there anything to eat?
@@ -360,7 +360,7 @@
       english: Would you like a large or a medium?
 - id: word-bui1
   title: 杯
-  level: 2
+  level: 1
   examples:
     - words: 飲 杯 茶 先 啦 。
       english: Have a cup of tea first.
@@ -420,7 +420,7 @@
       english: How much is a bottle of water?
 - id: word-faan6
   title: 飯
-  level: 2
+  level: 1
   examples:
     - words: 唔該 要 多 碗 飯 。
       english: Another bowl of rice, please.
@@ -444,7 +444,7 @@
       english: I may not be free tomorrow.
 - id: word-fan1zung1
   title: 分鐘
-  level: 2
+  level: 1
   examples:
     - words: 我 五 分鐘 就 到[dou3] 。
       english: I'll be there in five minutes.
@@ -516,13 +516,13 @@
       english: Take no notice of him.
 - id: word-din6nou5
   title: 電腦
-  level: 2
+  level: 1
   examples:
     - words: 可唔可以 借 部 電腦 用 下[haa5] 呀[aa3] ？
       english: Could I borrow your computer for a moment?
 - id: word-hou2tai2
   title: 好睇
-  level: 2
+  level: 1
   examples:
     - words: 有 咩 戲 好睇 呀[aa3] ？
       english: Are there any good films on?
@@ -552,7 +552,7 @@
       english: Do you fancy a film tonight?
 - id: word-hou2waan2
   title: 好玩
-  level: 2
+  level: 1
   examples:
     - words: 香港 有 咩 好玩 呀[aa3] ？
       english: What is there to do for fun in Hong Kong?
@@ -570,7 +570,7 @@
       english: I really miss you.
 - id: word-uk1
   title: 屋
-  level: 2
+  level: 1
   examples:
     - words: 呢[ni1] 間 屋 有 兩 間 房 。
       english: This flat has two bedrooms.

@@ -24,7 +24,7 @@
       english: It's colder today than yesterday.
 - id: word-ceot1min6
   title: 出面
-  level: 2
+  level: 1
   examples:
     - words: 我 喺 出面 等 你 。
       english: I'll wait for you outside.
@@ -36,13 +36,13 @@
       english: I rarely get the chance to speak Cantonese.
 - id: word-gam1nin2
   title: 今年
-  level: 2
+  level: 1
   examples:
     - words: 今年 夏天 特別 熱 。
       english: It's especially hot this summer.
 - id: word-mui5jat6
   title: 每日
-  level: 2
+  level: 1
   examples:
     - words: 我 每日 學 十 個 字 。
       english: I learn ten characters a day.
@@ -54,7 +54,7 @@
       english: The trousers are a bit too short.
 - id: word-siu2sam1
   title: 小心
-  level: 2
+  level: 1
   examples:
     - words: 小心 睇 路 呀[aa3] 。
       english: Mind where you're going.
@@ -86,7 +86,7 @@
   title: 海
   level: 2
   examples:
-    - words: 我哋 搭 船 過 海 啦 。
+    - words: 我哋 搭船 過 海 啦 。
       english: Let's take the ferry across the harbour.
 - id: word-tin1
   title: 天
@@ -102,13 +102,13 @@
       english: You haven't changed a bit.
 - id: word-jing1man2
   title: 英文
-  level: 2
+  level: 1
   examples:
     - words: 有冇 英文 餐牌 呀[aa3] ？
       english: Do you have an English menu?
 - id: word-hou2noi6
   title: 好耐
-  level: 2
+  level: 1
   examples:
     - words: 你 係咪 等 咗 好耐 呀[aa3] ？
       english: Have you been waiting long?
@@ -126,7 +126,7 @@
       english: Where shall I put these things?
 - id: word-gau2-dog
   title: 狗
-  level: 2
+  level: 1
   examples:
     - words: 你 隻 狗 叫 咩 名 呀[aa3] ？
       english: What's your dog called?
@@ -134,8 +134,8 @@
   title: 粒
   level: 2
   examples:
-    - words: 食 唔 食 粒 糖[tong2] 呀[aa3] ？
-      english: Would you like a sweet?
+    - words: 食 粒 糖[tong2] 吖 。
+      english: Have a sweet.
 - id: word-gau3ging2
   title: 究竟
   level: 2
@@ -162,7 +162,7 @@
       english: Have you ever ridden a horse?
 - id: word-jaa6
   title: 廿
-  level: 2
+  level: 1
   examples:
     - words: 我 今年 廿 五 歲 。
       english: I'm twenty-five this year.
@@ -174,13 +174,13 @@
       english: You paid last time, so it's my turn.
 - id: word-dak1haan4
   title: 得閒
-  level: 2
+  level: 1
   examples:
     - words: 得閒 飲茶 ！
-      english: Let's catch up some time!
+      english: Let's catch up over dim sum some time!
 - id: word-mun4hau2
   title: 門口
-  level: 2
+  level: 1
   examples:
     - words: 我哋 喺 門口 等 啦 。
       english: Let's meet at the entrance.
@@ -192,7 +192,7 @@
       english: Mummy, I'm hungry.
 - id: word-saang1jat6
   title: 生日
-  level: 2
+  level: 1
   examples:
     - words: 生日 快樂 ！
       english: Happy birthday!
@@ -252,15 +252,15 @@
       english: Does the job pay well?
 - id: word-tung4si6
   title: 同事
-  level: 2
+  level: 1
   examples:
     - words: 我 啲 同事 好 好人 。
       english: My colleagues are really nice.
 - id: word-ding6hai6
   title: 定係
-  level: 2
+  level: 1
   examples:
-    - words: 喺度 食 定係 拎 走 呀[aa3] ？
+    - words: 喺度 食 定係 拎走 呀[aa3] ？
       english: Eat in or take away?
 - id: word-gung1zok3
   title: 工作
@@ -282,7 +282,7 @@
       english: Everything's ready.
 - id: word-kan5
   title: 近
-  level: 2
+  level: 1
   examples:
     - words: 我 屋企 好 近 地鐵 站 。
       english: I live very near the MTR station.
@@ -312,7 +312,7 @@
       english: He says the funniest things.
 - id: word-faai3di1
   title: 快啲
-  level: 2
+  level: 1
   examples:
     - words: 快啲 啦 ， 架 車 就嚟 開 喇 ！
       english: Hurry up, the bus is about to leave!
@@ -402,7 +402,7 @@
       english: He actually forgot my birthday!
 - id: word-din6si6
   title: 電視
-  level: 2
+  level: 1
   examples:
     - words: 部 電視 太 大聲 喇 。
       english: The TV's too loud.
@@ -426,7 +426,7 @@
       english: Stop messing about!
 - id: word-dai6
   title: 第
-  level: 2
+  level: 1
   examples:
     - words: 我 第 三 次 嚟 香港 喇 。
       english: This is my third visit to Hong Kong.
@@ -446,7 +446,7 @@
   title: 一直
   level: 2
   examples:
-    - words: 我 一直 都 想 學 揸 車 。
+    - words: 我 一直 都 想 學 揸車 。
       english: I've always wanted to learn to drive.
 - id: word-pui4
   title: 陪
@@ -462,7 +462,7 @@
       english: Thirty dollars for a set meal is a bargain.
 - id: word-syu1fuk6
   title: 舒服
-  level: 2
+  level: 1
   examples:
     - words: 我 有啲 唔 舒服 。
       english: I'm not feeling very well.
@@ -504,13 +504,13 @@
       english: Are you serious?
 - id: word-doi2
   title: 袋[doi2]
-  level: 2
+  level: 1
   examples:
     - words: 要 唔 要 袋[doi2] 呀[aa3] ？
       english: Do you need a bag?
 - id: word-ziu1zou2
   title: 朝早
-  level: 2
+  level: 1
   examples:
     - words: 我 朝早 通常 飲 咖啡 。
       english: I usually have coffee in the morning.
@@ -546,7 +546,7 @@
       english: Have you finished your homework?
 - id: word-lou6
   title: 路
-  level: 2
+  level: 1
   examples:
     - words: 我 唔 識 路 。
       english: I don't know the way.

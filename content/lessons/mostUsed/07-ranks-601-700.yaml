@@ -12,7 +12,7 @@
       english: I bumped into an old classmate in the street.
 - id: word-uk1kei2jan4
   title: 屋企人
-  level: 2
+  level: 1
   examples:
     - words: 我 啲 屋企人 都 喺 英國 。
       english: My family are all in Britain.
@@ -30,7 +30,7 @@
       english: I think I've put on weight.
 - id: word-zung1man2
   title: 中文
-  level: 2
+  level: 1
   examples:
     - words: 我 唔 識 睇 中文 。
       english: I can't read Chinese.
@@ -50,7 +50,7 @@
   title: 洗
   level: 2
   examples:
-    - words: 你 煮 飯 ， 我 洗 碗 。
+    - words: 你 煮飯 ， 我 洗 碗 。
       english: You cook and I'll wash up.
 - id: word-ceot1seng1
   title: 出聲
@@ -66,7 +66,7 @@
       english: I can't hear any difference.
 - id: word-ngaan4sik1
   title: 顏色
-  level: 2
+  level: 1
   examples:
     - words: 你 鍾唔鍾意 呢個 顏色 呀[aa3] ？
       english: Do you like this colour?
@@ -156,7 +156,7 @@
       english: Oh, have you had your hair cut?
 - id: word-sin1saang1
   title: 先生
-  level: 2
+  level: 1
   examples:
     - words: 先生 ， 請問 幾多 位[wai2] 呀[aa3] ？
       english: A table for how many, sir?
@@ -194,8 +194,8 @@
   title: 排
   level: 2
   examples:
-    - words: 我哋 排 咗 半 個 鐘 。
-      english: We queued for half an hour.
+    - words: 條 隊[deoi2] 好 長[coeng4] ， 我哋 排 咗 半 個 鐘 。
+      english: The queue was so long that we waited half an hour.
 - id: word-tong4
   title: 堂
   level: 2
@@ -210,7 +210,7 @@
       english: I'll keep working hard.
 - id: word-maan5
   title: 晚
-  level: 2
+  level: 1
   examples:
     - words: 我 想 住 三 晚 。
       english: I'd like to stay for three nights.
@@ -234,7 +234,7 @@
       english: Point it out to me.
 - id: word-maau1
   title: 貓
-  level: 2
+  level: 1
   examples:
     - words: 隻 貓 喺 床 度 瞓 緊 。
       english: The cat's asleep on the bed.
@@ -282,7 +282,7 @@
       english: My room's a mess.
 - id: word-fan3gaau3
   title: 瞓覺
-  level: 2
+  level: 1
   examples:
     - words: 夠鐘 瞓覺 喇 。
       english: It's time for bed.
@@ -314,7 +314,7 @@
   title: 有陣時
   level: 2
   examples:
-    - words: 我 有陣時 會 自己 煮 飯 。
+    - words: 我 有陣時 會 自己 煮飯 。
       english: I sometimes cook for myself.
 - id: word-faai3-classifier
   title: 塊
@@ -324,7 +324,7 @@
       english: Your face has gone very red.
 - id: word-fong2
   title: 房
-  level: 2
+  level: 1
   examples:
     - words: 今晚 仲 有冇 房 呀[aa3] ？
       english: Do you have any rooms left for tonight?
@@ -348,7 +348,7 @@
       english: There's no bus home. What are we going to do?
 - id: word-bong1sau2
   title: 幫手
-  level: 2
+  level: 1
   examples:
     - words: 使唔使 幫手 呀[aa3] ？
       english: Do you need a hand?
@@ -372,7 +372,7 @@
       english: Go straight on and it's just past the bank.
 - id: word-daai6jan4
   title: 大人
-  level: 2
+  level: 1
   examples:
     - words: 兩 個 大人 ， 一 個 小朋友 。
       english: Two adults and one child.
@@ -384,7 +384,7 @@
       english: It's nothing to do with you.
 - id: word-zou2caan1
   title: 早餐
-  level: 2
+  level: 1
   examples:
     - words: 你 早餐 食 咗 咩 呀[aa3] ？
       english: What did you have for breakfast?
@@ -416,7 +416,7 @@
   title: 搞錯
   level: 2
   examples:
-    - words: 有冇 搞錯 呀[aa3] ， 又 加 價 ？
+    - words: 有冇 搞錯 呀[aa3] ， 又 加價 ？
       english: You must be joking. The price has gone up again?
 - id: word-gang3
   title: 更
@@ -540,7 +540,7 @@
       english: I'll race you there!
 - id: word-coi3
   title: 菜
-  level: 2
+  level: 1
   examples:
     - words: 食 多 啲 菜 啦 。
       english: Eat more vegetables.
@@ -594,7 +594,7 @@
       english: Not getting enough sleep affects your health.
 - id: word-mun4
   title: 門
-  level: 2
+  level: 1
   examples:
     - words: 唔該 閂 門 。
       english: Please shut the door.

@@ -18,13 +18,13 @@
       english: How many countries have you been to?
 - id: word-dei6tit3
   title: 地鐵
-  level: 2
+  level: 1
   examples:
     - words: 地鐵 幾 點 收 車 呀[aa3] ？
       english: What time does the MTR stop running?
 - id: word-hau6min6
   title: 後面
-  level: 2
+  level: 1
   examples:
     - words: 後面 仲有 位[wai2] 坐 。
       english: There are still seats at the back.
@@ -38,7 +38,7 @@
   title: 一般
   level: 2
   examples:
-    - words: 舖頭 一般 十 一 點 先 開 門 。
+    - words: 舖頭 一般 十 一 點 先 開門 。
       english: Shops generally don't open until eleven.
 - id: word-seng2
   title: 醒
@@ -68,7 +68,7 @@
   title: 最好
   level: 2
   examples:
-    - words: 你 最好 早 啲 訂 位[wai2] 。
+    - words: 你 最好 早 啲 訂位 。
       english: You'd better book a table early.
 - id: word-fuk6mou6
   title: 服務
@@ -120,7 +120,7 @@
       english: This is very important to me.
 - id: word-tung3
   title: 痛
-  level: 2
+  level: 1
   examples:
     - words: 你 邊度 痛 呀[aa3] ？
       english: Where does it hurt?
@@ -150,7 +150,7 @@
       english: He orders the same thing every time.
 - id: word-beng6
   title: 病
-  level: 2
+  level: 1
   examples:
     - words: 佢 病 咗 三 日 。
       english: She's been ill for three days.
@@ -162,7 +162,7 @@
       english: Would you be interested in coming along?
 - id: word-wun2
   title: 碗
-  level: 2
+  level: 1
   examples:
     - words: 唔該 畀 多 個 碗 。
       english: Could we have another bowl, please?
@@ -180,7 +180,7 @@
       english: It's simple. I'll show you.
 - id: word-tin1hei3
   title: 天氣
-  level: 2
+  level: 1
   examples:
     - words: 聽日 天氣 點 呀[aa3] ？
       english: What's the weather going to be like tomorrow?
@@ -216,7 +216,7 @@
       english: How's business these days?
 - id: word-syun4
   title: 船
-  level: 2
+  level: 1
   examples:
     - words: 我 鍾意 搭 船 多 過 搭 地鐵 。
       english: I prefer the ferry to the MTR.
@@ -246,7 +246,7 @@
       english: That's easier said than done.
 - id: word-je5sik6
   title: 嘢食
-  level: 2
+  level: 1
   examples:
     - words: 我 去 買 啲 嘢食 。
       english: I'm going to get something to eat.
@@ -294,7 +294,7 @@
       english: Let's talk about it later.
 - id: word-maa4maa4
   title: 嫲嫲
-  level: 2
+  level: 1
   examples:
     - words: 我 細個 同 嫲嫲 一齊 住 。
       english: I lived with my grandma when I was little.
@@ -338,7 +338,7 @@
   title: 夜
   level: 3
   examples:
-    - words: 咁[gam3] 夜 仲 未 瞓 呀[aa4] ？
+    - words: 咁[gam3] 夜 仲未 瞓 呀[aa4] ？
       english: Still up this late?
 - id: word-jap6lai4
   title: 入嚟
@@ -354,7 +354,7 @@
       english: This meal's on me.
 - id: word-gam1maan5
   title: 今晚
-  level: 3
+  level: 1
   examples:
     - words: 我 今晚 唔 返嚟 食飯 。
       english: I won't be home for dinner tonight.
@@ -366,7 +366,7 @@
       english: Stop wasting time.
 - id: word-daa2din6waa2
   title: 打電話
-  level: 3
+  level: 1
   examples:
     - words: 我 出去 打電話 畀 佢 。
       english: I'll step outside and phone her.
@@ -384,7 +384,7 @@
       english: Is this your umbrella?
 - id: word-ji1sang1
   title: 醫生
-  level: 3
+  level: 1
   examples:
     - words: 你 睇 咗 醫生 未 呀[aa3] ？
       english: Have you seen a doctor?
@@ -534,7 +534,7 @@
       english: This bun is as hard as a rock.
 - id: word-toi2
   title: 枱
-  level: 3
+  level: 1
   examples:
     - words: 我哋 想 要 張 大 啲 嘅 枱 。
       english: We'd like a bigger table.
@@ -564,7 +564,7 @@
       english: You scared the life out of me!
 - id: word-mong4
   title: 忙
-  level: 3
+  level: 1
   examples:
     - words: 我 呢個 星期 好 忙 。
       english: I'm very busy this week.
@@ -576,7 +576,7 @@
       english: Sorry, I didn't do it on purpose.
 - id: word-so2si4
   title: 鎖匙
-  level: 3
+  level: 1
   examples:
     - words: 你 有冇 見 過 我 條 鎖匙 呀[aa3] ？
       english: Have you seen my key?

@@ -36,21 +36,21 @@
       english: What time shall we meet?
 - id: word-sai3mui2
   title: 細妹
-  level: 3
+  level: 1
   examples:
     - words: 我 細妹 細 我 三 年 。
       english: My sister's three years younger than me.
 - id: word-hou6
   title: 號
-  level: 3
+  level: 1
   examples:
     - words: 今日 幾多 號 呀[aa3] ？
       english: What's the date today?
 - id: word-lou5gung1
   title: 老公
-  level: 3
+  level: 1
   examples:
-    - words: 我 老公 係 香港 人 。
+    - words: 我 老公 係 香港人 。
       english: My husband's from Hong Kong.
 - id: word-sau2-classifier
   title: 首
@@ -72,7 +72,7 @@
       english: Do you believe there's a god?
 - id: word-gui6
   title: 攰
-  level: 3
+  level: 1
   examples:
     - words: 我 攰 到[dou3] 唔 想 郁 。
       english: I'm too tired to move.
@@ -84,13 +84,13 @@
       english: I wasn't in Hong Kong at the time.
 - id: word-juk6
   title: 肉
-  level: 3
+  level: 1
   examples:
     - words: 我 唔 食 肉 嘅 。
       english: I don't eat meat.
 - id: word-je4je2
   title: 爺爺
-  level: 3
+  level: 1
   examples:
     - words: 我 爺爺 朝早 鍾意 去 飲茶 。
       english: My grandpa likes going for dim sum in the morning.
@@ -108,7 +108,7 @@
       english: This book is about Hong Kong.
 - id: word-sing1kei4
   title: 星期
-  level: 3
+  level: 1
   examples:
     - words: 我 一 個 星期 返 五 日 工 。
       english: I work five days a week.
@@ -120,7 +120,7 @@
       english: Let's go halves.
 - id: word-haa6ci3
   title: 下次
-  level: 3
+  level: 1
   examples:
     - words: 下次 再 嚟 玩 呀[aa3] 。
       english: Come and see us again.
@@ -150,7 +150,7 @@
       english: Sit down and tell me all about it.
 - id: word-bat1
   title: 筆
-  level: 3
+  level: 1
   examples:
     - words: 呢[ni1] 支 筆 寫 唔 到[dou2] 。
       english: This pen doesn't work.
@@ -158,8 +158,8 @@
   title: 輸
   level: 3
   examples:
-    - words: 邊個 輸 就 邊個 洗 碗 。
-      english: Whoever loses does the washing-up.
+    - words: 邊個 輸 就 邊個 洗 牌[paai2] 。
+      english: Whoever loses shuffles the cards.
 - id: word-zung1gaan1
   title: 中間
   level: 3
@@ -168,7 +168,7 @@
       english: The one standing in the middle is me.
 - id: word-daan6gou1
   title: 蛋糕
-  level: 3
+  level: 1
   examples:
     - words: 我 訂 咗 個 生日 蛋糕 。
       english: I've ordered a birthday cake.
@@ -180,7 +180,7 @@
       english: This place is famous for its milk tea.
 - id: word-hau2hot3
   title: 口渴
-  level: 3
+  level: 1
   examples:
     - words: 好 口渴 ， 有冇 水 呀[aa3] ？
       english: I'm so thirsty. Is there any water?
@@ -228,7 +228,7 @@
       english: She's finally been given the chance.
 - id: word-gei2noi6
   title: 幾耐
-  level: 3
+  level: 1
   examples:
     - words: 仲 要 等 幾耐 呀[aa3] ？
       english: How much longer do we have to wait?
@@ -236,11 +236,11 @@
   title: 發
   level: 3
   examples:
-    - words: 我 一陣 發 個 地址 畀 你 。
-      english: I'll send you the address in a bit.
+    - words: 學校 發 咗 封 信 畀 家長 。
+      english: The school has sent a letter out to parents.
 - id: word-baak6sik1
   title: 白色
-  level: 3
+  level: 1
   examples:
     - words: 我 想 要 白色 嗰 件 。
       english: I'd like the white one.
@@ -258,9 +258,9 @@
       english: I hope we get to meet again some day.
 - id: word-cin4min6
   title: 前面
-  level: 3
+  level: 1
   examples:
-    - words: 前面 有 落 ， 唔該 ！
+    - words: 前面 有落 ， 唔該 ！
       english: Stop just ahead, please!
 - id: word-nei1
   title: 匿
@@ -270,7 +270,7 @@
       english: The cat's gone into hiding.
 - id: word-dung1tin1
   title: 冬天
-  level: 3
+  level: 1
   examples:
     - words: 香港 冬天 凍 唔 凍 㗎 ？
       english: Does it get cold in Hong Kong in winter?
@@ -306,7 +306,7 @@
       english: Which city do you like best?
 - id: word-maan6-slow
   title: 慢
-  level: 3
+  level: 1
   examples:
     - words: 我 隻 錶 慢 咗 五 分鐘 。
       english: My watch is five minutes slow.
@@ -318,25 +318,25 @@
       english: OK, see you then!
 - id: word-fu6gan6
   title: 附近
-  level: 3
+  level: 1
   examples:
     - words: 我 喺 附近 住 。
       english: I live nearby.
 - id: word-ji1jyun2
   title: 醫院
-  level: 3
+  level: 1
   examples:
     - words: 唔該 車 我 去 醫院 。
       english: Please drive me to the hospital.
 - id: word-naai5caa4
   title: 奶茶
-  level: 3
+  level: 1
   examples:
-    - words: 熱 奶茶 少 甜 ， 唔該 。
+    - words: 熱 奶茶 少甜 ， 唔該 。
       english: A hot milk tea with less sugar, please.
 - id: word-ngan4hong4
   title: 銀行
-  level: 3
+  level: 1
   examples:
     - words: 銀行 星期六 開 唔 開 㗎 ？
       english: Is the bank open on Saturdays?
@@ -350,11 +350,11 @@
   title: 耳仔
   level: 3
   examples:
-    - words: 搭 飛機 嗰陣 我 啲 耳仔 好 痛 。
+    - words: 搭 飛機 嗰陣 我 對 耳仔 好 痛 。
       english: My ears really hurt when I fly.
 - id: word-naam4jan2
   title: 男人
-  level: 3
+  level: 1
   examples:
     - words: 門口 嗰個 男人 係 邊個 呀[aa3] ？
       english: Who's that man at the door?
@@ -378,13 +378,13 @@
       english: One of my teeth really hurts.
 - id: word-hou2mei6
   title: 好味
-  level: 3
+  level: 1
   examples:
     - words: 你 煮 嘅 麵 真係 好味 。
       english: Your noodles are really tasty.
 - id: word-haa6tin1
   title: 夏天
-  level: 3
+  level: 1
   examples:
     - words: 香港 夏天 又 熱 又 濕 。
       english: Summer in Hong Kong is hot and humid.
@@ -402,7 +402,7 @@
       english: She hopes to become a good doctor.
 - id: word-ho2m4ho2ji5
   title: 可唔可以
-  level: 3
+  level: 1
   examples:
     - words: 可唔可以 寫 畀 我 睇 呀[aa3] ？
       english: Could you write it down for me?
@@ -426,13 +426,13 @@
       english: Don't pretend you don't know.
 - id: word-dang3
   title: 櫈
-  level: 3
+  level: 1
   examples:
     - words: 唔該 加 多 張 櫈 。
       english: Could we have another chair, please?
 - id: word-fu3
   title: 褲
-  level: 3
+  level: 1
   examples:
     - words: 呢[ni1] 條 褲 有冇 黑色 呀[aa3] ？
       english: Do these trousers come in black?
@@ -486,7 +486,7 @@
       english: It gets busy here, especially on Saturdays.
 - id: word-caang2
   title: 橙
-  level: 3
+  level: 1
   examples:
     - words: 啲 橙 甜 唔 甜 㗎 ？
       english: Are the oranges sweet?
@@ -540,7 +540,7 @@
       english: Let's find somewhere to sit down.
 - id: word-naam4
   title: 男
-  level: 3
+  level: 1
   examples:
     - words: 我哋 公司 得 兩 個 男 同事 。
       english: There are only two men in our office.
@@ -552,7 +552,7 @@
       english: There's a cha chaan teng downstairs.
 - id: word-aan3zau3
   title: 晏晝
-  level: 3
+  level: 1
   examples:
     - words: 我 晏晝 三 點 過嚟 。
       english: I'll come over at three in the afternoon.
@@ -566,8 +566,8 @@
   title: 離開
   level: 3
   examples:
-    - words: 你 幾時 離開 香港 呀[aa3] ？
-      english: When do you leave Hong Kong?
+    - words: 我 要 離開 香港 一 排[paai2] 。
+      english: I have to leave Hong Kong for a while.
 - id: word-jam6ho4
   title: 任何
   level: 3
@@ -576,13 +576,13 @@
       english: If you have any questions at all, just ask me.
 - id: word-haa6min6
   title: 下面
-  level: 3
+  level: 1
   examples:
     - words: 喺 下面 簽 個 名 吖 。
       english: Please sign at the bottom.
 - id: word-zou6me1
   title: 做咩
-  level: 3
+  level: 1
   examples:
     - words: 你 做咩 唔 出聲 呀[aa3] ？
       english: Why aren't you saying anything?

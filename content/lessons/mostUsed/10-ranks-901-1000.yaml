@@ -12,7 +12,7 @@
       english: A button's come off your shirt.
 - id: word-fo2ce1
   title: 火車
-  level: 3
+  level: 1
   examples:
     - words: 我哋 搭 火車 去 廣州 。
       english: We're taking the train to Guangzhou.
@@ -26,8 +26,8 @@
   title: 村
   level: 3
   examples:
-    - words: 呢[ni1] 條 村 得 幾 十 個 人 住 。
-      english: Only a few dozen people live in this village.
+    - words: 呢[ni1] 條 村 得 十 零[leng4] 個 人 住 。
+      english: Only a dozen or so people live in this village.
 - id: word-san1cing2
   title: 申請
   level: 3
@@ -54,7 +54,7 @@
       english: I've never seen her so angry.
 - id: word-jau4seoi2
   title: 游水
-  level: 3
+  level: 1
   examples:
     - words: 咁[gam3] 熱 ， 不如 去 游水 啦 。
       english: It's so hot. Why don't we go for a swim?
@@ -62,8 +62,8 @@
   title: 贏
   level: 3
   examples:
-    - words: 尋日 場 波 邊個 贏 呀[aa3] ？
-      english: Who won yesterday's match?
+    - words: 尋日 場 波 邊 一 隊 贏 呀[aa3] ？
+      english: Which team won yesterday's match?
 - id: word-deoi3fong1
   title: 對方
   level: 3
@@ -108,7 +108,7 @@
       english: Give it your best!
 - id: word-min6-noodles
   title: 麵
-  level: 3
+  level: 1
   examples:
     - words: 你 要 飯 定 麵 呀[aa3] ？
       english: Would you like rice or noodles?
@@ -126,7 +126,7 @@
       english: Come here and give me a hug.
 - id: word-gaa3fe1
   title: 咖啡
-  level: 3
+  level: 1
   examples:
     - words: 呢度 啲 咖啡 好 好飲 。
       english: The coffee here is really good.
@@ -138,7 +138,7 @@
       english: It's so cloudy today that you can't see the hill.
 - id: word-haa6nin2
   title: 下年
-  level: 3
+  level: 1
   examples:
     - words: 我 下年 會 再 嚟 。
       english: I'll come again next year.
@@ -174,13 +174,13 @@
       english: All done. We can go!
 - id: word-zau2dim3
   title: 酒店
-  level: 3
+  level: 1
   examples:
     - words: 你 住 邊 間 酒店 呀[aa3] ？
       english: Which hotel are you staying at?
 - id: word-gau6nin2
   title: 舊年
-  level: 3
+  level: 1
   examples:
     - words: 我 舊年 開始 學 廣東話 。
       english: I started learning Cantonese last year.
@@ -210,13 +210,13 @@
       english: I can't dance.
 - id: word-dik1si2
   title: 的士
-  level: 3
+  level: 1
   examples:
     - words: 邊度 有 的士 搭 呀[aa3] ？
       english: Where can I get a taxi?
 - id: word-lou5po4
   title: 老婆
-  level: 3
+  level: 1
   examples:
     - words: 我 要 問 下[haa5] 我 老婆 先 。
       english: I'll have to ask my wife first.
@@ -234,7 +234,7 @@
       english: Don't worry too much.
 - id: word-tim4
   title: 甜
-  level: 3
+  level: 1
   examples:
     - words: 呢個 蛋糕 唔 係 太 甜 。
       english: This cake isn't too sweet.
@@ -264,7 +264,7 @@
       english: There are five of us, including me.
 - id: word-zo2-left
   title: 左
-  level: 3
+  level: 1
   examples:
     - words: 見 到[dou2] 銀行 就 轉[zyun3] 左 。
       english: Turn left when you see the bank.
@@ -288,7 +288,7 @@
       english: My phone's about to die.
 - id: word-pou2tung1waa2
   title: 普通話
-  level: 3
+  level: 1
   examples:
     - words: 廣東話 同 普通話 好 唔同 。
       english: Cantonese and Mandarin are very different.
@@ -324,7 +324,7 @@
       english: I'm shorter than my younger brother.
 - id: word-cung1loeng4
   title: 沖涼
-  level: 3
+  level: 1
   examples:
     - words: 我 通常 夜晚 沖涼 。
       english: I usually shower at night.
@@ -348,7 +348,7 @@
       english: I'm serious.
 - id: word-hung4sik1
   title: 紅色
-  level: 3
+  level: 1
   examples:
     - words: 紅色 嗰 架 小巴 去 邊 㗎 ？
       english: Where does that red minibus go?
@@ -372,7 +372,7 @@
       english: I wish you good health!
 - id: word-gau3meng6
   title: 救命
-  level: 3
+  level: 1
   examples:
     - words: 救命 呀[aa3] ！ 有冇 人 呀[aa3] ？
       english: Help! Is anybody there?
@@ -384,7 +384,7 @@
       english: Your hands are filthy.
 - id: word-pou3tau2
   title: 舖頭
-  level: 3
+  level: 1
   examples:
     - words: 嗰 間 舖頭 賣 咩 㗎 ？
       english: What does that shop sell?
@@ -396,13 +396,13 @@
       english: I want to eat more healthily.
 - id: word-caan1teng1
   title: 餐廳
-  level: 3
+  level: 1
   examples:
-    - words: 呢[ni1] 間 餐廳 使唔使 訂 位[wai2] 㗎 ？
+    - words: 呢[ni1] 間 餐廳 使唔使 訂位 㗎 ？
       english: Do you need to book at this restaurant?
 - id: word-neoi5jan2
   title: 女人
-  level: 3
+  level: 1
   examples:
     - words: 頭先 有 個 女人 打 嚟 搵 你 。
       english: A woman rang for you just now.
@@ -414,19 +414,19 @@
       english: This glass isn't very clean.
 - id: word-caa4caan1teng1
   title: 茶餐廳
-  level: 3
+  level: 1
   examples:
     - words: 我 成日 去 茶餐廳 食 早餐 。
       english: I often have breakfast at a cha chaan teng.
 - id: word-hak1sik1
   title: 黑色
-  level: 3
+  level: 1
   examples:
     - words: 我 個 袋[doi2] 係 黑色 嘅 。
       english: My bag is black.
 - id: word-haang4lou6
   title: 行路
-  level: 3
+  level: 1
   examples:
     - words: 行路 去 要 幾耐 呀[aa3] ？
       english: How long does it take on foot?
@@ -444,25 +444,25 @@
       english: The air conditioning in here is freezing.
 - id: word-caa4-tea
   title: 茶
-  level: 3
+  level: 1
   examples:
     - words: 幾 位[wai2] 飲 咩 茶 呀[aa3] ？
       english: What tea would you all like?
 - id: word-siu2baa1
   title: 小巴
-  level: 3
+  level: 1
   examples:
     - words: 搭 小巴 快 過 搭 巴士 。
       english: The minibus is quicker than the bus.
 - id: word-gei1coeng4
   title: 機場
-  level: 3
+  level: 1
   examples:
     - words: 我哋 幾 點 要 到[dou3] 機場 呀[aa3] ？
       english: What time do we need to be at the airport?
 - id: word-saan1-close
   title: 閂
-  level: 3
+  level: 1
   examples:
     - words: 出街 記住 閂 冷氣 。
       english: Remember to turn off the air conditioning when you go out.
@@ -474,97 +474,97 @@
       english: I've got a meeting at ten.
 - id: word-paai4deoi2
   title: 排隊
-  level: 3
+  level: 1
   examples:
     - words: 係咪 喺 呢度 排隊 呀[aa3] ？
       english: Is this where we queue?
 - id: word-zyu2
   title: 煮
-  level: 3
+  level: 1
   examples:
     - words: 今晚 我 煮 ， 你 想 食 咩 ？
       english: I'm cooking tonight. What do you fancy?
 - id: word-jau6-right
   title: 右
-  level: 3
+  level: 1
   examples:
-    - words: 出 門口 轉[zyun3] 右 就 係 。
+    - words: 出門口 轉[zyun3] 右 就 係 。
       english: Turn right out of the door and you're there.
 - id: word-m4co3
   title: 唔錯
-  level: 3
+  level: 1
   examples:
     - words: 你 講 得 唔錯 喎 。
       english: You speak pretty well, you know.
 - id: word-sing1kei4luk6
   title: 星期六
-  level: 3
+  level: 1
   examples:
     - words: 星期六 有冇 嘢 做 呀[aa3] ？
       english: Are you doing anything on Saturday?
 - id: word-gai1
   title: 雞
-  level: 3
+  level: 1
   examples:
     - words: 唔該 要 半 隻 雞 。
       english: Half a chicken, please.
 - id: word-ze1-umbrella
   title: 遮
-  level: 3
+  level: 1
   examples:
     - words: 帶 返 把 遮 啦 。
       english: You'd better take an umbrella.
 - id: word-laat6
   title: 辣
-  level: 3
+  level: 1
   examples:
     - words: 呢個 辣 唔 辣 㗎 ？
       english: Is this spicy?
 - id: word-fong3gung1
   title: 放工
-  level: 3
+  level: 1
   examples:
     - words: 你 今日 幾 點 放工 呀[aa3] ？
       english: What time do you finish work today?
 - id: word-jing2soeng2
   title: 影相
-  level: 3
+  level: 1
   examples:
     - words: 唔該 ， 可唔可以 幫 我哋 影相 呀[aa3] ？
       english: Excuse me, could you take a photo of us?
 - id: word-jau1sik1
   title: 休息
-  level: 3
+  level: 1
   examples:
     - words: 我哋 休息 一陣 啦 。
       english: Let's take a short break.
 - id: word-sing1kei4jat6
   title: 星期日
-  level: 3
+  level: 1
   examples:
     - words: 我 星期日 同 屋企人 食飯 。
       english: I have a meal with my family on Sundays.
 - id: word-jam2caa4
   title: 飲茶
-  level: 3
+  level: 1
   examples:
     - words: 聽日 朝早 去 唔 去 飲茶 呀[aa3] ？
       english: Do you fancy dim sum tomorrow morning?
 - id: word-lau2
   title: 樓
-  level: 3
+  level: 1
   examples:
     - words: 你 住 幾多 樓 呀[aa3] ？
       english: Which floor do you live on?
 - id: word-cing2man6
   title: 請問
-  level: 3
+  level: 1
   examples:
     - words: 請問 地鐵 站 喺 邊 呀[aa3] ？
       english: Excuse me, where's the MTR station?
 - id: word-lok6jyu5
   title: 落雨
-  level: 3
+  level: 1
   examples:
     - words: 聽日 會 唔 會 落雨 呀[aa3] ？
       english: Is it going to rain tomorrow?
@@ -576,13 +576,13 @@
       english: Should I take my shoes off?
 - id: word-zaam6
   title: 站
-  level: 3
+  level: 1
   examples:
     - words: 我 應該 喺 邊個 站 落 呀[aa3] ？
       english: Which stop should I get off at?
 - id: word-cing2
   title: 請[cing2]
-  level: 3
+  level: 1
   examples:
     - words: 請[cing2] 坐 。
       english: Please have a seat.
@@ -594,7 +594,7 @@
       english: You guessed it!
 - id: word-zoi3gin3
   title: 再見
-  level: 3
+  level: 1
   examples:
     - words: 多謝 大家 ， 再見 。
       english: Thank you, everyone. Goodbye.

@@ -66,7 +66,7 @@
   level: 2
   note: This folk twister trains c, z and s, and i against yu. Puff air for 黐 ci1 but not for 蜘 zi1, and push your lips forward for 蛛 zyu1, 住 zyu6 and 樹 syu6.
   segments:
-    - words: 黐線 蜘蛛 條 蜘蛛 絲 ， 黐 住 枝 樹枝 。
+    - words: 黐線 蜘蛛 條 蜘蛛 絲 ， 黐 住 支 樹枝 。
       english: The crazy spider's thread is stuck to a twig.
 
 - id: twister-nine-tones-of-fan
