@@ -50,12 +50,14 @@ export function useDeleteFavorite(): (favorite: Favorite) => void {
 export function useClearSavedRecords(): (kinds: readonly SavedRecordKind[]) => void {
   const { reset } = useServices().storage;
   const dispatch = useAppDispatch();
+  const showToast = useToast();
   return useStorageMutation({
     write: reset.clearSavedRecords,
     scopes: ["favorites", "notes"],
     errorMessage: "Couldn’t clear this list. Nothing was deleted.",
     onSuccess(_result, kinds) {
       if (kinds.includes("note")) dispatch(clearNoteDrafts());
+      showToast({ message: "List cleared." });
     },
   }).mutate;
 }

@@ -113,6 +113,7 @@ test("a tone session expands to its ten answers and collapses again", async () =
 
 test.each([
   [{ heard_tone: 2 }, "Sounded like tone 2"],
+  [{ heard_tone: null }, "Didn’t match any tone"],
   [{ heard_tone: 5, second_heard_tone: 2 }, "Between tones 2 and 5"],
 ])("the Tone Coach verdict %j reads %s", async (columns, expectedText) => {
   await launchHistory(({ userDatabase }) => insertToneCoachAttempt(userDatabase, columns));

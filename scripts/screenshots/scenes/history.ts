@@ -21,6 +21,14 @@ export const HISTORY_SCENES: Scene[] = [
       await captureScreen("history-clear-confirmation");
       await pressControl("Clear");
       await waitForText("No history yet");
+    },
+  },
+  {
+    name: "history-empty",
+    async run({ pressControl, waitForText, captureScreen }) {
+      await pressControl("Menu");
+      await pressControl("History");
+      await waitForText("No history yet");
       await captureScreen("history-empty");
     },
   },

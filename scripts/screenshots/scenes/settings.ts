@@ -1,3 +1,4 @@
+import { deepStrictEqual } from "node:assert";
 import type { Page, Route } from "playwright-core";
 
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
@@ -45,6 +46,27 @@ export const SETTINGS_SCENES: Scene[] = [
     },
   },
   {
+    name: "settings-text-size",
+    scenario: { startup: "normal" },
+    async run(driver) {
+      const { page, captureScreen, waitForText } = driver;
+      await openSettings(driver);
+      const slider = page.getByTestId("text-size-slider");
+      await slider.hover();
+      const initialBounds = await slider.boundingBox();
+      if (!initialBounds) throw new Error("The text size slider is not visible.");
+
+      const { x, y, width, height } = initialBounds;
+      await page.mouse.down();
+      await page.mouse.move(x + width, y + height / 2, { steps: 5 });
+      await waitForText("150%");
+      await captureScreen("settings-text-size-drag");
+      deepStrictEqual(await slider.boundingBox(), initialBounds, "The slider moved during a drag.");
+      await page.mouse.up();
+      await captureScreen("settings-text-size-largest");
+    },
+  },
+  {
     name: "settings-update",
     scenario: { update: "corrupted" },
     async run(driver) {
@@ -86,12 +108,14 @@ export const SETTINGS_SCENES: Scene[] = [
   },
   {
     name: "settings-unavailable",
-    scenario: { update: "noSource", voice: "missing", permission: "denied" },
+    scenario: { update: "noSource", voice: "missing" },
     async run(driver) {
+      // The microphone is the browser's own. Chromium denies every permission that is not listed.
+      await driver.page.context().grantPermissions([]);
       await openSettings(driver);
       await captureUpdateState(driver, "no update source", "no-source");
       await driver.scrollToEnd();
-      await driver.captureScreen("settings-voice-missing");
+      await driver.captureScreen("settings-no-voice-or-microphone");
     },
   },
 ];

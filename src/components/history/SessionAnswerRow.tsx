@@ -7,6 +7,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import type { SessionAnswer } from "@/src/domain/history/types";
 import { TONE_NAMES } from "@/src/domain/jyutping/tones";
+import { isCorrectAnswer } from "@/src/domain/tone-practice/accuracy";
 import { useLayout } from "@/src/hooks/useLayout";
 import { useTheme } from "@/src/hooks/useTheme";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
@@ -16,7 +17,7 @@ import { RESULT_SIZE } from "./HistoryRow";
 export function SessionAnswerRow({ char, correctTone, chosenTone }: SessionAnswer): ReactNode {
   const { toneColors } = useTheme();
   const { isCompact } = useLayout();
-  const isCorrect = chosenTone === correctTone;
+  const isCorrect = isCorrectAnswer({ correctTone, chosenTone });
   const mistake = `You chose tone ${chosenTone}`;
 
   return (

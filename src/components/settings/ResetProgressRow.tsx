@@ -21,7 +21,7 @@ export function ResetProgressRow(): ReactNode {
       />
       {pendingReset && (
         <ConfirmDialog
-          title="Reset your progress?"
+          title="Reset progress?"
           message="This deletes your progress, attempts, recordings and review schedules. It can’t be undone. Settings and lessons stay."
           confirmLabel="Reset"
           onConfirm={() => {

@@ -115,7 +115,7 @@ export function TextSizeSetting({ textScale, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  setting: { marginVertical: -8 },
+  setting: { marginBottom: -8 },
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   label: { flex: 1 },
   spacer: { opacity: 0, paddingLeft: 2 },
