@@ -8,10 +8,9 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { Text } from "@/src/components/ui/Text";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import type { ToneWord } from "@/src/domain/content/types";
+import { useLayout } from "@/src/hooks/useLayout";
 import { useTheme } from "@/src/hooks/useTheme";
 import { PILL_RADIUS } from "@/src/theme/metrics";
-
-import { useIsDenseLayout } from "./useIsDenseLayout";
 
 type Props = {
   /** Undefined until the question is answered. */
@@ -21,7 +20,7 @@ type Props = {
 
 export function TargetWord({ word, onPlay }: Props): ReactNode {
   const { colors } = useTheme();
-  const isDense = useIsDenseLayout();
+  const { isShort } = useLayout();
   const voiceButtonProps = useVoiceButtonProps();
   const replayProps = { icon: "volume-up", label: "Play again", onPress: onPlay };
 
@@ -29,7 +28,7 @@ export function TargetWord({ word, onPlay }: Props): ReactNode {
     return (
       <>
         <LargeControl {...replayProps} />
-        {!isDense && (
+        {!isShort && (
           <Text aria-hidden variant="smallStrong" color="onPlayer" style={styles.caption}>
             Tap to hear it again
           </Text>
@@ -38,7 +37,7 @@ export function TargetWord({ word, onPlay }: Props): ReactNode {
     );
   }
 
-  if (isDense) {
+  if (isShort) {
     return (
       <View style={styles.row}>
         <Hanzi size={40} color="onPlayer">
