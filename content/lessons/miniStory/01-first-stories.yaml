@@ -9,7 +9,7 @@
     - words: 傾 傾 下[haa5] ， 我 摸 下[haa5] 個 袋[doi2] 。
       english: As we chatted, I felt in my pocket.
     - words: 咦 ， 我 部 電話 呢[ne1] ？
-      english: Hang on, where was my phone?
+      english: Hang on, where's my phone?
     - words: 我 周圍 搵 都 搵 唔 到[dou2] ， 好 驚 。
       english: I looked everywhere, couldn't find it and panicked.
     - words: 我 話[waa6] ： 「 媽媽 ， 我 唔見 咗 部 電話 呀[aa3] ！ 」

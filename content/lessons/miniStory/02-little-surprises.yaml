@@ -117,7 +117,7 @@
     - words: 隔籬 屋 個 男人 日日 沖涼 都 唱歌 。
       english: The man next door sings in the shower every day.
     - words: 佢 次次 都 唱 同一 首 ， 我 覺得 好 煩 。
-      english: It's always the same song, and it used to drive me mad.
+      english: It's always the same song, and it drives me mad.
     - words: 尋日 佢 唱 到[dou3] 一半 ， 突然 停 咗 。
       english: Yesterday he got halfway through and suddenly stopped.
     - words: 我 等 咗 一陣 ， 忍唔住 幫 佢 唱 埋 落去 。
