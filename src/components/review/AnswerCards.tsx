@@ -33,7 +33,6 @@ function SpokenCard({
   return (
     <TouchableCard
       label={`${title}: ${[hanzi, jyutping, english, ...details].filter(Boolean).join(", ")}`}
-      accessibilityLanguage="zh-HK"
       style={styles.card}
       onPress={() => onListen(expression)}
     >

@@ -27,7 +27,6 @@ export function SavedWordRow({ card, word, today, onOpen, onRemove }: Props): Re
     <ListRow
       testID="saved-word-row"
       label={`${word.hanzi}, ${word.jyutping}, ${word.english}. ${dueText}`}
-      accessibilityLanguage="zh-HK"
       action={<DeleteButton label={`Remove ${word.hanzi}`} onPress={() => onRemove(card)} />}
       onPress={() => onOpen(word)}
     >

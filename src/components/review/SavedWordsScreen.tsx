@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { List } from "@/src/components/ui/List";
@@ -10,6 +11,7 @@ import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import type { Word } from "@/src/domain/content/types";
 import { useRemoveWord, useSavedWords } from "@/src/hooks/useReview";
 import { useToday } from "@/src/hooks/useToday";
+import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { SavedWordRow } from "./SavedWordRow";
 
@@ -50,8 +52,14 @@ export function SavedWordsScreen(): ReactNode {
   const [openedWord, setOpenedWord] = useState<Word | null>(null);
   return (
     <Screen title="Saved words" background="surface">
-      <SavedWordList onOpenWord={setOpenedWord} />
+      <View style={styles.column}>
+        <SavedWordList onOpenWord={setOpenedWord} />
+      </View>
       {openedWord && <WordSheet words={[openedWord]} onClose={() => setOpenedWord(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: MAX_READING_WIDTH },
+});
