@@ -89,7 +89,7 @@ test.each([
   ["This backup is incomplete", createPickedFile(BACKUP_FIXTURE.slice(0, 2000))],
   ["This isn’t a Hoi Hau backup", createPickedFile('{"cards":[]}')],
   [
-    "This backup is from a newer Hoi Hau",
+    "This backup needs a newer app",
     createPickedFile(BACKUP_FIXTURE.replace('"version": 1', '"version": 2')),
   ],
   [

@@ -32,8 +32,8 @@ export function BackupPreview({ backup, isRestoring, onRestore, onClose }: Props
         ))}
       </View>
       <Text variant="small" color="textMuted">
-        These are added to what’s on this phone, and nothing is deleted. Settings change to the
-        backup’s.
+        These are added to what’s on this phone, and nothing is deleted. The backup’s settings
+        replace the current ones.
       </Text>
       <Button
         label={isRestoring ? "Restoring…" : "Restore"}

@@ -35,8 +35,8 @@ export const FAILURE_MESSAGES: Record<PickFailure | ShareFailure, BackupMessage>
     message: `Nothing was changed. ${FILE_NAME_HINT}`,
   },
   newerFormat: {
-    title: "This backup is from a newer Hoi Hau",
-    message: "Nothing was changed. Update the app on this phone, then try again.",
+    title: "This backup needs a newer app",
+    message: "Nothing was changed. Update Hoi Hau on this phone, then try again.",
   },
   tooLarge: {
     title: `This file is over ${MAX_SIZE}`,

@@ -32,7 +32,10 @@ function pickValidSettings(values: Record<string, unknown>): Partial<Settings> {
   );
 }
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.number().catch(0) });
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.number().int().positive().nullable().catch(null),
+});
 
 const recordsSchema = z.object(
   mapValues(RECORD_SCHEMAS, (schema) => z.array(schema)),
@@ -64,10 +67,11 @@ function classifyInvalidJson(text: string): ParseFailure {
 function validateBackup(json: unknown): ParseResult {
   const header = headerSchema.safeParse(json).data;
   if (!header) return { failure: "foreign" };
+  if (header.version === null) return { failure: "damaged" };
   if (header.version > FORMAT_VERSION) return { failure: "newerFormat" };
 
   const backup = backupSchema.safeParse(json).data;
-  return backup && header.version === FORMAT_VERSION ? { backup } : { failure: "damaged" };
+  return backup ? { backup } : { failure: "damaged" };
 }
 
 export function parseBackup(fileText: string): ParseResult {

@@ -5,7 +5,7 @@ import { createSerialDatabase } from "@/src/platform/database/createSerialDataba
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 import { createUserStorage } from "@/src/storage/createUserStorage";
 import { migrateUserDatabase, MIGRATIONS } from "@/src/storage/migrations/migrateUserDatabase";
-import { openUserDatabase, readDatabaseDump } from "@/test/support/userDatabase";
+import { listDumpVersions, openUserDatabase, readDatabaseDump } from "@/test/support/userDatabase";
 import { readUserRecords } from "@/test/updater/support/userRecords";
 
 const LATEST_VERSION = MIGRATIONS.length;
@@ -24,7 +24,11 @@ async function readLatestSchema() {
   return readSchema(await openUserDatabase());
 }
 
-describe.each([...new Set([1, 3, LATEST_VERSION])])("the dump of schema version %d", (version) => {
+test("the first and the latest schema versions each have a dump", () => {
+  expect(listDumpVersions()).toEqual(expect.arrayContaining([1, LATEST_VERSION]));
+});
+
+describe.each(listDumpVersions())("the dump of schema version %d", (version) => {
   test("keeps every row through the migrations", async () => {
     const database = await openMemoryDatabase();
     await database.runScript(readDatabaseDump(version));
