@@ -1,3 +1,5 @@
+import uniq from "lodash/uniq";
+
 import type { IndexedWord, SpellingMatch } from "@/src/domain/dictionary/types";
 import { getSpellingKey } from "@/src/domain/dictionary/wordKeys";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
@@ -71,9 +73,9 @@ export function createDictionaryRepository(database: SqlReader): DictionaryRepos
 
     async getFoldedCharacters(text) {
       const rows = await database.queryRows<{ character: string; folded: string }>(
-        `SELECT character, folded FROM folded_character
-         WHERE character IN (SELECT value FROM json_each(?))`,
-        [JSON.stringify(text.match(/\p{Script=Han}/gu) ?? [])],
+        `SELECT character, folded FROM json_each(?) AS hanzi
+         CROSS JOIN folded_character ON character = hanzi.value`,
+        [JSON.stringify(uniq(text.match(/\p{Script=Han}/gu)))],
       );
       return new Map(rows.map((row) => [row.character, row.folded]));
     },

@@ -1,4 +1,3 @@
-import groupBy from "lodash/groupBy";
 import memoize from "lodash/memoize";
 
 import type { Token } from "@/src/domain/content/types";
@@ -6,9 +5,19 @@ import type { SpellingMatch } from "@/src/domain/dictionary/types";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import { chooseWord, type WordChoice } from "./chooseWord";
-import { listKeysAt, type TextUnit } from "./textUnits";
+import type { TextUnit } from "./textUnits";
 
 type Candidate = { word: WordChoice; unitCount: number };
+
+function groupMatches(matches: SpellingMatch[]): Map<string, SpellingMatch[]> {
+  const matchesByKey = new Map<string, SpellingMatch[]>();
+  for (const match of matches) {
+    const group = matchesByKey.get(match.key);
+    if (group) group.push(match);
+    else matchesByKey.set(match.key, [match]);
+  }
+  return matchesByKey;
+}
 
 /** Folding changes only traditional hanzi, and only simplified hanzi are not headwords. */
 function isOnlyTraditional(units: TextUnit[], matches: SpellingMatch[]): boolean {
@@ -21,26 +30,24 @@ function isOnlyTraditional(units: TextUnit[], matches: SpellingMatch[]): boolean
 
 /** Splits `units` into the sequence of words with the lowest total cost. */
 export function segmentText(units: TextUnit[], matches: SpellingMatch[]): Token[] {
-  const matchesByKey = new Map(Object.entries(groupBy(matches, "key")));
+  const matchesByKey = groupMatches(matches);
   const isTraditionalText = isOnlyTraditional(units, matches);
   const getWord = memoize(chooseWord);
 
   /** The unit alone is always a candidate, so that unknown text is kept. */
   function listCandidates(startIndex: number): Candidate[] {
-    const keys = listKeysAt(units, startIndex);
-    let { text } = units[startIndex];
+    const { phraseKey } = units[startIndex];
+    let { text, key } = units[startIndex];
     // A character that folding changes is traditional even in mixed text.
-    const isTraditionalUnit = isTraditionalText || keys[0] !== text;
-    const unitWord = getWord(text, matchesByKey.get(keys[0]) ?? [], isTraditionalUnit);
+    const unitWord = getWord(text, matchesByKey.get(key) ?? [], isTraditionalText || key !== text);
     const candidates = [{ word: unitWord, unitCount: 1 }];
-    for (let offset = 1; offset < keys.length; offset++) {
-      text += units[startIndex + offset].text;
-      const keyMatches = matchesByKey.get(keys[offset]);
+    for (let unitCount = 2; key.length < phraseKey.length; unitCount++) {
+      const lastUnit = units[startIndex + unitCount - 1];
+      text += lastUnit.text;
+      key += lastUnit.key;
+      const keyMatches = matchesByKey.get(key);
       if (!keyMatches) continue;
-      candidates.push({
-        word: getWord(text, keyMatches, isTraditionalText),
-        unitCount: offset + 1,
-      });
+      candidates.push({ word: getWord(text, keyMatches, isTraditionalText), unitCount });
     }
     return candidates;
   }

@@ -1,8 +1,12 @@
+import uniq from "lodash/uniq";
+
 /** The smallest text that a token can hold: one hanzi, or one run of other text. */
 export type TextUnit = {
   text: string;
   /** The folded text that spelling keys are compared with. Empty when no word can contain it. */
   key: string;
+  /** `key` and the keys after it. Every word that starts at this unit is a prefix of it. */
+  phraseKey: string;
 };
 
 /** Longer headwords are sayings and names, which read correctly as their parts. */
@@ -19,28 +23,24 @@ const UNIT = new RegExp(`${HANZI}|${ALPHANUMERIC_WORD}|\\s+|[${OPENING_MARKS}]+|
 
 /** The texts of the result concatenate to `text`. */
 export function splitTextUnits(text: string, foldedCharacters: Map<string, string>): TextUnit[] {
-  return Array.from(text.matchAll(UNIT), ([unitText, hanzi, word]) => {
-    const key = (hanzi ?? word ?? "").normalize("NFKC").toLowerCase();
-    return { text: unitText, key: foldedCharacters.get(key) ?? key };
+  const units = Array.from(text.matchAll(UNIT), (match) => {
+    const key = (match[1] ?? match[2] ?? "").normalize("NFKC").toLowerCase();
+    return { text: match[0], key: foldedCharacters.get(key) ?? key, phraseKey: "" };
   });
-}
-
-/** Returns the key of each word that could start at `startIndex`: one unit long, two, and so on. */
-export function listKeysAt(units: TextUnit[], startIndex: number): string[] {
-  const keys: string[] = [];
-  for (const unit of units.slice(startIndex, startIndex + MAX_WORD_UNIT_COUNT)) {
-    if (unit.key === "") break;
-    keys.push((keys.at(-1) ?? "") + unit.key);
+  for (let start = 0; start < units.length; start++) {
+    for (let index = start; index < start + MAX_WORD_UNIT_COUNT && units[index]?.key; index++) {
+      units[start].phraseKey += units[index].key;
+    }
   }
-  return keys;
+  return units;
 }
 
-/** Returns the argument of `matchSpellings`: the shortest and the longest key at each index. */
-export function listLookupTexts(units: TextUnit[]): string[] {
-  const texts = new Set<string>();
-  units.forEach((_unit, index) => {
-    const keys = listKeysAt(units, index);
-    if (keys.length > 0) texts.add(keys[0]).add(keys[keys.length - 1]);
-  });
-  return [...texts];
+/** Returns the distinct keys of single units. */
+export function listUnitKeys(units: TextUnit[]): string[] {
+  return uniq(units.map((unit) => unit.key)).filter(Boolean);
+}
+
+/** Returns the distinct phrase keys that span several units. */
+export function listPhraseKeys(units: TextUnit[]): string[] {
+  return uniq(units.filter((unit) => unit.phraseKey !== unit.key).map((unit) => unit.phraseKey));
 }

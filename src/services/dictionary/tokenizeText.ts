@@ -1,6 +1,11 @@
 import { applyContextRules } from "@/src/domain/annotation/applyContextRules";
 import { segmentText } from "@/src/domain/annotation/segmentText";
-import { listLookupTexts, splitTextUnits, type TextUnit } from "@/src/domain/annotation/textUnits";
+import {
+  listPhraseKeys,
+  listUnitKeys,
+  splitTextUnits,
+  type TextUnit,
+} from "@/src/domain/annotation/textUnits";
 import type { Token } from "@/src/domain/content/types";
 import type { SpellingMatch } from "@/src/domain/dictionary/types";
 
@@ -12,12 +17,14 @@ async function matchText(
   text: string,
 ): Promise<{ units: TextUnit[]; matches: SpellingMatch[] }> {
   const units = splitTextUnits(text, await dictionary.getFoldedCharacters(text.normalize("NFKC")));
-  const lookupTexts = listLookupTexts(units);
-  const matches = await Promise.all([
-    lexicon.matchSpellings(lookupTexts),
-    dictionary.matchSpellings(lookupTexts),
-  ]);
-  return { units, matches: matches.flat() };
+  const phraseKeys = listPhraseKeys(units);
+  const lexiconMatches = await lexicon.matchSpellings([...listUnitKeys(units), ...phraseKeys]);
+
+  // The dictionary cannot improve on a character that the lexicon has, and it has most of them.
+  const lexiconSpellings = new Set(lexiconMatches.map((match) => match.hanzi));
+  const missingKeys = listUnitKeys(units.filter((unit) => !lexiconSpellings.has(unit.text)));
+  const dictionaryMatches = await dictionary.matchSpellings([...missingKeys, ...phraseKeys]);
+  return { units, matches: [...lexiconMatches, ...dictionaryMatches] };
 }
 
 /** The texts of the result concatenate to `text`. */
