@@ -34,6 +34,7 @@ export type AttemptRecorder = {
   /** True from the release or the time limit until the outcome. */
   isChecking: boolean;
   outcome: DisplayedOutcome | null;
+  hasRecognizer: boolean;
   blockingFailure: BlockingFailure | null;
   saving: AttemptSaving;
   /** Records, scores and saves an attempt at `line`. */
@@ -46,7 +47,7 @@ export type AttemptRecorder = {
 export function useAttemptRecorder(): AttemptRecorder {
   const { platform, content } = useServices();
   const { activeKey: liveSpeech, startActivity } = useAudioActivity<LiveSpeechStore>();
-  const { blockingFailure, setBlockingFailure } = useRecognizerStatus();
+  const { hasRecognizer, blockingFailure, setBlockingFailure } = useRecognizerStatus();
   const saving = useAttemptSaving();
   const [hasStopped, setHasStopped] = useState(false);
   const [outcome, setOutcome] = useState<DisplayedOutcome | null>(null);
@@ -88,7 +89,10 @@ export function useAttemptRecorder(): AttemptRecorder {
         },
       }),
     );
-    applyOutcome(newOutcome, press.isTap);
+    // A rapid second press cancels this recording, which is no interruption to report.
+    const isSuperseded =
+      newOutcome.status === "cancelled" && stopControllerRef.current !== stopController;
+    if (!isSuperseded) applyOutcome(newOutcome, press.isTap);
     return newOutcome;
   }
 
@@ -96,6 +100,7 @@ export function useAttemptRecorder(): AttemptRecorder {
     liveSpeech,
     isChecking: liveSpeech !== null && hasStopped,
     outcome,
+    hasRecognizer,
     blockingFailure,
     saving,
     startRecording,

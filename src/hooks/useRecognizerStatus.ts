@@ -7,6 +7,8 @@ import { useServices } from "./useServices";
 export type BlockingFailure = "unavailable" | "offline" | "permissionDenied";
 
 type RecognizerStatus = {
+  /** False until the phone has been found to have a recogniser. */
+  hasRecognizer: boolean;
   blockingFailure: BlockingFailure | null;
   setBlockingFailure(failure: BlockingFailure | null): void;
 };
@@ -14,12 +16,14 @@ type RecognizerStatus = {
 /** Resets on every return to the foreground, because the learner may have fixed the cause. */
 export function useRecognizerStatus(): RecognizerStatus {
   const { recognizer } = useServices().platform;
+  const [hasRecognizer, setHasRecognizer] = useState(false);
   const [blockingFailure, setBlockingFailure] = useState<BlockingFailure | null>(null);
 
   const refreshStatus = useCallback(() => {
-    void recognizer
-      .isAvailable()
-      .then((isAvailable) => setBlockingFailure(isAvailable ? null : "unavailable"));
+    void recognizer.isAvailable().then((isAvailable) => {
+      setHasRecognizer(isAvailable);
+      setBlockingFailure(isAvailable ? null : "unavailable");
+    });
   }, [recognizer]);
 
   useEffect(refreshStatus, [refreshStatus]);
@@ -27,5 +31,5 @@ export function useRecognizerStatus(): RecognizerStatus {
     if (isActive) refreshStatus();
   });
 
-  return { blockingFailure, setBlockingFailure };
+  return { hasRecognizer, blockingFailure, setBlockingFailure };
 }

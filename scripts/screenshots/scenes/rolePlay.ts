@@ -1,6 +1,12 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 
-import { captureStartFailure, holdRecordButton, openDialogue, releaseAndCapture } from "./speaking";
+import {
+  captureStartFailure,
+  holdRecordButton,
+  openAdvancedDialogue,
+  openDialogue,
+  releaseAndCapture,
+} from "./speaking";
 
 /** Presses whichever control ends each turn that waits for the learner. */
 async function advanceToSummary({ page, pressControl }: SceneDriver): Promise<void> {
@@ -25,7 +31,6 @@ export const ROLE_PLAY_SCENES: Scene[] = [
       await driver.pressControl("Dismiss");
       await driver.captureScreen("role-play-setup");
       await driver.pressControl("Start");
-      await driver.captureScreen("role-play-partner-turn");
       await holdRecordButton(driver, "exactMatch");
       await releaseAndCapture(driver, "Hold to record", "role-play-learner-turn");
       await holdRecordButton(driver, "toneMistake");
@@ -56,12 +61,13 @@ export const ROLE_PLAY_SCENES: Scene[] = [
     name: "role-play-permission",
     scenario: { permission: "undetermined" },
     async run(driver) {
-      await openDialogue(driver);
+      await openAdvancedDialogue(driver);
       await driver.pressControl("Role-play");
       await driver.captureScreen("role-play-not-asked");
       await driver.changeScenario({ permission: "denied" });
-      await driver.pressControl("Speaker A");
       await driver.pressControl("Start");
+      await driver.captureScreen("role-play-partner-turn");
+      await driver.waitForText("Say it, then hear it");
       await driver.captureScreen("role-play-denied");
     },
   },

@@ -9,6 +9,15 @@ export async function openDialogue({ pressControl }: SceneDriver): Promise<void>
   await pressControl(/^喺茶餐廳, /);
 }
 
+export async function openAdvancedDialogue({ page, pressControl }: SceneDriver): Promise<void> {
+  await pressControl(/^Dialogues, /);
+  await pressControl("Level 3");
+  await page
+    .getByLabel(/, level 3$/)
+    .first()
+    .click();
+}
+
 /** Holds the record button for long enough that its release is not taken for a tap. */
 export async function holdRecordButton(
   driver: SceneDriver,
@@ -81,6 +90,16 @@ export const SPEAKING_SCENES: Scene[] = [
       await releaseAndCapture(driver, "Dashed characters", "speaking-half-heard");
       await holdRecordButton(driver, "noRecording");
       await releaseAndCapture(driver, "no recording to play", "speaking-no-recording");
+    },
+  },
+  {
+    name: "speaking-long-line",
+    async run(driver) {
+      await openAdvancedDialogue(driver);
+      await driver.pressControl("Practise speaking");
+      await holdRecordButton(driver, "toneMistake");
+      await driver.captureScreen("speaking-long-recording");
+      await releaseAndCapture(driver, "We heard", "speaking-long-result");
     },
   },
   {

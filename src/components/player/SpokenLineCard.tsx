@@ -8,6 +8,7 @@ import type { ReaderLine } from "@/src/domain/content/expressions";
 import { useSettings } from "@/src/hooks/useSettings";
 import { useSpeech } from "@/src/hooks/useSpeech";
 import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { HANZI_FONT_SIZE } from "@/src/theme/typography";
 
 type Props = {
   line: ReaderLine;
@@ -34,7 +35,6 @@ export function SpokenLineCard({ line, hanziSize, isCentered, caption, style }: 
   return (
     <TouchableCard
       label={[caption, line.hanzi, english].filter(Boolean).join(": ")}
-      accessibilityLanguage="zh-HK"
       style={[styles.card, style]}
       onPress={handlePress}
     >
@@ -50,7 +50,11 @@ export function SpokenLineCard({ line, hanziSize, isCentered, caption, style }: 
         isCentered={isCentered}
       />
       {english ? (
-        <Text variant="small" color="textMuted" isCentered={isCentered}>
+        <Text
+          variant={hanziSize > HANZI_FONT_SIZE ? "body" : "small"}
+          color="textMuted"
+          isCentered={isCentered}
+        >
           {english}
         </Text>
       ) : null}

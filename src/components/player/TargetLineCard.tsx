@@ -8,7 +8,7 @@ import { getHeadwordFontSize } from "@/src/theme/typography";
 
 import { SpokenLineCard } from "./SpokenLineCard";
 
-/** The learner cannot scroll while holding the record button, so more of the line has to fit. */
+/** Keeps a line of ordinary length whole above the record button. */
 const COMPACT_SIZE_RATIO = 0.62;
 
 /** The line that the learner is asked to say. Key it by line. */

@@ -92,6 +92,9 @@ export function Conversation({
   return (
     <>
       <AttemptBody
+        visibleSection={outcome ? "feedback" : "line"}
+        liveSpeech={liveSpeech}
+        lineText={line.hanzi}
         lineIndex={turnIndex}
         previousLines={turns.slice(0, turnIndex).map(renderBubble)}
         currentLine={
@@ -109,7 +112,6 @@ export function Conversation({
             </>
           )
         }
-        visibleSection={outcome ? "feedback" : "line"}
       />
       {liveSpeech && <LiveSpeech isSmall store={liveSpeech} isChecking={isChecking} />}
       <PlayerFooter>

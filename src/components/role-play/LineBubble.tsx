@@ -49,7 +49,14 @@ export function EnglishPromptBubble({ line, onReveal }: PromptProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  bubble: { maxWidth: "88%", paddingHorizontal: 14, paddingVertical: 10, borderRadius: 18 },
+  // When a row is stretched to exactly its own width, rounding in Yoga can wrap its last word.
+  bubble: {
+    alignItems: "flex-start",
+    maxWidth: "88%",
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 18,
+  },
   compact: { maxWidth: "95%" },
   partner: { alignSelf: "flex-start", borderBottomLeftRadius: 4 },
   learner: { alignSelf: "flex-end", borderBottomRightRadius: 4 },

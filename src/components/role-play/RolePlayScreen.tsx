@@ -46,7 +46,7 @@ function RolePlay({ item }: { item: ContentItem }): ReactNode {
           item={item}
           options={options}
           needsPermission={needsPermission}
-          mayUseRecognizer={!recorder.blockingFailure}
+          hasRecognizer={recorder.hasRecognizer}
           onChangeOptions={setOptions}
           onStart={startSession}
         />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ArtDisc } from "@/src/components/art/ArtDisc";
 import { getPermissionExplanations } from "@/src/components/player/PermissionGate";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { NetworkUseNotice } from "@/src/components/speaking/SpeakingNotices";
@@ -30,7 +31,7 @@ type Props = {
   options: RolePlayOptions;
   /** True when starting will show the system's permission prompt. */
   needsPermission: boolean;
-  mayUseRecognizer: boolean;
+  hasRecognizer: boolean;
   onChangeOptions(options: RolePlayOptions): void;
   onStart(): void;
 };
@@ -39,12 +40,13 @@ export function RolePlaySetup({
   item,
   options,
   needsPermission,
-  mayUseRecognizer,
+  hasRecognizer,
   onChangeOptions,
   onStart,
 }: Props): ReactNode {
-  const { isCompact } = useLayout();
-  const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", mayUseRecognizer);
+  const { isCompact, isShort } = useLayout();
+  const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", hasRecognizer);
+  const hasSpaceForArt = !isShort && !networkNotice.isVisible && !needsPermission;
 
   function handleStart(): void {
     if (networkNotice.isVisible) networkNotice.dismissNotice();
@@ -57,6 +59,7 @@ export function RolePlaySetup({
         <NetworkUseNotice {...networkNotice} />
         <VoiceBanner isOnPlayer />
         <View accessible role="heading" style={styles.title}>
+          {hasSpaceForArt && <ArtDisc category="dialogue" size={140} />}
           <Hanzi size={isCompact ? 20 : 38} color="onPlayer" isCentered>
             {item.title}
           </Hanzi>
@@ -97,7 +100,7 @@ export function RolePlaySetup({
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, justifyContent: "center" },
+  title: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 4 },
   card: { gap: 12, padding: 16, paddingTop: 8 },
   roles: { gap: 8 },
 });

@@ -42,7 +42,6 @@ function LineRow({ line, result }: { line: Segment; result: LineResult | undefin
     <Touchable
       testID="summary-line"
       label={[line.hanzi, line.english, result].filter((part) => part !== undefined).join(", ")}
-      accessibilityLanguage="zh-HK"
       style={styles.row}
       onPress={() => startSpeech(line)}
     >

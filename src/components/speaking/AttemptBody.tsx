@@ -3,8 +3,12 @@ import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from "react
 import { useReducedMotion } from "react-native-reanimated";
 
 import { PlayerBody } from "@/src/components/player/PlayerScreen";
+import { countCodePoints } from "@/src/domain/input/limitText";
+import type { LiveSpeechStore } from "@/src/services/speaking/liveSpeechStore";
 
 const SCROLL_MARGIN = 8;
+/** How far below the top edge the words being spoken stay. */
+const READING_MARGIN = 100;
 
 type Section = "line" | "feedback";
 
@@ -16,6 +20,9 @@ type Props = {
   feedback: ReactNode;
   /** The section to scroll to when they do not all fit. */
   visibleSection: Section;
+  /** With `lineText`, scrolls through the current line as the transcript grows. */
+  liveSpeech?: LiveSpeechStore | null;
+  lineText?: string;
 };
 
 /** A PlayerBody that keeps one section in view, until the learner scrolls elsewhere. */
@@ -25,10 +32,13 @@ export function AttemptBody({
   currentLine,
   feedback,
   visibleSection,
+  liveSpeech,
+  lineText,
 }: Props): ReactNode {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetsRef = useRef({ line: 0, feedback: 0 });
+  const lineHeightRef = useRef(0);
   const hasDraggedRef = useRef(false);
 
   function scrollToSection(): void {
@@ -39,6 +49,7 @@ export function AttemptBody({
 
   function handleSectionLayout(section: Section, { nativeEvent }: LayoutChangeEvent): void {
     offsetsRef.current[section] = nativeEvent.layout.y;
+    if (section === "line") lineHeightRef.current = nativeEvent.layout.height;
     scrollToSection();
   }
 
@@ -47,6 +58,20 @@ export function AttemptBody({
     scrollToSection();
   });
   useEffect(() => resumeScrolling(), [lineIndex, visibleSection]);
+
+  // The learner cannot scroll while holding the record button, so a long line follows their speech.
+  useEffect(() => {
+    if (!liveSpeech || !lineText) return;
+    let heardCount = 0;
+    return liveSpeech.subscribe(() => {
+      const newHeardCount = countCodePoints(liveSpeech.getTranscript());
+      if (newHeardCount <= heardCount) return;
+      heardCount = newHeardCount;
+      const spokenHeight = (lineHeightRef.current * heardCount) / countCodePoints(lineText);
+      const y = offsetsRef.current.line + Math.max(-SCROLL_MARGIN, spokenHeight - READING_MARGIN);
+      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    });
+  }, [liveSpeech, lineText, isMotionReduced]);
 
   return (
     <PlayerBody

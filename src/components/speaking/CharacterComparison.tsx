@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Text } from "@/src/components/ui/Text";
 import type { ComparedCharacter } from "@/src/domain/scoring/scoreAttempt";
+import { useLayout } from "@/src/hooks/useLayout";
 import { useTheme } from "@/src/hooks/useTheme";
 
 const LEGEND = [
@@ -24,6 +25,7 @@ function describeCharacter(compared: ComparedCharacter): string {
 
 function CharacterTile({ kind, character }: ComparedCharacter): ReactNode {
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const color = kind === "match" ? "success" : "danger";
   const kindStyle =
     kind === "missing"
@@ -32,7 +34,7 @@ function CharacterTile({ kind, character }: ComparedCharacter): ReactNode {
 
   return (
     <View testID={`character-${kind}`} style={[styles.tile, kindStyle]}>
-      <Hanzi size={26} color={color} style={kind === "extra" && styles.extra}>
+      <Hanzi size={isCompact ? 19 : 26} color={color} style={kind === "extra" && styles.extra}>
         {character}
       </Hanzi>
       {kind === "substitution" && (

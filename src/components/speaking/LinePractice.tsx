@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { TargetLineCard } from "@/src/components/player/TargetLineCard";
@@ -17,9 +17,6 @@ import { AttemptFeedback } from "./AttemptFeedback";
 import { LiveSpeech } from "./LiveSpeech";
 import { NetworkUseNotice, OfflineModelNotice, UnsavedAttemptsNotice } from "./SpeakingNotices";
 
-/** Below this window height per unit of text scale, the large live panel would cover a long line. */
-const MIN_LARGE_PANEL_WINDOW_HEIGHT = 720;
-
 type Props = {
   line: ReaderLine;
   lineIndex: number;
@@ -36,11 +33,11 @@ export function LinePractice({
   advanceButton,
 }: Props): ReactNode {
   const { liveSpeech, isChecking, outcome, saving, startRecording } = recorder;
-  const scaledHeight = useWindowDimensions().height / useLayout().totalTextScale;
-  const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", true);
+  const { isShort } = useLayout();
+  const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", recorder.hasRecognizer);
 
   function handleStart(): void {
-    networkNotice.dismissNotice();
+    if (networkNotice.isVisible) networkNotice.dismissNotice();
     void startRecording(line);
   }
 
@@ -55,7 +52,7 @@ export function LinePractice({
           <OfflineModelNotice model={offlineModel} />
           <View style={styles.prompt}>
             <Text color="onPlayer" isCentered hasLimitedScale>
-              Say it aloud to see how close you are.
+              Say it aloud to get a score.
             </Text>
           </View>
         </>
@@ -66,6 +63,9 @@ export function LinePractice({
   return (
     <>
       <AttemptBody
+        visibleSection={outcome ? "feedback" : "line"}
+        liveSpeech={liveSpeech}
+        lineText={line.hanzi}
         lineIndex={lineIndex}
         currentLine={
           <>
@@ -74,15 +74,8 @@ export function LinePractice({
           </>
         }
         feedback={!liveSpeech && feedback}
-        visibleSection={outcome ? "feedback" : "line"}
       />
-      {liveSpeech && (
-        <LiveSpeech
-          store={liveSpeech}
-          isChecking={isChecking}
-          isSmall={scaledHeight < MIN_LARGE_PANEL_WINDOW_HEIGHT}
-        />
-      )}
+      {liveSpeech && <LiveSpeech store={liveSpeech} isChecking={isChecking} isSmall={isShort} />}
       <PlayerFooter>
         {!liveSpeech && advanceButton}
         <AttemptControls line={line} recorder={recorder} onStart={handleStart} />

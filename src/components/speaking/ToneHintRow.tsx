@@ -20,8 +20,8 @@ export function ToneHintRow({ hint }: { hint: ToneHint }): ReactNode {
       <View accessible style={!isCompact && styles.fill}>
         <Text variant="smallStrong">Right sound, different tone</Text>
         <Text variant="small">
-          Aim for {hint.targetCharacter} <Jyutping>{hint.targetSyllable}</Jyutping>,{" "}
-          {TONE_NAMES[targetTone].toLowerCase()}. We heard {hint.heardCharacter}{" "}
+          Aim for {hint.targetCharacter}&nbsp;<Jyutping>{hint.targetSyllable}</Jyutping>,{" "}
+          {TONE_NAMES[targetTone].toLowerCase()}. We heard {hint.heardCharacter}&nbsp;
           <Jyutping>{hint.heardSyllable}</Jyutping>.
         </Text>
       </View>

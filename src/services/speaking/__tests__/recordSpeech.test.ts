@@ -39,6 +39,17 @@ async function recordAndRelease(overrides = {}) {
   return outcome;
 }
 
+test("reports the stop once when the time limit precedes the release", async () => {
+  const onStop = jest.fn();
+  const outcome = startRecording({ onStop });
+
+  await jest.advanceTimersByTimeAsync(MAX_RECORDING_MS);
+  stopController.abort();
+  await outcome;
+
+  expect(onStop).toHaveBeenCalledTimes(1);
+});
+
 test("keeps a recognised attempt's recording as recordings/<uuid>.wav", async () => {
   recognizer.queueTranscript("你好");
 
