@@ -19,14 +19,21 @@ async function startNote(text: string) {
   return platform;
 }
 
+function swipeBack() {
+  const nativeScreen = screen.UNSAFE_getAllByType("RNSScreen" as never).at(-1);
+  return sendEvent(nativeScreen, "dismissed", { nativeEvent: { dismissCount: 1 } });
+}
+
 test.each([
   ["Save note", () => pressControl("Save note")],
   ["dismissing the sheet", () => sendEvent(screen.getByLabelText("Note"), "accessibilityEscape")],
+  ["the iOS back swipe", swipeBack],
   ["leaving the app", () => changeAppState("background")],
 ])("%s stores the note", async (_description, finishEditing) => {
   const platform = await startNote('It\'s 100% "𨋢"');
 
   await finishEditing();
+  expect(await platform.userDatabase.queryRows("SELECT id FROM note")).toHaveLength(1);
   await restartApp(platform);
   await pressControl(/^Continue/);
 

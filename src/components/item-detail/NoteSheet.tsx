@@ -1,5 +1,12 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { type ComponentRef, type ReactNode, type RefObject, useRef } from "react";
+import {
+  type ComponentRef,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
@@ -61,15 +68,18 @@ export function NoteSheet({ note, onClose }: Props): ReactNode {
     if (!isActive) commitDraft(note.id);
   });
 
-  function saveAndClose(): void {
+  // The iOS back swipe and a tablet's rotation unmount the sheet without calling `onClose`.
+  const commitNote = useEffectEvent(() => commitDraft(note.id));
+  useEffect(() => () => commitNote(), []);
+
+  function closeSheet(): void {
     Keyboard.dismiss();
-    commitDraft(note.id);
     onClose();
   }
 
   return (
-    <Sheet onOpen={() => inputRef.current?.focus()} onClose={saveAndClose}>
-      <NoteForm note={note} inputRef={inputRef} onClose={saveAndClose} />
+    <Sheet onOpen={() => inputRef.current?.focus()} onClose={closeSheet}>
+      <NoteForm note={note} inputRef={inputRef} onClose={closeSheet} />
     </Sheet>
   );
 }

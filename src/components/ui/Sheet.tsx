@@ -1,10 +1,5 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useRef } from "react";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -13,6 +8,7 @@ import { useRequiredContext } from "@/src/hooks/useRequiredContext";
 import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
 import { MAX_PLAYER_WIDTH } from "@/src/theme/metrics";
 
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetChrome";
 import { SheetHostContext } from "./SheetHost";
 
 type Props = {
@@ -31,18 +27,6 @@ const TOP_MARGIN = 44;
 const EXPANDABLE_SNAP_POINTS = ["66%", "100%"];
 const COMPACT_SNAP_POINTS = ["100%"];
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close sheet"
-      accessibilityHint="Returns to the screen behind"
-    />
-  );
-}
-
 /** A bottom sheet that is open while it is mounted. Unmount it before navigating elsewhere. */
 export function Sheet({
   onClose,
@@ -59,39 +43,56 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
-    modalRef.current?.present();
-    return registerSheet();
-  }, [registerSheet]);
+    const modal = modalRef.current;
+    modal?.present();
+    // Otherwise a hiding keyboard cancels the closing animation, and the host keeps the sheet.
+    return () => modal?.dismiss();
+  }, []);
 
+  useEffect(() => registerSheet(), [registerSheet]);
+
+  // Subscribing only once keeps the latest of several sheets first in line for Back.
+  const handleBackPress = useEffectEvent(onClose);
   useEffect(() => {
     if (Platform.OS !== "android") return;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      handleBackPress();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, []);
+
+  function handleDismiss(): void {
+    // The library also calls this after an unmount, when `onClose` could close a newer sheet.
+    if (modalRef.current) onClose();
+  }
 
   return (
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
       stackBehavior="push"
       enableDynamicSizing={!isExpandable}
       snapPoints={isExpandable ? snapPoints : undefined}
       keyboardBlurBehavior="restore"
       topInset={insets.top + TOP_MARGIN}
-      backdropComponent={Backdrop}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_PLAYER_WIDTH) / 2) }}
       backgroundStyle={[styles.background, { backgroundColor: theme.colors.surface }]}
       handleIndicatorStyle={[styles.handle, { backgroundColor: theme.colors.textMuted }]}
       onChange={(snapIndex) => snapIndex === 0 && onOpen?.()}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView key={contentKey} keyboardShouldPersistTaps="handled">
         {/* The sheet is drawn by its host, outside any category theme around this component. */}
         <ThemeContext value={theme}>
           <View
+            // Fabric would flatten this view, and drop its escape handler.
+            collapsable={false}
             style={[styles.content, { paddingBottom: insets.bottom + 20 }]}
             onAccessibilityEscape={onClose}
           >
@@ -104,7 +105,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: 0, borderTopLeftRadius: 20, borderTopRightRadius: 20 },
+  background: { borderTopLeftRadius: 20, borderTopRightRadius: 20 },
   handle: { width: 44, opacity: 0.4 },
   content: { gap: 12, paddingHorizontal: 20, paddingTop: 4 },
 });
