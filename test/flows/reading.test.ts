@@ -35,6 +35,22 @@ test("a screen reader takes a dialogue line as one Cantonese element with its sp
   );
 });
 
+test("a control without hanzi keeps the screen reader's own language", async () => {
+  await launchApp();
+
+  expect(screen.getByLabelText("Menu").props.accessibilityLanguage).toBeUndefined();
+});
+
+test("a VoiceOver double tap plays the line", async () => {
+  const { speaker } = await launchApp();
+  await openItem("Dialogues");
+
+  await sendEvent(screen.getByTestId("line-1"), "accessibilityTap");
+
+  expect(speaker.utterances).toHaveLength(1);
+  expect(screen.getByTestId("line-1")).toBeSelected();
+});
+
 test("the Jyutping toggle hides the readings", async () => {
   await launchApp();
   await openItem("Dialogues");

@@ -36,6 +36,7 @@ function KeyCharHeading({ keyChar }: { keyChar: string }): ReactNode {
       accessible
       role="heading"
       aria-label={`Phrases with ${keyChar}`}
+      accessibilityLanguage="zh-HK"
       style={[styles.heading, { backgroundColor: colors.primarySoft }]}
     >
       <Text variant="overline" color="primary">

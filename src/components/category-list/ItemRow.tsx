@@ -42,7 +42,6 @@ export function ItemRow({
       testID="item-row"
       label={`${item.title}, ${item.english}, level ${item.level}${isStudied ? ", studied" : ""}`}
       accessibilityHint={showsCategory ? categoryTitle : undefined}
-      accessibilityLanguage="zh-HK"
       isSelected={isSelected}
       action={action}
       onPress={() => onPress(item)}

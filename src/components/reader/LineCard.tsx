@@ -69,13 +69,14 @@ export const LineCard = memo(function LineCard({
       <Touchable
         testID={`line-${index}`}
         label={describeLine(line, showsEnglish)}
-        accessibilityLanguage="zh-HK"
         accessibilityState={{ selected: status !== null }}
         accessibilityActions={hasWords ? [LIST_WORDS_ACTION, ...actionButtons] : actionButtons}
         style={[styles.line, !isCompact && styles.speakerBeside, isHeadword && styles.headword]}
         onAccessibilityAction={({ nativeEvent }) =>
           onAction(nativeEvent.actionName as LineAction, index)
         }
+        // Otherwise VoiceOver taps the centre of the line, where a word would take the press.
+        onAccessibilityTap={handlePress}
         onPress={handlePress}
       >
         {line.speaker && (

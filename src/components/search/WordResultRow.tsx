@@ -22,7 +22,6 @@ export function WordResultRow({ word, isSelected, onPress }: Props): ReactNode {
     <ListRow
       testID="dictionary-row"
       label={compact([hanzi, jyutping, english, register]).join(", ")}
-      accessibilityLanguage="zh-HK"
       isSelected={isSelected}
       onPress={() => onPress(word)}
     >

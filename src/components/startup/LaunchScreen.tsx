@@ -9,6 +9,7 @@ export function LaunchScreen(): ReactNode {
   const { colors } = useTheme();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label="Starting Hoi Hau"
       style={[styles.screen, { backgroundColor: colors.page }]}

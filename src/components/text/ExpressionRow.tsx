@@ -18,12 +18,7 @@ type Props = {
 export function ExpressionRow({ expression, trailing, onPress }: Props): ReactNode {
   const { hanzi, jyutping, english } = expression;
   return (
-    <Touchable
-      label={`${hanzi}, ${jyutping}, ${english}`}
-      accessibilityLanguage="zh-HK"
-      style={styles.row}
-      onPress={onPress}
-    >
+    <Touchable label={`${hanzi}, ${jyutping}, ${english}`} style={styles.row} onPress={onPress}>
       <View style={styles.columns}>
         <Hanzi size={26} style={styles.hanzi}>
           {hanzi}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/src/hooks/useTheme";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
-import { Touchable, type TouchableProps } from "./Touchable";
+import { getLabelLanguage, Touchable, type TouchableProps } from "./Touchable";
 
 type Props = Omit<TouchableProps, "style"> & {
   /** The row's one secondary control, shown on the right. */
@@ -22,7 +22,13 @@ export function ListRow({ action, isSelected = false, ...touchableProps }: Props
       {onPress ? (
         <Touchable style={mainStyle} {...touchableProps} />
       ) : (
-        <View accessible aria-label={label} testID={testID} style={mainStyle}>
+        <View
+          accessible
+          aria-label={label}
+          accessibilityLanguage={getLabelLanguage(label)}
+          testID={testID}
+          style={mainStyle}
+        >
           {children}
         </View>
       )}

@@ -19,7 +19,11 @@ function DelayedSpinner(): ReactNode {
 
   return (
     <View style={styles.spinner}>
-      {isVisible && <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />}
+      {isVisible && (
+        <View accessible aria-label="Loading">
+          <ActivityIndicator size="large" color={colors.primary} />
+        </View>
+      )}
     </View>
   );
 }

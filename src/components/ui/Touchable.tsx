@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { containsHanzi } from "@/src/domain/text/hanzi";
 import { useTheme } from "@/src/hooks/useTheme";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/src/theme/metrics";
 
@@ -18,6 +19,11 @@ export type TouchableProps = Omit<PressableProps, "style" | "children" | "aria-l
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 };
+
+/** VoiceOver reads hanzi in Mandarin unless their element names another language. */
+export function getLabelLanguage(label: string): string | undefined {
+  return containsHanzi(label) ? "zh-HK" : undefined;
+}
 
 /** The base of every control: a role, a label, a thumb-sized target and a pressed state. */
 export function Touchable({
@@ -31,6 +37,7 @@ export function Touchable({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityLanguage={getLabelLanguage(label)}
       android_ripple={{ color: colors.ripple, foreground: true }}
       style={({ pressed }) => [
         styles.target,

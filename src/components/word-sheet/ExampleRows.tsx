@@ -32,7 +32,6 @@ export function ExampleRows({ entry: { word, examples }, onClose }: Props): Reac
           testID="example-row"
           label={`${example.hanzi}: ${example.english}`}
           accessibilityHint="Opens the lesson at this line"
-          accessibilityLanguage="zh-HK"
           style={styles.row}
           onPress={() => openLesson(example)}
         >

@@ -17,7 +17,8 @@ type Props = {
 export function WordStackView({ stack, onClose }: Props): ReactNode {
   const { initialWords, words, canPop, pushWord, popWord } = stack;
   const currentWord = words.at(-1);
-  useAnnouncement(currentWord?.hanzi ?? null);
+  // An announcement has no language, so hanzi would be read in Mandarin.
+  useAnnouncement(currentWord?.jyutping ?? null);
 
   return (
     <>
