@@ -1,6 +1,7 @@
 import "react-native-get-random-values";
 
 import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -28,6 +29,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactNode {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme="system" textScale={1}>
+          <StatusBar style="auto" />
           {startup.status === "pending" && <LaunchScreen />}
           {startup.status === "failed" && (
             <FailureScreen

@@ -32,7 +32,12 @@ export function RootNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? "none" : "default",
+        // On iOS 26, a thumb drifting right on the record button would start the back swipe.
+        fullScreenGestureEnabled: false,
+      }}
       screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}
     >
       <Stack.Screen name="Main" component={DrawerNavigator} />

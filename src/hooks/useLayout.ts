@@ -1,4 +1,5 @@
 import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MIN_WIDE_LAYOUT_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 import { MAX_CONTENT_TEXT_SCALE } from "@/src/theme/typography";
@@ -35,6 +36,8 @@ export function useLayout(): Layout {
 
 /** Counts the cells of `minCellWidth`, grown with the text size, that fit across a page. */
 export function useColumnCount(minCellWidth: number, maxPageWidth: number): number {
-  const contentWidth = Math.min(useWindowDimensions().width, maxPageWidth) - 2 * PAGE_MARGIN;
+  const { left, right } = useSafeAreaInsets();
+  const safeWidth = useWindowDimensions().width - left - right;
+  const contentWidth = Math.min(safeWidth, maxPageWidth) - 2 * PAGE_MARGIN;
   return Math.max(1, Math.floor(contentWidth / (minCellWidth * useLayout().totalTextScale)));
 }

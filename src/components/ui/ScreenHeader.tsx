@@ -45,6 +45,7 @@ export function ScreenHeader({
           />
         )}
       </View>
+      <View style={[styles.spacer, { maxWidth: actionsWidth - MIN_TOUCH_SIZE }]} />
       {typeof title === "string" ? (
         <Text
           role="heading"
@@ -59,16 +60,17 @@ export function ScreenHeader({
       ) : (
         title
       )}
-      <View style={[styles.side, styles.actions, { minWidth: actionsWidth }]}>{actions}</View>
+      <View style={[styles.side, styles.actions, { flexBasis: actionsWidth }]}>{actions}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", minHeight: 52, paddingHorizontal: 4 },
-  // The sides share the free width equally, which centres the title.
-  side: { flexDirection: "row", alignItems: "center", flexGrow: 1, flexBasis: 0 },
-  leading: { minWidth: MIN_TOUCH_SIZE },
+  // The spacer evens out the sides, which then share the free width. That centres the title.
+  spacer: { flexGrow: 1000 },
+  side: { flexDirection: "row", alignItems: "center", flexGrow: 1 },
+  leading: { flexBasis: MIN_TOUCH_SIZE },
   actions: { justifyContent: "flex-end" },
   title: { flexShrink: 1 },
 });
