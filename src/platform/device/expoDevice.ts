@@ -2,6 +2,7 @@ import { getStringAsync } from "expo-clipboard";
 import * as Haptics from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import noop from "lodash/noop";
+import uniqueId from "lodash/uniqueId";
 import { AccessibilityInfo, Linking } from "react-native";
 
 import type { Device, HapticKind } from "./Device";
@@ -19,9 +20,11 @@ export function createExpoDevice(): Device {
       HAPTIC_EFFECTS[kind]().catch(noop);
     },
     keepScreenAwake(): () => void {
+      // With a shared tag, the first caller to finish would release the screen for all of them.
+      const tag = uniqueId("keepAwake");
       // Android rejects both calls once the activity is destroyed, which also releases the screen.
-      activateKeepAwakeAsync().catch(noop);
-      return () => void deactivateKeepAwake().catch(noop);
+      activateKeepAwakeAsync(tag).catch(noop);
+      return () => void deactivateKeepAwake(tag).catch(noop);
     },
     observeScreenReader(listener: (isEnabled: boolean) => void): () => void {
       void AccessibilityInfo.isScreenReaderEnabled().then(listener);
