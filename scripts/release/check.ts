@@ -4,6 +4,6 @@ import { checkBundle } from "./checkBundle";
 import { checkPermissions } from "./checkPermissions";
 
 void runCommand(async () => {
-  const faults = [...checkPermissions(), ...checkBundle("android"), ...checkBundle("ios")];
+  const faults = [...(await checkPermissions()), ...checkBundle("android"), ...checkBundle("ios")];
   if (faults.length > 0) throw new Error(faults.join("\n"));
 });

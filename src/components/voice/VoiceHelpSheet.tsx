@@ -25,7 +25,7 @@ const ANDROID_HELP = {
     "Tap the cog beside it, then Install voice data, and download Cantonese (Hong Kong).",
     "Come back to Hoi Hau.",
   ],
-  tip: "If you changed the engine, close Hoi Hau completely and open it again.",
+  tip: "If you changed the engine, or it’s still silent, close Hoi Hau completely and open it again.",
 };
 
 export function VoiceHelpSheet(): ReactNode {
