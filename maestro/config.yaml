@@ -1,0 +1,3 @@
+flows:
+  - launch.yaml
+  - acceptance/*
