@@ -2,19 +2,14 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Returns the old text that follows an insertion, or nothing if the edit was not an insertion. */
-function findTextAfterInsertion(previousText: string, editedText: string): string {
-  const previousCodePoints = Array.from(previousText);
-  const insertionIndex = Array.from(editedText).findIndex(
-    (codePoint, index) => codePoint !== previousCodePoints[index],
-  );
-  const suffix = previousCodePoints.slice(insertionIndex).join("");
-  return editedText.endsWith(suffix) ? suffix : "";
+function countCommonPrefix(first: string[], second: string[]): number {
+  const mismatchIndex = first.findIndex((codePoint, index) => codePoint !== second[index]);
+  return mismatchIndex === -1 ? first.length : mismatchIndex;
 }
 
 /**
  * Limits `editedText` to `maxLength` code points by cutting the end of what the edit inserted, so
- * that typing in the middle of `previousText` never removes its ending.
+ * that typing or replacing in the middle of `previousText` never removes its ending.
  */
 export function limitEditedText(
   previousText: string,
@@ -24,6 +19,12 @@ export function limitEditedText(
   const codePoints = Array.from(editedText);
   if (codePoints.length <= maxLength) return editedText;
 
-  const suffix = findTextAfterInsertion(previousText, editedText);
-  return codePoints.slice(0, maxLength - countCodePoints(suffix)).join("") + suffix;
+  const previousCodePoints = Array.from(previousText);
+  const editIndex = countCommonPrefix(previousCodePoints, codePoints);
+  const suffixLength = countCommonPrefix(
+    previousCodePoints.slice(editIndex).reverse(),
+    codePoints.slice(editIndex).reverse(),
+  );
+  codePoints.splice(maxLength - suffixLength, codePoints.length - maxLength);
+  return codePoints.join("");
 }
