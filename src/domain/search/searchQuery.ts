@@ -1,5 +1,6 @@
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
+import { cleanQuery } from "./cleanQuery";
 import { getSenseKey, splitTerms } from "./searchEntry";
 
 export const SEARCH_RESULT_LIMIT = 200;
@@ -20,8 +21,11 @@ export type SearchQuery = {
 };
 
 /** Returns null for a query that can match nothing: blank, punctuation only, or too long. */
-export function parseSearchQuery(text: string): SearchQuery | null {
-  const terms = text.length > MAX_QUERY_LENGTH ? [] : splitTerms(text);
+export function parseSearchQuery(queryText: string): SearchQuery | null {
+  if (queryText.length > MAX_QUERY_LENGTH) return null;
+
+  const text = cleanQuery(queryText);
+  const terms = splitTerms(text);
   if (terms.length === 0) return null;
 
   const unspacedTerms = terms.join("");
@@ -30,6 +34,6 @@ export function parseSearchQuery(text: string): SearchQuery | null {
     unspacedTerms,
     spacedTerms: terms.join(" "),
     senseKey: getSenseKey(terms),
-    typedText: text.normalize("NFKC").toLowerCase().replace(/\s/g, ""),
+    typedText: text.replace(/\s/g, ""),
   };
 }

@@ -26,6 +26,7 @@ test.each([
   "nei-hou",
   "你好",
   "你 好！",
+  "你好❤️",
 ])("'%s' finds the exact title, then the longer title, then the segment", async (query) => {
   expect(await searchIds(query)).toEqual([
     "sentence-hello",
