@@ -11,6 +11,15 @@ import { containsHanzi } from "@/src/domain/text/hanzi";
 
 type CharacterReading = { character: string; jyutping: string };
 
+/** Recognisers copy informal writing, which borrows these characters for 啲, 冇, 嘅, 嗰 and 晒. */
+const INFORMAL_READINGS: CharacterReading[] = [
+  { character: "D", jyutping: "di1" },
+  { character: "無", jyutping: "mou5" },
+  { character: "既", jyutping: "ge3" },
+  { character: "果", jyutping: "go2" },
+  { character: "哂", jyutping: "saai3" },
+];
+
 /** Only the first candidate is usual: the rest include changed tones and slips (事 si2, 係 hai2). */
 function listFirstCandidates(): CharacterReading[] {
   return [...getFontCharacters()].filter(containsHanzi).flatMap((character) => {
@@ -49,7 +58,8 @@ export function listCharacterReadings(words: LexiconWord[]): CharacterReading[] 
     .flatMap(splitWordReading)
     .filter((reading) => !standaloneKeys.has(getTonelessKey(reading)));
 
-  const readings = [...standaloneReadings, ...compoundReadings].flatMap((reading) => [
+  const traditionalReadings = [...standaloneReadings, ...compoundReadings, ...INFORMAL_READINGS];
+  const readings = traditionalReadings.flatMap((reading) => [
     reading,
     { ...reading, character: foldText(reading.character) },
   ]);

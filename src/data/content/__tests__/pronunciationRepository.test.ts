@@ -47,6 +47,8 @@ test.each([
   ["系", "not that of 喺", ["hai6"]],
   ["行", "each reading that the lexicon gives it alone", ["haang4", "hong4"]],
   ["樂", "also its other syllable in a compound", ["lok6", "ngok6"]],
+  ["無", "also that of 冇, which it spells informally", ["mou4", "mou5"]],
+  ["d", "that of 啲, which it spells informally", ["di1"]],
   ["時", "not its changed tone in a compound", ["si4"]],
   ["王", "not its literary reading", ["wong4"]],
   ["𨋢", "found outside the Basic Multilingual Plane", ["lip1"]],
