@@ -1,7 +1,7 @@
 import type { ToneExercise } from "@/src/domain/records/types";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 import type { FileStore } from "@/src/platform/files/FileStore";
-import { RECORDINGS_DIRECTORY } from "@/src/services/speaking/recordSpeech";
+import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
 
 import { createRecording } from "./simulatedRecognizer";
 

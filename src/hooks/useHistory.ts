@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query";
 
 import type { HistoryCursor, HistoryEntry, HistoryPage } from "@/src/domain/history/types";
-import { deleteAllRecordings } from "@/src/services/history/deleteAllRecordings";
+import { deleteAllRecordings } from "@/src/services/files/recordingFiles";
 import {
   type DeletedEntry,
   deleteHistoryEntry,

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import type { TextInputProps } from "react-native";
 
-import { limitEditedText } from "@/src/domain/input/limitText";
+import { limitEditedText } from "@/src/domain/text/limitEditedText";
 
 type LimitedTextInputOptions = {
   initialText: string;

@@ -1,4 +1,4 @@
-import { deleteAllRecordings } from "@/src/services/history/deleteAllRecordings";
+import { deleteAllRecordings } from "@/src/services/files/recordingFiles";
 import { clearNoteDrafts } from "@/src/state/noteDraftsSlice";
 import type { ResetOptions } from "@/src/storage/resetRepository";
 

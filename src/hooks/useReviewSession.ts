@@ -5,7 +5,7 @@ import { toCalendarDate } from "@/src/domain/review/calendarDate";
 import { rateCard } from "@/src/domain/review/scheduler";
 import {
   advanceSession,
-  createSession,
+  createReviewSession,
   recordAnswer,
   type ReviewSession,
 } from "@/src/domain/review/session";
@@ -40,7 +40,7 @@ type ReviewSessionControls = {
 /** The session moves on only after the card is stored, so leaving at any point loses nothing. */
 export function useReviewSession(entries: ReviewEntry[]): ReviewSessionControls {
   const { storage, platform } = useServices();
-  const [session, setSession] = useState(() => createSession(entries));
+  const [session, setSession] = useState(() => createReviewSession(entries));
 
   const { mutate: commitChange } = useStorageMutation({
     write: ({ card }: SessionChange) => storage.review.saveCard(card),

@@ -8,9 +8,9 @@ import { type AudioCoordinator, createAudioCoordinator } from "./audio/audioCoor
 import { type BackupTransfer, createBackupTransfer } from "./backup/backupTransfer";
 import { type ContentLibrary, openContentLibrary } from "./content/contentLibrary";
 import { type ContentUpdater, createContentUpdater } from "./content/contentUpdater";
-import { openBundledDatabase } from "./content/openBundledDatabase";
 import { createDictionary, type Dictionary } from "./dictionary/dictionary";
 import { createLexiconFallback, type LexiconFallback } from "./dictionary/lexiconFallback";
+import { openBundledDatabase } from "./files/openBundledDatabase";
 import { createReviewDeck, type ReviewDeck } from "./review/reviewDeck";
 import { deleteOrphanedRecordings } from "./speaking/recordingRetention";
 

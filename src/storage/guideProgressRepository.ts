@@ -3,8 +3,6 @@ import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 export type GuideProgressRepository = {
   listHeardUnitIds(): Promise<string[]>;
   recordHeardUnit(unitId: string): Promise<void>;
-  /** Counts the number characters whose tone the learner has ever identified in Tone Practice. */
-  countIdentifiedNumbers(): Promise<number>;
 };
 
 export function createGuideProgressRepository(database: SqlDatabase): GuideProgressRepository {
@@ -18,13 +16,6 @@ export function createGuideProgressRepository(database: SqlDatabase): GuideProgr
       await database.runStatement("INSERT OR IGNORE INTO heard_unit (unit_id) VALUES (?)", [
         unitId,
       ]);
-    },
-
-    async countIdentifiedNumbers(): Promise<number> {
-      const [{ rowCount }] = await database.queryRows<{ rowCount: number }>(
-        "SELECT count(*) AS rowCount FROM identified_number",
-      );
-      return rowCount;
     },
   };
 }

@@ -10,6 +10,8 @@ export type ToneAttemptRepository = {
   saveSession(exercise: ToneExercise, attempts: ToneAttempt[]): Promise<void>;
   /** Returns the answers of the newest `sessionCount` sessions, of both exercises. */
   listRecentAnswers(sessionCount: number): Promise<ToneAnswer[]>;
+  /** Counts the number characters whose tone the learner has ever identified. */
+  countIdentifiedNumbers(): Promise<number>;
 };
 
 const INSERT_ATTEMPT = `
@@ -42,5 +44,12 @@ export function createToneAttemptRepository(database: SqlDatabase): ToneAttemptR
 
     listRecentAnswers: (sessionCount) =>
       database.queryRows<ToneAnswer>(SELECT_RECENT_ANSWERS, [sessionCount]),
+
+    async countIdentifiedNumbers() {
+      const [{ rowCount }] = await database.queryRows<{ rowCount: number }>(
+        "SELECT count(*) AS rowCount FROM identified_number",
+      );
+      return rowCount;
+    },
   };
 }

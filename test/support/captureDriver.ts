@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { Tone } from "@/src/domain/jyutping/tones";
 import { RELEASE_DELAY_MS } from "@/src/services/audio/captureVoice";
-import { RECORDINGS_DIRECTORY } from "@/src/services/speaking/recordSpeech";
+import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
 import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import { createSettingsRepository } from "@/src/storage/settingsRepository";
 import { synthesizeTone } from "@/test/audio/synthesize";

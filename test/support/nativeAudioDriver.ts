@@ -8,7 +8,7 @@ import type { FileStore } from "@/src/platform/files/FileStore";
 import { createExpoNetwork } from "@/src/platform/network/expoNetwork";
 import { createExpoRecognizer } from "@/src/platform/speech/expoRecognizer";
 import { createExpoSpeaker } from "@/src/platform/speech/expoSpeaker";
-import { RECORDINGS_DIRECTORY } from "@/src/services/speaking/recordSpeech";
+import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
 import { emitInterimResult } from "@/test/native/support/recognitionService";
 
 import { launchApp } from "./appDriver";

@@ -6,6 +6,7 @@ import type { LexiconWord } from "@/scripts/content/source/Course";
 import { getFontCharacters } from "@/scripts/content/source/font";
 import { alignReading } from "@/src/domain/jyutping/alignReading";
 import { removeTones } from "@/src/domain/jyutping/syllable";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { foldText } from "@/src/domain/text/foldText";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
@@ -46,7 +47,7 @@ export function listCharacterReadings(words: LexiconWord[]): CharacterReading[] 
   const spokenWords = words.filter((word) => word.register !== "literary");
   const [characterWords, compounds] = partition(
     spokenWords,
-    (word) => [...word.hanzi].length === 1,
+    (word) => countCodePoints(word.hanzi) === 1,
   );
 
   const standaloneReadings = [

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { REGISTERS } from "@/src/domain/content/types";
 import { splitSyllables } from "@/src/domain/jyutping/syllable";
+import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import type { LexiconWord } from "./Course";
 import type { Diagnostic, ReportError } from "./diagnostics";
@@ -24,10 +25,7 @@ export const lexiconRowSchema = z.object({
   register: z.enum(REGISTERS).optional(),
   note: z.string().optional(),
   selection: z.literal("explicit").optional(),
-  speech_text: z
-    .string()
-    .regex(/\p{Script=Han}/u, "must contain hanzi")
-    .optional(),
+  speech_text: z.string().refine(containsHanzi, "must contain hanzi").optional(),
 });
 export type LexiconRow = z.infer<typeof lexiconRowSchema>;
 

@@ -9,6 +9,7 @@ import {
   splitSyllables,
 } from "@/src/domain/jyutping/syllable";
 import { TONES } from "@/src/domain/jyutping/tones";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 
 import type { Diagnostic } from "./diagnostics";
 import { parseYamlList, type SourceEntry, textSchema } from "./parseFormats";
@@ -54,7 +55,7 @@ export function parseGuideUnits(
   reportDuplicates(entries, "symbol");
 
   return entries.map(({ value: { symbol, hint, examples }, report }) => {
-    if ([...examples[0].hanzi].length !== 1) report("the first example must be one character");
+    if (countCodePoints(examples[0].hanzi) !== 1) report("the first example must be one character");
     for (const example of examples) {
       validateReading(example, report);
       const syllables = splitSyllables(example.jyutping).map(parseSyllable);

@@ -1,4 +1,5 @@
 import { type Category, HEADWORD_CATEGORIES } from "@/src/domain/content/types";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 
 import type { CourseItem } from "./Course";
 import type { ReportError } from "./diagnostics";
@@ -54,7 +55,7 @@ function validateTitle(item: CourseItem, report: ReportError): void {
   if (category === "mostUsed" && item.resolvedTitle.tokens.length !== 1) {
     report(`title ${title} must be one lexicon word`);
   }
-  if (category === "character" && [...title].length !== 1) {
+  if (category === "character" && countCodePoints(title) !== 1) {
     report(`title ${title} must be one character`);
   }
   if (keyChar && !title.includes(keyChar)) report(`title ${title} lacks keyChar ${keyChar}`);

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
-import { countCodePoints } from "@/src/domain/input/limitText";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useLayout } from "@/src/hooks/useLayout";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 

@@ -7,7 +7,7 @@ import { Button } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
-import { countCodePoints } from "@/src/domain/input/limitText";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useBottomInset } from "@/src/hooks/useBottomInset";
 import { useServices } from "@/src/hooks/useServices";
 import { useSpeech } from "@/src/hooks/useSpeech";

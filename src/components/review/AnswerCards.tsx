@@ -8,8 +8,8 @@ import { Text } from "@/src/components/ui/Text";
 import { SpeakerIcon } from "@/src/components/voice/SpeakerIcon";
 import { createWordToken } from "@/src/domain/content/expressions";
 import type { Expression } from "@/src/domain/content/types";
-import { countCodePoints } from "@/src/domain/input/limitText";
 import type { ReviewStep } from "@/src/domain/review/session";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 

@@ -5,8 +5,8 @@ import { Hanzi } from "@/src/components/text/Hanzi";
 import { Text } from "@/src/components/ui/Text";
 import { TextButton } from "@/src/components/ui/TextButton";
 import type { Word } from "@/src/domain/content/types";
-import { countCodePoints } from "@/src/domain/input/limitText";
 import type { Prompt } from "@/src/domain/review/selectPrompt";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 

@@ -7,7 +7,7 @@ import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import type { ContentItem } from "@/src/domain/content/types";
 import {
   completeTurn,
-  createSession,
+  createRolePlaySession,
   recordResult,
   type RolePlaySession,
   startWeakLineRound,
@@ -32,7 +32,7 @@ function RolePlay({ item }: { item: ContentItem }): ReactNode {
 
   async function startSession(): Promise<void> {
     if (needsPermission) await permission.requestPermission();
-    setSession(createSession(item.segments, options.role));
+    setSession(createRolePlaySession(item.segments, options.role));
   }
 
   function updateSession(update: (current: RolePlaySession) => RolePlaySession): void {

@@ -3,7 +3,7 @@ import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from "react
 import { useReducedMotion } from "react-native-reanimated";
 
 import { PlayerBody } from "@/src/components/player/PlayerScreen";
-import { countCodePoints } from "@/src/domain/input/limitText";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import type { LiveSpeechStore } from "@/src/services/speaking/liveSpeechStore";
 
 const SCROLL_MARGIN = 8;

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { formatNumber } from "@/src/domain/formatCount";
-import { countCodePoints } from "@/src/domain/input/limitText";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 
 import { Text } from "./Text";
 

@@ -1,8 +1,8 @@
 import { S_MIN, State } from "ts-fsrs";
 import { z } from "zod";
 
-import { countCodePoints } from "@/src/domain/input/limitText";
 import { MAX_NOTE_LENGTH } from "@/src/domain/records/types";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
 
 const id = z.string().min(1);
 const count = z.number().int().nonnegative().safe();

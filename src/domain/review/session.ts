@@ -29,7 +29,7 @@ function createSteps(entries: ReviewEntry[], kind: ReviewStep["kind"]): ReviewSt
   return entries.map((entry) => ({ ...entry, kind }));
 }
 
-export function createSession(entries: ReviewEntry[]): ReviewSession {
+export function createReviewSession(entries: ReviewEntry[]): ReviewSession {
   const [newEntries, knownEntries] = partition(entries, ({ card }) => card.reviewCount === 0);
   const newWordSteps = chunk(newEntries, INTRODUCTION_BATCH_SIZE).flatMap((batch) => [
     ...createSteps(batch, "introduction"),

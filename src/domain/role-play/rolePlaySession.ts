@@ -17,7 +17,7 @@ export type RolePlaySession = {
   results: Record<string, LineResult | undefined>;
 };
 
-export function createSession(lines: Segment[], role: DialogueRole): RolePlaySession {
+export function createRolePlaySession(lines: Segment[], role: DialogueRole): RolePlaySession {
   return { role, lines, turns: lines, turnIndex: 0, results: {} };
 }
 

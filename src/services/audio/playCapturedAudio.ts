@@ -1,11 +1,10 @@
 import noop from "lodash/noop";
-import { v4 as createUuid } from "uuid";
 
 import { encodeWav } from "@/src/domain/audio/encodeWav";
 import { normalizePeak } from "@/src/domain/audio/normalizePeak";
 import type { AppPlatform } from "@/src/platform/AppPlatform";
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
-import { RECORDINGS_DIRECTORY } from "@/src/services/speaking/recordSpeech";
+import { createRecordingPath } from "@/src/services/files/recordingFiles";
 
 import type { CapturedAudio } from "./captureVoice";
 
@@ -18,7 +17,7 @@ export async function playCapturedAudio(
   audio: CapturedAudio,
   signal: AbortSignal,
 ): Promise<PlaybackOutcome> {
-  const path = `${RECORDINGS_DIRECTORY}/${createUuid()}.wav`;
+  const path = createRecordingPath();
   try {
     await files.writeBytes(path, encodeWav(normalizePeak(audio.chunks), audio.sampleRate));
     return await audioPlayer.playFile(path, signal);

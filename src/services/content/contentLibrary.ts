@@ -6,10 +6,10 @@ import { createContentRepositories } from "@/src/data/content/createContentRepos
 import type { PackInfo } from "@/src/domain/content/types";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 import type { BundledAsset } from "@/src/platform/files/FileStore";
+import { openBundledDatabase } from "@/src/services/files/openBundledDatabase";
+import type { DatabaseStorage } from "@/src/services/files/openCheckedDatabase";
 import type { ActivePackRecord, ContentPackRepository } from "@/src/storage/contentPackRepository";
 
-import { openBundledDatabase } from "./openBundledDatabase";
-import type { DatabaseStorage } from "./openCheckedDatabase";
 import {
   CONTENT_DIRECTORY,
   deleteInactivePacks,
@@ -36,7 +36,7 @@ type ContentLibraryDependencies = DatabaseStorage & {
   packRecords: ContentPackRepository;
 };
 
-function toPackRecord({ info, status }: OpenPack): ActivePackRecord {
+function createPackRecord({ info, status }: OpenPack): ActivePackRecord {
   return { ...info, status };
 }
 
@@ -64,9 +64,9 @@ export async function openContentLibrary(
   const record = await packRecords.getActivePack();
   let activePack = await openNewestPack(record, dependencies);
   await deleteInactivePacks(files, activePack);
-  if (!isEqual(record, toPackRecord(activePack))) {
+  if (!isEqual(record, createPackRecord(activePack))) {
     // A full disk must not block start-up. An outdated record selects the same pack next time.
-    await packRecords.saveActivePack(toPackRecord(activePack)).catch(noop);
+    await packRecords.saveActivePack(createPackRecord(activePack)).catch(noop);
   }
 
   async function installPack(sourcePath: string, version: number): Promise<void> {
@@ -75,7 +75,7 @@ export async function openContentLibrary(
       await files.moveFile(sourcePath, getPackPath(version));
       inactivePack = await openInstalledPack(version, dependencies);
       // This commit is the switch: a launch before it opens the old pack, and after it the new one.
-      await packRecords.saveActivePack(toPackRecord(inactivePack));
+      await packRecords.saveActivePack(createPackRecord(inactivePack));
       [activePack, inactivePack] = [inactivePack, activePack];
     } finally {
       await inactivePack?.database.close().catch(noop);

@@ -1,11 +1,14 @@
 import { CONTENT_SCHEMA_VERSION, readPackInfo } from "@/src/data/content/packInfo";
 import type { PackInfo } from "@/src/domain/content/types";
-import type { SqlDatabase, SqlReader } from "@/src/platform/database/SqlDatabase";
+import { readSchemaVersion } from "@/src/platform/database/readSchemaVersion";
+import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 import type { FileStore } from "@/src/platform/files/FileStore";
+import { deleteStaleFiles } from "@/src/services/files/deleteStaleFiles";
+import {
+  type DatabaseStorage,
+  openCheckedDatabase,
+} from "@/src/services/files/openCheckedDatabase";
 import type { ActivePackRecord } from "@/src/storage/contentPackRepository";
-
-import { deleteStaleFiles } from "./deleteStaleFiles";
-import { type DatabaseStorage, openCheckedDatabase } from "./openCheckedDatabase";
 
 export type OpenPack = {
   database: SqlDatabase;
@@ -19,11 +22,6 @@ export const DOWNLOAD_PATH = `${PACK_PATH_PREFIX}download.tmp`;
 
 export function getPackPath(version: number): string {
   return `${PACK_PATH_PREFIX}${version}.db`;
-}
-
-export async function readSchemaVersion(database: SqlReader): Promise<number> {
-  const [row] = await database.queryRows<{ user_version: number }>("PRAGMA user_version");
-  return row.user_version;
 }
 
 /** Closes `database` and rejects if it is not a pack that this app reads. */

@@ -2,11 +2,14 @@ import difference from "lodash/difference";
 
 import { CONTENT_SCHEMA_VERSION, readPackInfo } from "@/src/data/content/packInfo";
 import type { Manifest } from "@/src/domain/updates/manifest";
+import { readSchemaVersion } from "@/src/platform/database/readSchemaVersion";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
+import {
+  type DatabaseStorage,
+  openCheckedDatabase,
+} from "@/src/services/files/openCheckedDatabase";
 
 import type { ContentLibrary } from "./contentLibrary";
-import { type DatabaseStorage, openCheckedDatabase } from "./openCheckedDatabase";
-import { readSchemaVersion } from "./packFiles";
 import { UpdateError } from "./UpdateError";
 
 export type VerificationDependencies = DatabaseStorage & {

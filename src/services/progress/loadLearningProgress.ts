@@ -30,7 +30,7 @@ export async function loadLearningProgress(
     await Promise.all([
       findResumePoint(content, storage),
       storage.guideProgress.listHeardUnitIds(),
-      storage.guideProgress.countIdentifiedNumbers(),
+      storage.toneAttempts.countIdentifiedNumbers(),
       storage.progress.listStudiedItemIds(),
       content.items.getCategoryCounts(),
     ]);

@@ -1,4 +1,4 @@
-import { v4 as createUuid } from "uuid";
+import noop from "lodash/noop";
 
 import type { FileStore } from "@/src/platform/files/FileStore";
 import type {
@@ -6,9 +6,9 @@ import type {
   RecognitionOptions,
   Recognizer,
 } from "@/src/platform/speech/Recognizer";
+import { createRecordingPath } from "@/src/services/files/recordingFiles";
 
 export const MAX_RECORDING_MS = 15_000;
-export const RECORDINGS_DIRECTORY = "recordings";
 
 type RecordingDependencies = { recognizer: Recognizer; files: FileStore };
 
@@ -34,22 +34,22 @@ export async function recordSpeech(
   const stopController = new AbortController();
   stopController.signal.addEventListener("abort", onStop);
   const stopRecording = (): void => stopController.abort();
-  const capTimer = setTimeout(stopRecording, MAX_RECORDING_MS);
+  const timeoutId = setTimeout(stopRecording, MAX_RECORDING_MS);
   if (stopSignal.aborted) stopRecording();
   stopSignal.addEventListener("abort", stopRecording);
 
-  const recordingPath = `${RECORDINGS_DIRECTORY}/${createUuid()}.wav`;
+  const recordingPath = createRecordingPath();
   const outcome = await recognizer.recognizeSpeech({
     ...options,
     stopSignal: stopController.signal,
     recordingPath,
   });
-  clearTimeout(capTimer);
+  clearTimeout(timeoutId);
   stopSignal.removeEventListener("abort", stopRecording);
 
   const hasRecording = outcome.status === "recognized" && outcome.hasRecording;
   // A leftover file must not cost the learner the outcome.
-  if (!hasRecording) await files.deleteFile(recordingPath).catch(() => undefined);
+  if (!hasRecording) await files.deleteFile(recordingPath).catch(noop);
 
   if (outcome.status !== "recognized") return outcome;
   return {

@@ -1,9 +1,8 @@
 import type { SpeakingAttempt } from "@/src/domain/records/types";
 import type { FileStore } from "@/src/platform/files/FileStore";
-import { deleteStaleFiles } from "@/src/services/content/deleteStaleFiles";
+import { deleteStaleFiles } from "@/src/services/files/deleteStaleFiles";
+import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
 import type { SpeakingAttemptRepository } from "@/src/storage/speakingAttemptRepository";
-
-import { RECORDINGS_DIRECTORY } from "./recordSpeech";
 
 /** At 32 kB a second, these take at most 48 MB. */
 export const MAX_RETAINED_RECORDINGS = 100;

@@ -1,3 +1,4 @@
+import { readSchemaVersion } from "@/src/platform/database/readSchemaVersion";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 
 import { CREATE_CORE_TABLES } from "./createCoreTables";
@@ -12,9 +13,7 @@ export async function migrateUserDatabase(
   database: SqlDatabase,
   migrations: string[] = MIGRATIONS,
 ): Promise<void> {
-  const [{ user_version: storedVersion }] = await database.queryRows<{ user_version: number }>(
-    "PRAGMA user_version",
-  );
+  const storedVersion = await readSchemaVersion(database);
   if (storedVersion > migrations.length) {
     throw new Error(
       `The user database has schema version ${storedVersion}; this app reads up to ${migrations.length}.`,

@@ -1,7 +1,7 @@
 import {
   advanceSession,
   countRemainingWords,
-  createSession,
+  createReviewSession,
   getSessionProgress,
   recordAnswer,
   type ReviewSession,
@@ -26,7 +26,10 @@ function recordAnswers(session: ReviewSession, ...ratings: ReviewRating[]) {
 }
 
 test("asks known words first, then introduces new words five at a time before asking them", () => {
-  const session = createSession([...createEntries("abcdefg", NEW_CARD), ...createEntries("xy")]);
+  const session = createReviewSession([
+    ...createEntries("abcdefg", NEW_CARD),
+    ...createEntries("xy"),
+  ]);
 
   expect(formatSteps(session)).toBe("xyABCDEabcdeFGfg");
   expect(countRemainingWords(session)).toBe(9);
@@ -37,25 +40,25 @@ test.each([
   ["ab", "ba"],
   ["a", "a"],
 ])("Again requeues the first word of %s as in %s", (wordIds, expectedSteps) => {
-  const session = recordAnswers(createSession(createEntries(wordIds)), "again");
+  const session = recordAnswers(createReviewSession(createEntries(wordIds)), "again");
 
   expect(formatSteps(session)).toBe(expectedSteps);
 });
 
 test("a requeued word carries its rated card", () => {
-  const session = advanceSession(createSession(createEntries("a", NEW_CARD)));
+  const session = advanceSession(createReviewSession(createEntries("a", NEW_CARD)));
 
   expect(recordAnswer(session, "again", MATURE_CARD).remainingSteps[0].card).toBe(MATURE_CARD);
 });
 
 test("rating an introduction skips that word's question", () => {
-  const session = recordAnswers(createSession(createEntries("ab", NEW_CARD)), "easy");
+  const session = recordAnswers(createReviewSession(createEntries("ab", NEW_CARD)), "easy");
 
   expect(formatSteps(session)).toBe("Bb");
 });
 
 test("progress increases after Again and reaches 1 only at the end", () => {
-  const session = createSession(createEntries("a"));
+  const session = createReviewSession(createEntries("a"));
 
   expect(getSessionProgress(session)).toBe(0);
   expect(getSessionProgress(recordAnswers(session, "again"))).toBe(0.5);
@@ -64,7 +67,7 @@ test("progress increases after Again and reaches 1 only at the end", () => {
 
 test("the summary counts each word once, by its first rating", () => {
   const session = recordAnswers(
-    createSession(createEntries("ab")),
+    createReviewSession(createEntries("ab")),
     "again",
     "hard",
     "again",

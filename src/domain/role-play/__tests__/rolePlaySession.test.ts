@@ -2,7 +2,7 @@ import type { Segment } from "@/src/domain/content/types";
 import {
   completeTurn,
   computeAverageScore,
-  createSession,
+  createRolePlaySession,
   type LineResult,
   listWeakLines,
   recordResult,
@@ -16,7 +16,7 @@ function createScoredSession(speakers: string, results: [number, LineResult][] =
   );
   return results.reduce(
     (session, [index, result]) => recordResult(session, lines[index], result),
-    createSession(lines, "A"),
+    createRolePlaySession(lines, "A"),
   );
 }
 

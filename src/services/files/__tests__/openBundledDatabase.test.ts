@@ -1,6 +1,6 @@
 import { createContentRepositories } from "@/src/data/content/createContentRepositories";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
-import { openBundledDatabase } from "@/src/services/content/openBundledDatabase";
+import { openBundledDatabase } from "@/src/services/files/openBundledDatabase";
 import { createDiskDatabaseFactory } from "@/test/updater/support/diskDatabaseFactory";
 import { createNodeFileStore } from "@/test/updater/support/nodeFileStore";
 import {

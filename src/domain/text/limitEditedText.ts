@@ -1,7 +1,3 @@
-export function countCodePoints(text: string): number {
-  return Array.from(text).length;
-}
-
 function countCommonPrefix(first: string[], second: string[]): number {
   const mismatchIndex = first.findIndex((codePoint, index) => codePoint !== second[index]);
   return mismatchIndex === -1 ? first.length : mismatchIndex;

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 
-import { countCodePoints, limitEditedText } from "@/src/domain/input/limitText";
+import { countCodePoints } from "@/src/domain/text/countCodePoints";
+import { limitEditedText } from "@/src/domain/text/limitEditedText";
 
 test.each([
   ["keeps text within the limit", "ab", "abcd", "abcd"],

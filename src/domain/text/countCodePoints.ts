@@ -1,0 +1,3 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
