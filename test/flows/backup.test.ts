@@ -6,8 +6,7 @@ import { advanceTime, launchApp, openDrawerScreen, pressControl } from "@/test/s
 import { loadBuiltItem } from "@/test/support/builtContent";
 import { setWritesFailing, type TestPlatform } from "@/test/support/createTestPlatform";
 import { insertFavorite, insertNote } from "@/test/support/insertRecords";
-import { BACKUP_FIXTURE } from "@/test/support/userDatabase";
-import { readUserRecords } from "@/test/updater/support/userRecords";
+import { BACKUP_FIXTURE, readUserRecords } from "@/test/support/userDatabase";
 
 async function openBackupScreen(configurePlatform?: (platform: TestPlatform) => unknown) {
   const platform = await launchApp(configurePlatform);

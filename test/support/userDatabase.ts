@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { openMemoryDatabase } from "@/scripts/shared/sqlJsDatabase";
+import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 
 const FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures");
@@ -28,4 +29,14 @@ export async function openUserDatabase(dump = "") {
   await database.runScript(dump);
   await migrateUserDatabase(database);
   return database;
+}
+
+/** Returns the rows of every table except content_pack, by table name. */
+export async function readUserRecords(database: SqlReader) {
+  const tables = await database.queryRows<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'content_pack'",
+  );
+  const records: Record<string, unknown[]> = {};
+  for (const { name } of tables) records[name] = await database.queryRows(`SELECT * FROM ${name}`);
+  return records;
 }

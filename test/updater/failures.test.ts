@@ -5,6 +5,7 @@ import {
 } from "@/src/domain/updates/updateFailure";
 import { REQUEST_TIMEOUT_MS } from "@/src/platform/network/axiosHttpClient";
 import { IDLE_TIMEOUT_MS } from "@/src/services/content/downloadPack";
+import { readUserRecords } from "@/test/support/userDatabase";
 
 import { installFakeTimers, launchApp, waitForProgress } from "./support/testDevice";
 import {
@@ -14,7 +15,6 @@ import {
   type UpdateFixture,
 } from "./support/testHost";
 import { buildTestPack, corruptItemPage, readPackLabel } from "./support/testPacks";
-import { readUserRecords } from "./support/userRecords";
 
 type ExpectedFailure = { reason: UpdateFailureReason; message: RegExp; canRetry: boolean };
 

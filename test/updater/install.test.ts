@@ -2,11 +2,11 @@ import type { ServerResponse } from "node:http";
 
 import type { UpdateState } from "@/src/services/content/contentUpdater";
 import { IDLE_TIMEOUT_MS } from "@/src/services/content/downloadPack";
+import { readUserRecords } from "@/test/support/userDatabase";
 
 import { installFakeTimers, launchApp, NOW, waitForProgress } from "./support/testDevice";
 import { createUpdateFixture, type UpdateFixture } from "./support/testHost";
 import { LABELLED_ITEM_ID, readPackLabel } from "./support/testPacks";
-import { readUserRecords } from "./support/userRecords";
 
 let fixture: UpdateFixture;
 

@@ -1,9 +1,9 @@
 import { describeUpdateFailure } from "@/src/domain/updates/updateFailure";
+import { readUserRecords } from "@/test/support/userDatabase";
 
 import { launchApp, recordSnapshots } from "./support/testDevice";
 import { createUpdateFixture } from "./support/testHost";
 import { buildTestPack, readPackLabel } from "./support/testPacks";
-import { readUserRecords } from "./support/userRecords";
 
 const BEFORE_SWITCH = { version: 3, state: { status: "failed", reason: "interrupted" } };
 const AFTER_SWITCH = { version: 4, state: { status: "idle" } };

@@ -7,8 +7,12 @@ import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 import { type BackupRepository, createBackupRepository } from "@/src/storage/backupRepository";
 import { BACKUP_TABLES } from "@/src/storage/backupTables";
 import { MATURE_CARD, NEW_CARD } from "@/test/fixtures/reviewCards";
-import { BACKUP_FIXTURE, openUserDatabase, readDatabaseDump } from "@/test/support/userDatabase";
-import { readUserRecords } from "@/test/updater/support/userRecords";
+import {
+  BACKUP_FIXTURE,
+  openUserDatabase,
+  readDatabaseDump,
+  readUserRecords,
+} from "@/test/support/userDatabase";
 
 /** A new table or column must be in RECORD_SCHEMAS, or be listed here with its reason. */
 const EXCLUSIONS = {

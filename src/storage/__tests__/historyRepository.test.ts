@@ -1,16 +1,14 @@
 import fc from "fast-check";
 
-import { openMemoryDatabase } from "@/scripts/shared/sqlJsDatabase";
 import type { HistoryEntry } from "@/src/domain/history/types";
 import { createHistoryRepository } from "@/src/storage/historyRepository";
-import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import {
   insertSpeakingAttempt,
   insertToneCoachAttempt,
   insertToneSession,
   SESSION_CHARACTERS,
 } from "@/test/support/insertRecords";
-import { readUserRecords } from "@/test/updater/support/userRecords";
+import { openUserDatabase, readUserRecords } from "@/test/support/userDatabase";
 
 const ENTRY_WRITERS = {
   speaking: (database, id, columns = {}) => insertSpeakingAttempt(database, { id, ...columns }),
@@ -21,8 +19,7 @@ const ENTRY_WRITERS = {
 const ENTRY_KINDS = Object.keys(ENTRY_WRITERS) as HistoryEntry["kind"][];
 
 async function openRepository() {
-  const database = await openMemoryDatabase();
-  await migrateUserDatabase(database);
+  const database = await openUserDatabase();
   return { database, history: createHistoryRepository(database) };
 }
 

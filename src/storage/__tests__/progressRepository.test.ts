@@ -1,9 +1,8 @@
-import { openMemoryDatabase } from "@/scripts/shared/sqlJsDatabase";
-import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import {
   createProgressRepository,
   type ProgressRepository,
 } from "@/src/storage/progressRepository";
+import { openUserDatabase } from "@/test/support/userDatabase";
 
 const SEGMENT_COUNT = 3;
 let progress: ProgressRepository;
@@ -15,8 +14,7 @@ async function playSegments(segmentIndexes: number[]) {
 }
 
 beforeEach(async () => {
-  const database = await openMemoryDatabase();
-  await migrateUserDatabase(database);
+  const database = await openUserDatabase();
   progress = createProgressRepository(database, () => new Date());
 });
 

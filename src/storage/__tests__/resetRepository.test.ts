@@ -1,7 +1,6 @@
-import { openMemoryDatabase } from "@/scripts/shared/sqlJsDatabase";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
-import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import { createResetRepository } from "@/src/storage/resetRepository";
+import { openUserDatabase } from "@/test/support/userDatabase";
 
 /** A new table must be cleared by resetRepository or be listed here. */
 const RETAINED_TABLES = ["content_pack", "setting"];
@@ -21,8 +20,7 @@ function listPopulatedTables() {
 
 // Gives every table of the current schema one row.
 beforeEach(async () => {
-  database = await openMemoryDatabase();
-  await migrateUserDatabase(database);
+  database = await openUserDatabase();
   await database.runScript("PRAGMA ignore_check_constraints = ON");
   tableNames = await queryNames(
     "SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name",

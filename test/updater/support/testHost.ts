@@ -2,9 +2,12 @@ import { once } from "node:events";
 import { createServer, type RequestListener, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
 
+import { createBackupRepository } from "@/src/storage/backupRepository";
+import { insertFavorite } from "@/test/support/insertRecords";
+import { BACKUP_FIXTURE, readUserRecords } from "@/test/support/userDatabase";
+
 import { computeNodeSha256, createTestDevice, launchApp } from "./testDevice";
-import { buildTestPack } from "./testPacks";
-import { INSERT_USER_RECORDS, readUserRecords } from "./userRecords";
+import { buildTestPack, LABELLED_ITEM_ID } from "./testPacks";
 
 export type UpdateFixture = Awaited<ReturnType<typeof createUpdateFixture>>;
 
@@ -57,7 +60,8 @@ export async function createUpdateFixture() {
 
   const device = createTestDevice({ manifestUrl: `${host.origin}/content/manifest.json` });
   const app = await launchApp(device);
-  await app.userDatabase.runScript(INSERT_USER_RECORDS);
+  await createBackupRepository(app.userDatabase).mergeUserData(JSON.parse(BACKUP_FIXTURE));
+  await insertFavorite(app.userDatabase, LABELLED_ITEM_ID);
   const userRecords = await readUserRecords(app.userDatabase);
 
   async function publishAndCheck(version: number, sql?: string) {

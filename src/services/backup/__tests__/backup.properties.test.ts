@@ -8,8 +8,7 @@ import { createBackupTransfer } from "@/src/services/backup/backupTransfer";
 import { createBackupRepository } from "@/src/storage/backupRepository";
 import { createSettingsRepository } from "@/src/storage/settingsRepository";
 import { createFakeFileTransfer, createPickedFile } from "@/test/fakes/fakeFileTransfer";
-import { openUserDatabase } from "@/test/support/userDatabase";
-import { readUserRecords } from "@/test/updater/support/userRecords";
+import { openUserDatabase, readUserRecords } from "@/test/support/userDatabase";
 
 import { openGeneratedDatabase, userDatabaseArbitrary } from "./userDatabaseArbitrary";
 

@@ -1,21 +1,19 @@
-import { openMemoryDatabase } from "@/scripts/shared/sqlJsDatabase";
 import {
   deleteOrphanedRecordings,
   MAX_RETAINED_RECORDINGS,
   saveSpeakingAttempt,
 } from "@/src/services/speaking/recordingRetention";
-import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import { createSpeakingAttemptRepository } from "@/src/storage/speakingAttemptRepository";
 import { createMemoryFileStore } from "@/test/fakes/memoryFileStore";
 import { countRows } from "@/test/support/insertRecords";
+import { openUserDatabase } from "@/test/support/userDatabase";
 
 let database;
 let repository;
 let files;
 
 beforeEach(async () => {
-  database = await openMemoryDatabase();
-  await migrateUserDatabase(database);
+  database = await openUserDatabase();
   repository = createSpeakingAttemptRepository(database);
   files = createMemoryFileStore();
 });

@@ -5,8 +5,12 @@ import { createSerialDatabase } from "@/src/platform/database/createSerialDataba
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 import { createUserStorage } from "@/src/storage/createUserStorage";
 import { migrateUserDatabase, MIGRATIONS } from "@/src/storage/migrations/migrateUserDatabase";
-import { listDumpVersions, openUserDatabase, readDatabaseDump } from "@/test/support/userDatabase";
-import { readUserRecords } from "@/test/updater/support/userRecords";
+import {
+  listDumpVersions,
+  openUserDatabase,
+  readDatabaseDump,
+  readUserRecords,
+} from "@/test/support/userDatabase";
 
 const LATEST_VERSION = MIGRATIONS.length;
 /** BEGIN, the migration, its version number and COMMIT. */
