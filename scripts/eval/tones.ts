@@ -2,6 +2,7 @@ import countBy from "lodash/countBy";
 import { parseArgs } from "node:util";
 import { z } from "zod";
 
+import { runCommand } from "@/scripts/shared/runCommand";
 import { TONES } from "@/src/domain/jyutping/tones";
 
 import {
@@ -58,12 +59,9 @@ function printConfusionMatrix(results: ClipResult[]): void {
   console.log(`Between two tones: ${betweenCount} of ${results.length} clips.`);
 }
 
-try {
+void runCommand(() => {
   const { directory, conditions } = parseArguments();
   const results = evaluateSpeaker(loadSpeaker(directory), conditions);
   printConfusionMatrix(results);
   console.log(JSON.stringify(summarizeResults(results)));
-} catch (error) {
-  console.error((error as Error).message);
-  process.exitCode = 1;
-}
+});

@@ -8,7 +8,7 @@ import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import type { Row, Tables } from "./tables";
 
-export type WordIndexInput = {
+type WordIndexInput = {
   /** The key of the database's `word` table, which ascends from the commonest word. */
   number: number;
   spellings: string[];

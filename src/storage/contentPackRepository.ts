@@ -10,7 +10,7 @@ import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 
 export type ActivePackRecord = PackInfo & { status: "bundled" | "installed" };
 
-export type UpdateRecord =
+type UpdateRecord =
   | { status: "downloading" | "verifying"; version: number }
   | { status: "failed"; version: number | null; reason: UpdateFailureReason };
 

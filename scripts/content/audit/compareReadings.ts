@@ -10,7 +10,7 @@ import type { GetReferenceReadings } from "./referenceLists";
 export type ReadingUse = { hanzi: string; jyutping: string; context: string };
 export type Disagreement = ReadingUse & { referenceJyutping: string };
 
-export type ListComparison = {
+type ListComparison = {
   /** The number of readings whose word at least one list has. */
   knownCount: number;
   disagreements: Disagreement[];

@@ -9,7 +9,7 @@ import { formatShare } from "./formatShare";
 import { getDisagreementKey } from "./readingExceptions";
 import type { GetReferenceReadings } from "./referenceLists";
 
-export type ReadingReport = {
+type ReadingReport = {
   lines: string[];
   /** False when a disagreement has no exception. */
   hasPassed: boolean;

@@ -6,7 +6,7 @@ import { foldText } from "@/src/domain/text/foldText";
 
 /** Returns the readings that the lists give `hanzi`; none when no list has it. */
 export type GetReferenceReadings = (hanzi: string) => string[];
-export type ReferenceEntry = { hanzi: string; readings: string[] };
+type ReferenceEntry = { hanzi: string; readings: string[] };
 
 const WORDS_HK_PATH = "wordshk-lists/wordslist.csv";
 const RIME_DIRECTORY = "rime-cantonese-upstream";

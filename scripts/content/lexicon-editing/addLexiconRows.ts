@@ -15,11 +15,9 @@ import { readLexiconFiles } from "@/scripts/content/source/sourceFiles";
 import { writeFileAtomically } from "@/scripts/shared/writeFileAtomically";
 import { createWordId } from "@/src/domain/content/expressions";
 
-import { runWithLock } from "./runWithLock";
-
 type KnownWord = Pick<LexiconRow, "id" | "hanzi" | "jyutping" | "english">;
 
-export type AddRowsResult = {
+type AddRowsResult = {
   addedRows: LexiconRow[];
   /** The lexicon's own row for each input row that was skipped. */
   existingWords: KnownWord[];
@@ -76,19 +74,17 @@ async function appendRows(filePath: string, rows: LexiconRow[]): Promise<void> {
   await writeFileAtomically(filePath, text);
 }
 
-/** Appends the valid, new rows of `inputText` to lexicon/`name`.tsv. Safe across processes. */
-export function addLexiconRows(
+/** Appends the valid, new rows of `inputText` to lexicon/`name`.tsv. */
+export async function addLexiconRows(
   contentDirectory: string,
   name: string,
   inputText: string,
 ): Promise<AddRowsResult> {
-  return runWithLock(path.join(contentDirectory, ".lexicon-lock"), async () => {
-    // Errors in existing rows are the build's to report, and do not block new rows.
-    const lexicon = parseLexicon(readLexiconFiles(contentDirectory), []);
-    const result = selectNewRows(inputText, listLexiconWords(lexicon));
-    if (result.addedRows.length > 0) {
-      await appendRows(path.join(contentDirectory, "lexicon", `${name}.tsv`), result.addedRows);
-    }
-    return result;
-  });
+  // Errors in existing rows are the build's to report, and do not block new rows.
+  const lexicon = parseLexicon(readLexiconFiles(contentDirectory), []);
+  const result = selectNewRows(inputText, listLexiconWords(lexicon));
+  if (result.addedRows.length > 0) {
+    await appendRows(path.join(contentDirectory, "lexicon", `${name}.tsv`), result.addedRows);
+  }
+  return result;
 }

@@ -1,6 +1,6 @@
 import { getJyutpingList } from "to-jyutping";
 
-export type MissingWord = {
+type MissingWord = {
   hanzi: string;
   /** The reading that the lesson named in brackets, if any. */
   jyutping: string | null;
@@ -21,7 +21,7 @@ function formatMissingWord({ hanzi, jyutping }: MissingWord): string {
 }
 
 /** Formats one line per error, then the missing words as input rows for content:add-words. */
-export function formatDiagnostics(diagnostics: Diagnostic[]): string {
+function formatDiagnostics(diagnostics: Diagnostic[]): string {
   const errorLines = new Set(diagnostics.map(({ location, message }) => `${location}: ${message}`));
   const missingRows = new Set(
     diagnostics.flatMap(({ missingWord }) => (missingWord ? formatMissingWord(missingWord) : [])),

@@ -9,9 +9,9 @@ type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
 /** A record that passed its schema, with a reporter bound to its location. */
 export type SourceEntry<Value> = { value: Value; report: ReportError };
-export type TsvEntry<Value> = SourceEntry<Value> & { lineNumber: number };
+type TsvEntry<Value> = SourceEntry<Value> & { lineNumber: number };
 
-export type TsvFormat<Value> = {
+type TsvFormat<Value> = {
   columns: readonly string[];
   hasHeader: boolean;
   schema: Schema<Value>;

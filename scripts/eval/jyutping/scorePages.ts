@@ -8,9 +8,9 @@ import { containsHanzi } from "@/src/domain/text/hanzi";
 import type { Dictionary } from "@/src/services/dictionary/dictionary";
 
 /** `syllables` has the labelled reading of each of `characters`, the hanzi of `text`. */
-export type Page = { text: string; characters: string[]; syllables: string[] };
+type Page = { text: string; characters: string[]; syllables: string[] };
 
-export type Score = { syllableCount: number; errorRate: number; baselineErrorRate: number };
+type Score = { syllableCount: number; errorRate: number; baselineErrorRate: number };
 
 /** Readings that speakers use interchangeably. */
 const FREE_VARIANTS: Record<string, string[]> = { 嚟: ["lei4", "lai4"], 呢: ["ni1", "nei1"] };

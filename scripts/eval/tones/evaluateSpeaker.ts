@@ -21,7 +21,7 @@ export type Conditions = {
 
 export type ClipResult = { labelledTone: Tone; heardTones: Tone[] };
 
-export type Summary = {
+type Summary = {
   clipCount: number;
   accuracy: number;
   trueAcceptRate: number;
@@ -42,11 +42,11 @@ function trackRecording(
 
 /** Runs the set-up and then every clip as one practice session. */
 export function evaluateSpeaker(
-  { setUpRecordings, clips }: SpeakerClips,
+  { setupRecordings, clips }: SpeakerClips,
   conditions: Conditions,
 ): ClipResult[] {
   const initialProfile = calibrateVoice(
-    setUpRecordings.map((recording, index) =>
+    setupRecordings.map((recording, index) =>
       trackRecording(recording, conditions, 0, clips.length + index),
     ),
   );

@@ -8,7 +8,7 @@ import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 
 import { decodeWav, type Recording } from "./decodeWav";
 
-export type Clip = {
+type Clip = {
   recording: Recording;
   /** Jyutping without its tone. */
   syllable: string;
@@ -16,9 +16,9 @@ export type Clip = {
   labelledTone: Tone;
 };
 
-export type SpeakerClips = { setUpRecordings: Recording[]; clips: Clip[] };
+export type SpeakerClips = { setupRecordings: Recording[]; clips: Clip[] };
 
-const SET_UP_FILE_NAMES = TONES.map((tone) => `si${tone}.wav`);
+const SETUP_FILE_NAMES = TONES.map((tone) => `si${tone}.wav`);
 
 function loadClip(filePath: string): Clip {
   try {
@@ -44,13 +44,13 @@ function loadClips(directory: string, fileNames: string[]): Clip[] {
 
 export function loadSpeaker(directory: string): SpeakerClips {
   const fileNames = readdirSync(directory).filter(
-    (fileName) => fileName.endsWith(".wav") && !SET_UP_FILE_NAMES.includes(fileName),
+    (fileName) => fileName.endsWith(".wav") && !SETUP_FILE_NAMES.includes(fileName),
   );
   if (fileNames.length === 0) {
     throw new Error(`${directory} has no <jyutping>.wav file other than si1.wav to si6.wav.`);
   }
   return {
-    setUpRecordings: loadClips(directory, SET_UP_FILE_NAMES).map((clip) => clip.recording),
+    setupRecordings: loadClips(directory, SETUP_FILE_NAMES).map((clip) => clip.recording),
     clips: loadClips(directory, fileNames),
   };
 }

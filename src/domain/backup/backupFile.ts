@@ -22,7 +22,7 @@ export type UserData = { settings: Partial<Settings>; records: BackupRecords };
 export type Backup = UserData & { createdAt: string };
 
 export type ParseFailure = "empty" | "truncated" | "foreign" | "newerFormat" | "damaged";
-export type ParseResult = { backup: Backup } | { failure: ParseFailure };
+type ParseResult = { backup: Backup } | { failure: ParseFailure };
 
 /** Leaves out a missing, null or invalid setting, which must not reset the device's own value. */
 function pickValidSettings(values: Record<string, unknown>): Partial<Settings> {

@@ -34,7 +34,7 @@ export const LEVELS = [1, 2, 3] as const;
 export type Level = (typeof LEVELS)[number];
 
 export const REDUPLICATION_PATTERNS = ["AAB", "ABB", "AABB", "ABAB"] as const;
-export type ReduplicationPattern = (typeof REDUPLICATION_PATTERNS)[number];
+type ReduplicationPattern = (typeof REDUPLICATION_PATTERNS)[number];
 
 export const REGISTERS = ["slang", "rude", "formal", "literary"] as const;
 export type Register = (typeof REGISTERS)[number];

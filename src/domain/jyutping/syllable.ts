@@ -1,6 +1,6 @@
 import type { Tone } from "./tones";
 
-export type Syllable = {
+type Syllable = {
   /** Empty when the syllable starts with its final, as in aa3 and m4. */
   initial: string;
   final: string;

@@ -5,7 +5,7 @@ export type Tone = (typeof TONES)[number];
 export const PITCH_LEVELS = [5, 4, 3, 2, 1];
 
 /** Start and end pitch on the five-level scale, where 5 is the top of the voice. */
-export type ToneContour = readonly [start: number, end: number];
+type ToneContour = readonly [start: number, end: number];
 
 export const TONE_CONTOURS: Record<Tone, ToneContour> = {
   1: [5, 5],

@@ -1,5 +1,5 @@
 /** Filters `samples` in place, continuing from the previous call. */
-export type Filter = (samples: Float32Array) => void;
+type Filter = (samples: Float32Array) => void;
 
 /** Creates a second-order Butterworth filter. */
 export function createBiquadFilter(

@@ -15,7 +15,7 @@ export type PitchFrame = {
   powerDb: number;
 };
 
-export type PitchTracker = {
+type PitchTracker = {
   /** Returns the frames that `samples` completes. Chunk size does not affect the frames. */
   addSamples(samples: Float32Array, sampleRate: number): PitchFrame[];
 };

@@ -1,5 +1,5 @@
 /** Returns the output samples that `samples` completes, continuing from the previous call. */
-export type Resampler = (samples: Float32Array, inputRate: number) => Float32Array;
+type Resampler = (samples: Float32Array, inputRate: number) => Float32Array;
 
 /**
  * Resamples by averaging the input over each output period. The average has its nulls at multiples

@@ -8,7 +8,7 @@ import {
   TENS_CONTRACTIONS,
 } from "./spellNumber";
 
-export type WrittenNumber = {
+type WrittenNumber = {
   /** The UTF-16 offset of `text` in the searched string. */
   offset: number;
   text: string;

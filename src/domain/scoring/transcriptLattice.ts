@@ -4,6 +4,7 @@ import sortedIndex from "lodash/sortedIndex";
 import uniqBy from "lodash/uniqBy";
 
 import {
+  createHeardCharacter,
   getComparisonKey,
   type HeardCharacter,
   listSpokenCharacters,
@@ -12,7 +13,7 @@ import {
 import { findWrittenNumbers } from "./numberNotations";
 
 /** One way to write the transcript's spoken characters from `startIndex` on. */
-export type LatticeEdge = { startIndex: number; characters: HeardCharacter[] };
+type LatticeEdge = { startIndex: number; characters: HeardCharacter[] };
 
 /** For each spoken character of the transcript, the edges that end with it, preferred first. */
 export type TranscriptLattice = LatticeEdge[][];
@@ -35,11 +36,13 @@ const NUMERAL_SYLLABLES: Record<string, string[] | undefined> = {
   萬: ["maan6"],
 };
 
-const getSpelledCharacter = memoize((character: string): HeardCharacter => ({
-  character,
-  keys: (character === "二" ? ["二", "兩"] : [character]).map(getComparisonKey),
-  syllables: NUMERAL_SYLLABLES[character] ?? [],
-}));
+const getSpelledCharacter = memoize((character: string) =>
+  createHeardCharacter(
+    character,
+    character === "二" ? ["二", "兩"] : [character],
+    NUMERAL_SYLLABLES[character],
+  ),
+);
 
 function listSpelledCharacters(spelling: string): HeardCharacter[] {
   return listSpokenCharacters(spelling).map(getSpelledCharacter);
@@ -103,11 +106,9 @@ export function buildTranscriptLattice(
   characterReadings: Map<string, string[]>,
 ): TranscriptLattice {
   // Equal characters share one object, so that the aligner compares each with the target once.
-  const getHeardCharacter = memoize((character: string): HeardCharacter => ({
-    character,
-    keys: [getComparisonKey(character)],
-    syllables: characterReadings.get(character) ?? [],
-  }));
+  const getHeardCharacter = memoize((character: string) =>
+    createHeardCharacter(character, [character], characterReadings.get(character)),
+  );
   const heardCharacters = listSpokenCharacters(transcript).map(getHeardCharacter);
   const respellings = [
     ...listExpansions(transcript, targetText),

@@ -6,7 +6,7 @@ import { removeTones, splitSyllables } from "@/src/domain/jyutping/syllable";
 import { foldText } from "@/src/domain/text/foldText";
 
 /** The normalised forms of one title or segment, which the content build stores for search. */
-export type SearchEntry = {
+type SearchEntry = {
   /** Simplified, without spaces or punctuation. */
   hanzi: string;
   /**

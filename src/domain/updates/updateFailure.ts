@@ -13,7 +13,7 @@ export const UPDATE_FAILURE_REASONS = [
 ] as const;
 export type UpdateFailureReason = (typeof UPDATE_FAILURE_REASONS)[number];
 
-export type UpdateFailureDescription = {
+type UpdateFailureDescription = {
   /** Shown to the learner. */
   message: string;
   /** False when only a new pack or a new app version can help. */

@@ -3,7 +3,7 @@ import PQueue from "p-queue";
 /** Speaking, playing or recording. It must settle promptly once `signal` aborts. */
 export type AudioActivity<Result> = (signal: AbortSignal) => Promise<Result>;
 
-export type RunningActivity<Result> = {
+type RunningActivity<Result> = {
   result: Promise<Result>;
   cancel(): void;
 };

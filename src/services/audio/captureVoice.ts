@@ -15,7 +15,7 @@ export type CapturedAudio = { chunks: Float32Array[]; sampleRate: number };
 
 export type VoiceCaptureFailure = "tooShort" | "cancelled" | "permissionDenied" | "failed";
 
-export type VoiceCaptureOutcome =
+type VoiceCaptureOutcome =
   | { status: "captured"; audio: CapturedAudio; frames: PitchFrame[] }
   | { status: VoiceCaptureFailure };
 

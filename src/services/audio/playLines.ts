@@ -4,7 +4,7 @@ import { waitForDelay } from "./waitForDelay";
 
 export type PlaybackMode = "single" | "repeat" | "all";
 
-export type LinePlayback = {
+type LinePlayback = {
   mode: PlaybackMode;
   startIndex: number;
   lineCount: number;

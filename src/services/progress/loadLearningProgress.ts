@@ -3,7 +3,7 @@ import type { ContentItem } from "@/src/domain/content/types";
 import type { ProgressCounts } from "@/src/domain/progress/learningPath";
 import type { UserStorage } from "@/src/storage/createUserStorage";
 
-export type ResumePoint = { item: ContentItem; segmentIndex: number };
+type ResumePoint = { item: ContentItem; segmentIndex: number };
 
 export type LearningProgress = ProgressCounts & { resumePoint: ResumePoint | null };
 

@@ -17,7 +17,7 @@ export type RecordingRequest = Omit<RecognitionOptions, "recordingPath"> & {
   onStop(): void;
 };
 
-export type RecordingOutcome =
+type RecordingOutcome =
   | {
       status: "recognized";
       transcript: string;
