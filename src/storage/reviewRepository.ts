@@ -18,6 +18,7 @@ export type ReviewRepository = {
   listCards(offset: number, limit: number): Promise<ReviewCard[]>;
   /** In the order in which they were added. */
   getCards(wordIds: string[]): Promise<ReviewCard[]>;
+  listWordIds(): Promise<string[]>;
   findCard(word: WordSnapshot): Promise<ReviewCard | null>;
   filterUnsavedWords(words: WordSnapshot[]): Promise<WordSnapshot[]>;
   /** A word that has a card keeps it. */
@@ -81,6 +82,13 @@ export function createReviewRepository(database: SqlExecutor, clock: Clock): Rev
         `${SELECT_CARDS} WHERE word_id IN (SELECT value FROM json_each(?)) ORDER BY rowid`,
         [JSON.stringify(wordIds)],
       ),
+
+    async listWordIds() {
+      const [{ wordIds }] = await database.queryRows<{ wordIds: string }>(
+        "SELECT json_group_array(word_id) AS wordIds FROM review_card",
+      );
+      return JSON.parse(wordIds);
+    },
 
     async findCard({ id, hanzi, jyutping }) {
       const [card] = await database.queryRows<ReviewCard>(

@@ -9,9 +9,7 @@ import type { TestPlatform } from "./createTestPlatform";
 
 export async function loadMostUsedWords(count: number) {
   const { words } = await openBuiltContent();
-  const wordIds = (await words.listMostUsedWordIds()).slice(0, count);
-  const wordsById = await words.getWords(wordIds);
-  return wordIds.map((wordId) => wordsById.get(wordId)!);
+  return words.listMostUsedWords(count, []);
 }
 
 type LaunchOptions = {

@@ -10,8 +10,8 @@ export type WordRepository = {
   getWords(wordIds: string[]): Promise<Map<string, Word>>;
   /** Returns the distinct words of an item in order of first use. */
   listItemWords(itemId: string): Promise<Word[]>;
-  /** Returns the word ids of the mostUsed category, most frequent first. */
-  listMostUsedWordIds(): Promise<string[]>;
+  /** Returns up to `limit` words of the mostUsed category, most frequent first. */
+  listMostUsedWords(limit: number, excludedWordIds: string[]): Promise<Word[]>;
   /** Returns lesson sentences that use the word, easiest first. */
   listExampleSegments(wordId: string, limit: number): Promise<Segment[]>;
   /** Returns the easiest lesson sentence of each word that has one, by word id. */
@@ -47,12 +47,13 @@ export function createWordRepository(database: SqlReader): WordRepository {
         [itemId],
       ),
 
-    async listMostUsedWordIds() {
-      const rows = await database.queryRows<{ id: string }>(
-        "SELECT id FROM word WHERE most_used_rank IS NOT NULL ORDER BY most_used_rank",
-      );
-      return rows.map((row) => row.id);
-    },
+    listMostUsedWords: (limit, excludedWordIds) =>
+      database.queryRows<Word>(
+        `SELECT ${WORD_COLUMNS} FROM word
+         WHERE most_used_rank IS NOT NULL AND id NOT IN (SELECT value FROM json_each(?))
+         ORDER BY most_used_rank LIMIT ?`,
+        [JSON.stringify(excludedWordIds), limit],
+      ),
 
     async listExampleSegments(wordId, limit) {
       const rows = await database.queryRows<SegmentRow>(

@@ -52,10 +52,17 @@ export function createReviewDeck(
     listSavedWords: async (offset, limit) => attachWords(await review.listCards(offset, limit)),
 
     async suggestNewWords() {
-      const wordIds = await words.listMostUsedWordIds();
-      const wordsById = await words.getWords(wordIds);
-      const rankedWords = wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
-      return (await review.filterUnsavedWords(rankedWords)).slice(0, SUGGESTED_WORD_COUNT);
+      const excludedWordIds = await review.listWordIds();
+      const suggestions: WordSnapshot[] = [];
+      // A candidate can have a card under another id, and the next pass replaces it.
+      while (suggestions.length < SUGGESTED_WORD_COUNT) {
+        const missingCount = SUGGESTED_WORD_COUNT - suggestions.length;
+        const candidates = await words.listMostUsedWords(missingCount, excludedWordIds);
+        if (candidates.length === 0) break;
+        suggestions.push(...(await review.filterUnsavedWords(candidates)));
+        excludedWordIds.push(...candidates.map((word) => word.id));
+      }
+      return suggestions;
     },
 
     listUnsavedItemWords: async (itemId) =>

@@ -37,7 +37,9 @@ test("lists an item's distinct words in order of first use", async () => {
 });
 
 test("lists the most used words in lesson order", async () => {
-  expect(await words.listMostUsedWordIds()).toEqual(["我-ngo5", "天氣-tin1hei3", "食-sik6"]);
+  const mostUsedWords = await words.listMostUsedWords(10, []);
+
+  expect(mostUsedWords.map((word) => word.id)).toEqual(["我-ngo5", "天氣-tin1hei3", "食-sik6"]);
 });
 
 test("lists distinct example sentences by level, then phrases, and never the bare word", async () => {

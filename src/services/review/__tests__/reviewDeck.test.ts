@@ -37,3 +37,9 @@ test("suggests the unsaved most-used words in rank order", async () => {
 
   expect(await deck.suggestNewWords()).toMatchObject([{ hanzi: "天氣" }, { hanzi: "食" }]);
 });
+
+test("does not suggest a word that has a card under another id", async () => {
+  const deck = await openDeck({ id: "old-id", hanzi: "我", jyutping: "ngo5", english: "I" });
+
+  expect(await deck.suggestNewWords()).toMatchObject([{ hanzi: "天氣" }, { hanzi: "食" }]);
+});
