@@ -1,4 +1,5 @@
 import type { Favorite } from "@/src/domain/records/types";
+import { queryBulkRows } from "@/src/platform/database/queryBulkRows";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 
 export type FavoriteRepository = {
@@ -11,7 +12,9 @@ export type FavoriteRepository = {
 export function createFavoriteRepository(database: SqlDatabase): FavoriteRepository {
   return {
     listFavorites(): Promise<Favorite[]> {
-      return database.queryRows(
+      return queryBulkRows(
+        database,
+        ["itemId", "createdAt"],
         "SELECT item_id AS itemId, created_at AS createdAt FROM favorite ORDER BY created_at DESC",
       );
     },

@@ -7,9 +7,10 @@ import {
   type ItemSearchResult,
   type ItemSummary,
 } from "@/src/domain/content/types";
+import { queryBulkRows } from "@/src/platform/database/queryBulkRows";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
-import { createFilterCondition, ITEM_SUMMARY_COLUMNS } from "./itemSql";
+import { createFilterCondition, ITEM_SUMMARY_COLUMNS, ITEM_SUMMARY_FIELDS } from "./itemSql";
 import { searchItems } from "./searchItems";
 import { parseSegmentRow, SEGMENT_COLUMNS, type SegmentRow } from "./segmentRows";
 
@@ -56,7 +57,9 @@ export function createItemRepository(database: SqlReader): ItemRepository {
 
     listItems(filter) {
       const { sql, parameters } = createFilterCondition(filter);
-      return database.queryRows<ItemSummary>(
+      return queryBulkRows<ItemSummary>(
+        database,
+        ITEM_SUMMARY_FIELDS,
         `SELECT ${ITEM_SUMMARY_COLUMNS} FROM content_item AS item WHERE ${sql} ORDER BY item."order"`,
         parameters,
       );
@@ -74,7 +77,9 @@ export function createItemRepository(database: SqlReader): ItemRepository {
     },
 
     async getItemSummaries(itemIds) {
-      const summaries = await database.queryRows<ItemSummary>(
+      const summaries = await queryBulkRows<ItemSummary>(
+        database,
+        ITEM_SUMMARY_FIELDS,
         `SELECT ${ITEM_SUMMARY_COLUMNS} FROM content_item AS item
          WHERE item.id IN (SELECT value FROM json_each(?))`,
         [JSON.stringify(itemIds)],

@@ -24,10 +24,7 @@ function matchAny(...conditions: SqlCondition[]): SqlCondition {
 }
 
 function matchSubstring(column: string, text: string): SqlCondition {
-  return {
-    sql: `entry.${column} LIKE ? ESCAPE '\\'`,
-    parameters: [`%${text.replace(/[\\%_]/g, "\\$&")}%`],
-  };
+  return { sql: `instr(entry.${column}, ?)`, parameters: [text] };
 }
 
 /** Matches `letters` from the start of a syllable, between the GLOB patterns `prefix` and `suffix`. */
