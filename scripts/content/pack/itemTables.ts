@@ -1,6 +1,7 @@
 import type { CourseItem, CourseSegment } from "@/scripts/content/source/Course";
 import type { Row, Tables } from "@/scripts/shared/tables";
-import { CATEGORIES, HEADWORD_CATEGORIES } from "@/src/domain/content/types";
+import type { StoredToken } from "@/src/data/content/segmentRows";
+import { CATEGORIES, HEADWORD_CATEGORIES, type Token } from "@/src/domain/content/types";
 import { createSearchEntry, TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
 
 function createItemRow(item: CourseItem, order: number): Row {
@@ -21,6 +22,10 @@ function createItemRow(item: CourseItem, order: number): Row {
   };
 }
 
+function toStoredToken({ text, jyutping, headword }: Token): StoredToken {
+  return headword === text ? [text, jyutping] : [text, jyutping, headword];
+}
+
 function createSegmentRow(segment: CourseSegment, exampleRank: number | null): Row {
   return {
     id: segment.id,
@@ -31,9 +36,7 @@ function createSegmentRow(segment: CourseSegment, exampleRank: number | null): R
     english: segment.english,
     speaker: segment.speaker,
     speech_text: segment.speechText,
-    tokens: JSON.stringify(
-      segment.tokens.map((token) => [token.text, token.jyutping, token.headword]),
-    ),
+    tokens: JSON.stringify(segment.tokens.map(toStoredToken)),
     example_rank: exampleRank,
   };
 }

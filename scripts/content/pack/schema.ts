@@ -36,7 +36,7 @@ CREATE TABLE segment (
   english TEXT NOT NULL,
   speaker TEXT,
   speech_text TEXT,
-  tokens TEXT NOT NULL, -- JSON: [text, jyutping, headword][]
+  tokens TEXT NOT NULL, -- JSON: StoredToken[]
   example_rank INTEGER UNIQUE, -- easiest first; NULL for a segment that is no example
   PRIMARY KEY (item_id, "index")
 );

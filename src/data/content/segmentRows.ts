@@ -1,7 +1,9 @@
 import type { Segment } from "@/src/domain/content/types";
 
 export type SegmentRow = Omit<Segment, "tokens"> & { tokens: string };
-type StoredToken = [text: string, jyutping: string, headword: string | null];
+
+/** Omits `headword` when it equals `text`. */
+export type StoredToken = [text: string, jyutping: string, headword?: string | null];
 
 export const SEGMENT_COLUMNS = `segment.id, segment.item_id AS itemId, segment."index",
   segment.hanzi, segment.jyutping, segment.english, segment.speaker,
@@ -9,6 +11,10 @@ export const SEGMENT_COLUMNS = `segment.id, segment.item_id AS itemId, segment."
 
 export function parseSegmentRow(row: SegmentRow): Segment {
   const storedTokens: StoredToken[] = JSON.parse(row.tokens);
-  const tokens = storedTokens.map(([text, jyutping, headword]) => ({ text, jyutping, headword }));
+  const tokens = storedTokens.map(([text, jyutping, headword = text]) => ({
+    text,
+    jyutping,
+    headword,
+  }));
   return { ...row, tokens };
 }
