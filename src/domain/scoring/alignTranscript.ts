@@ -1,7 +1,5 @@
 import memoize from "lodash/memoize";
 
-import { removeTones } from "@/src/domain/jyutping/syllable";
-
 import type { HeardCharacter, TargetCharacter } from "./characters";
 import type { TranscriptLattice } from "./transcriptLattice";
 
@@ -26,11 +24,12 @@ const MISS_COST = EDIT_COST + 2;
 
 /** Returns the reading of `heard` that equals the target's syllable when tones are ignored. */
 export function findSimilarSyllable(
-  { syllable }: TargetCharacter,
+  { tonelessSyllable }: TargetCharacter,
   heard: HeardCharacter,
 ): string | undefined {
-  if (syllable === null) return undefined;
-  return heard.syllables.find((candidate) => removeTones(candidate) === removeTones(syllable));
+  if (tonelessSyllable === null) return undefined;
+  const index = heard.tonelessSyllables.indexOf(tonelessSyllable);
+  return index < 0 ? undefined : heard.syllables[index];
 }
 
 function getPairCost(target: TargetCharacter, heard: HeardCharacter): number {

@@ -1,4 +1,5 @@
 import { alignReading } from "@/src/domain/jyutping/alignReading";
+import { removeTones } from "@/src/domain/jyutping/syllable";
 import { foldText } from "@/src/domain/text/foldText";
 
 export type TargetCharacter = {
@@ -7,6 +8,7 @@ export type TargetCharacter = {
   key: string;
   /** Null unless the character carries exactly one syllable. */
   syllable: string | null;
+  tonelessSyllable: string | null;
 };
 
 export type HeardCharacter = {
@@ -15,6 +17,8 @@ export type HeardCharacter = {
   keys: string[];
   /** Its usual readings. */
   syllables: string[];
+  /** Parallel to `syllables`. Precomputed, because the aligner reads it once per matrix cell. */
+  tonelessSyllables: string[];
 };
 
 const SPOKEN_CHARACTER = /[\p{L}\p{N}]/gu;
@@ -33,6 +37,20 @@ export function getComparisonKey(character: string): string {
   return character === "〇" ? "零" : foldText(character);
 }
 
+/** `spellings` are the characters that `character` matches. */
+export function createHeardCharacter(
+  character: string,
+  spellings: string[],
+  syllables: string[] = [],
+): HeardCharacter {
+  return {
+    character,
+    keys: spellings.map(getComparisonKey),
+    syllables,
+    tonelessSyllables: syllables.map(removeTones),
+  };
+}
+
 export function listTargetCharacters(hanzi: string, jyutping: string): TargetCharacter[] {
   return alignReading(hanzi, jyutping).flatMap(({ text, syllables }) => {
     const characters = listSpokenCharacters(text);
@@ -41,6 +59,7 @@ export function listTargetCharacters(hanzi: string, jyutping: string): TargetCha
       character,
       key: getComparisonKey(character),
       syllable,
+      tonelessSyllable: syllable && removeTones(syllable),
     }));
   });
 }
