@@ -1,16 +1,12 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
-import type { Segment, Word } from "@/src/domain/content/types";
 import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
 import { createReaderLines } from "@/src/domain/listen/freeText";
-import { findLexiconWord, type WordReading } from "@/src/services/dictionary/wordSummaries";
+import { type LexiconEntry, loadLexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
+import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { useServices } from "./useServices";
-
-const EXAMPLE_LIMIT = 5;
-
-export type LexiconEntry = { word: Word; examples: Segment[] };
 
 type FallbackQueries<Data> = {
   dictionaryQuery: UseQueryResult<Data>;
@@ -26,11 +22,7 @@ export function useLexiconEntry({
   const { words } = useServices().content;
   return useQuery({
     queryKey: ["content", "lexiconEntry", hanzi, jyutping],
-    async queryFn() {
-      const word = findLexiconWord(await words.findWords([hanzi]), { hanzi, jyutping });
-      if (!word) return null;
-      return { word, examples: await words.listExampleSegments(word.id, EXAMPLE_LIMIT) };
-    },
+    queryFn: () => loadLexiconEntry(words, { hanzi, jyutping }),
   });
 }
 

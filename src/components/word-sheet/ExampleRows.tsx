@@ -7,8 +7,8 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { Segment } from "@/src/domain/content/types";
-import type { LexiconEntry } from "@/src/hooks/useDictionary";
 import { useSettings } from "@/src/hooks/useSettings";
+import type { LexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
 
 import { WordSection } from "./WordSection";
 
