@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useId, useState } from "react";
 
-import { toCalendarDate } from "@/src/domain/review/calendarDate";
+import { toCalendarDate } from "@/src/domain/calendarDate";
 import { rateCard } from "@/src/domain/review/scheduler";
 import {
   advanceSession,

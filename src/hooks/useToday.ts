@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { type CalendarDate, toCalendarDate } from "@/src/domain/review/calendarDate";
+import { type CalendarDate, toCalendarDate } from "@/src/domain/calendarDate";
 
 import { useAppStateChange } from "./useAppStateChange";
 import { useServices } from "./useServices";

@@ -1,11 +1,7 @@
 import { State } from "ts-fsrs";
 
+import { type CalendarDate, countDaysBetween, toCalendarDate } from "@/src/domain/calendarDate";
 import type { Clock } from "@/src/domain/Clock";
-import {
-  type CalendarDate,
-  countDaysBetween,
-  toCalendarDate,
-} from "@/src/domain/review/calendarDate";
 import type { ReviewCard, ReviewStatus, WordSnapshot } from "@/src/domain/review/types";
 import type { SqlExecutor } from "@/src/platform/database/SqlDatabase";
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { addDays } from "@/src/domain/review/calendarDate";
+import { addDays } from "@/src/domain/calendarDate";
 import { MAX_SESSION_WORD_COUNT } from "@/src/domain/review/session";
 import { MATURE_CARD } from "@/test/fixtures/reviewCards";
 import { pressControl, restartApp } from "@/test/support/appDriver";

@@ -6,7 +6,7 @@ import { Button } from "@/src/components/ui/Button";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
 import type { Backup } from "@/src/domain/backup/backupFile";
-import { formatCalendarDate, toCalendarDate } from "@/src/domain/review/calendarDate";
+import { formatCalendarDate, toCalendarDate } from "@/src/domain/calendarDate";
 
 import { describeCounts } from "./backupMessages";
 

@@ -5,7 +5,7 @@ import {
   countDaysBetween,
   formatCalendarDate,
   toCalendarDate,
-} from "@/src/domain/review/calendarDate";
+} from "@/src/domain/calendarDate";
 
 const RELATIVE_DAY_NAMES = ["Today", "Yesterday"];
 

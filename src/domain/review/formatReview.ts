@@ -2,9 +2,9 @@ import round from "lodash/round";
 import upperFirst from "lodash/upperFirst";
 import { State } from "ts-fsrs";
 
+import { type CalendarDate, countDaysBetween } from "@/src/domain/calendarDate";
 import { formatCount } from "@/src/domain/formatCount";
 
-import { type CalendarDate, countDaysBetween } from "./calendarDate";
 import type { ReviewCard, ReviewStatus } from "./types";
 
 const DAYS_PER_YEAR = 365;

@@ -7,7 +7,8 @@ import {
   StrategyMode,
 } from "ts-fsrs";
 
-import { addDays, type CalendarDate, toCalendarDate } from "./calendarDate";
+import { addDays, type CalendarDate, toCalendarDate } from "@/src/domain/calendarDate";
+
 import type { ReviewCard, ReviewRating } from "./types";
 
 const GRADES: Record<ReviewRating, Grade> = {

@@ -1,8 +1,7 @@
 import type { State } from "ts-fsrs";
 
+import type { CalendarDate } from "@/src/domain/calendarDate";
 import type { Segment, Word } from "@/src/domain/content/types";
-
-import type { CalendarDate } from "./calendarDate";
 
 export const REVIEW_RATINGS = ["again", "hard", "good", "easy"] as const;
 export type ReviewRating = (typeof REVIEW_RATINGS)[number];

@@ -5,8 +5,8 @@ import {
   type ParseFailure,
   serializeBackup,
 } from "@/src/domain/backup/backupFile";
+import { toCalendarDate } from "@/src/domain/calendarDate";
 import type { Clock } from "@/src/domain/Clock";
-import { toCalendarDate } from "@/src/domain/review/calendarDate";
 import type { FileTransfer, PickedFile } from "@/src/platform/files/FileTransfer";
 import type { BackupRepository } from "@/src/storage/backupRepository";
 

@@ -1,6 +1,6 @@
 import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
+import type { CalendarDate } from "@/src/domain/calendarDate";
 import type { Word } from "@/src/domain/content/types";
-import type { CalendarDate } from "@/src/domain/review/calendarDate";
 import { MAX_SESSION_WORD_COUNT } from "@/src/domain/review/session";
 import type { ReviewCard, ReviewEntry, SavedWord, WordSnapshot } from "@/src/domain/review/types";
 import type { ReviewRepository } from "@/src/storage/reviewRepository";

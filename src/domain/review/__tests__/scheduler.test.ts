@@ -3,7 +3,7 @@ import range from "lodash/range";
 import sortBy from "lodash/sortBy";
 
 import { hasValidMemoryState, RECORD_SCHEMAS } from "@/src/domain/backup/backupRecords";
-import { addDays } from "@/src/domain/review/calendarDate";
+import { addDays } from "@/src/domain/calendarDate";
 import { computeIntervalDays, rateCard } from "@/src/domain/review/scheduler";
 import { REVIEW_RATINGS } from "@/src/domain/review/types";
 import { MATURE_CARD, NEW_CARD } from "@/test/fixtures/reviewCards";

@@ -35,11 +35,16 @@ async function saveAttempts(attemptCount: number) {
   for (let index = 0; index < attemptCount; index++) await saveAttempt(index);
 }
 
-test("a recording beyond the limit deletes the oldest file and keeps its attempt", async () => {
+test("a recording beyond the limit deletes the oldest file", async () => {
   await saveAttempts(MAX_RETAINED_RECORDINGS + 1);
 
   expect(await files.getFileSize("recordings/0.wav")).toBeNull();
   expect(await files.listFileNames("recordings")).toHaveLength(MAX_RETAINED_RECORDINGS);
+});
+
+test("an attempt outlives its deleted recording", async () => {
+  await saveAttempts(MAX_RETAINED_RECORDINGS + 1);
+
   expect(await repository.listRecordingPaths()).not.toContain("recordings/0.wav");
   expect(await countRows(database, "speaking_attempt")).toBe(MAX_RETAINED_RECORDINGS + 1);
 });

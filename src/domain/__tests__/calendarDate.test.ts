@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, toCalendarDate } from "@/src/domain/review/calendarDate";
+import { addDays, countDaysBetween, toCalendarDate } from "@/src/domain/calendarDate";
 import { mockTimeZone } from "@/test/support/timeZone";
 
 test.each([
