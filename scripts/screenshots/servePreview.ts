@@ -22,7 +22,7 @@ const DOWNLOAD_DURATION_MS = 6000;
 export async function servePreview(): Promise<string> {
   execFileSync(
     "npx",
-    ["expo", "export", "dev", "--platform", "web", "--output-dir", EXPORT_DIRECTORY],
+    ["expo", "export", "--platform", "web", "--output-dir", EXPORT_DIRECTORY, "dev"],
     { stdio: "inherit" },
   );
 
