@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 
+import { AttemptBody } from "@/src/components/player/AttemptBody";
 import { PlayerFooter } from "@/src/components/player/PlayerScreen";
-import { AttemptBody } from "@/src/components/speaking/AttemptBody";
-import { AttemptFeedback } from "@/src/components/speaking/AttemptFeedback";
-import { LiveSpeech } from "@/src/components/speaking/LiveSpeech";
-import { UnsavedAttemptsNotice } from "@/src/components/speaking/SpeakingNotices";
+import { AttemptFeedback } from "@/src/components/recognition/AttemptFeedback";
+import { LiveSpeech } from "@/src/components/recognition/LiveSpeech";
+import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import type { Segment } from "@/src/domain/content/types";
 import type { LineResult, RolePlaySession } from "@/src/domain/role-play/rolePlaySession";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ArtDisc } from "@/src/components/art/ArtDisc";
 import { getPermissionExplanations } from "@/src/components/player/PermissionGate";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
-import { NetworkUseNotice } from "@/src/components/speaking/SpeakingNotices";
+import { NetworkUseNotice } from "@/src/components/recognition/NetworkUseNotice";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
-import { AttemptControls } from "@/src/components/speaking/AttemptControls";
+import { AttemptControls } from "@/src/components/recognition/AttemptControls";
 import type { Segment } from "@/src/domain/content/types";
 import type { LineResult } from "@/src/domain/role-play/rolePlaySession";
 import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";

@@ -1,8 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AttemptBody } from "@/src/components/player/AttemptBody";
 import { PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { TargetLineCard } from "@/src/components/player/TargetLineCard";
+import { AttemptControls } from "@/src/components/recognition/AttemptControls";
+import { AttemptFeedback } from "@/src/components/recognition/AttemptFeedback";
+import { LiveSpeech } from "@/src/components/recognition/LiveSpeech";
+import { NetworkUseNotice } from "@/src/components/recognition/NetworkUseNotice";
+import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import type { ReaderLine } from "@/src/domain/content/expressions";
@@ -11,11 +17,7 @@ import { useLayout } from "@/src/hooks/useLayout";
 import type { OfflineModel } from "@/src/hooks/useOfflineModel";
 import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
 
-import { AttemptBody } from "./AttemptBody";
-import { AttemptControls } from "./AttemptControls";
-import { AttemptFeedback } from "./AttemptFeedback";
-import { LiveSpeech } from "./LiveSpeech";
-import { NetworkUseNotice, OfflineModelNotice, UnsavedAttemptsNotice } from "./SpeakingNotices";
+import { OfflineModelNotice } from "./OfflineModelNotice";
 
 type Props = {
   line: ReaderLine;

@@ -6,12 +6,13 @@ import {
 } from "@/src/components/player/PermissionGate";
 import { PlayerMessage, type PlayerMessageProps } from "@/src/components/player/PlayerMessage";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import { Button } from "@/src/components/ui/Button";
 import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
 import type { OfflineModel } from "@/src/hooks/useOfflineModel";
 import type { BlockingFailure } from "@/src/hooks/useRecognizerStatus";
 
-import { OfflineModelNotice, UnsavedAttemptsNotice } from "./SpeakingNotices";
+import { OfflineModelNotice } from "./OfflineModelNotice";
 
 const FAILURE_MESSAGES: Record<BlockingFailure, PlayerMessageProps> = {
   unavailable: {

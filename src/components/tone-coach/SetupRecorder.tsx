@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
 import { CaptureMessage, REJECTION_MESSAGES } from "@/src/components/pitch/CaptureMessage";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
-import { AttemptBody } from "@/src/components/speaking/AttemptBody";
+import { AttemptBody } from "@/src/components/player/AttemptBody";
 import { Card } from "@/src/components/ui/Card";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import type { PitchFrame } from "@/src/domain/pitch/createPitchTracker";

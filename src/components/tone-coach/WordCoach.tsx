@@ -7,7 +7,7 @@ import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
 import { CaptureMessage } from "@/src/components/pitch/CaptureMessage";
 import { CHART_CARD_PADDING } from "@/src/components/pitch/PitchChart";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
-import { AttemptBody } from "@/src/components/speaking/AttemptBody";
+import { AttemptBody } from "@/src/components/player/AttemptBody";
 import { Card } from "@/src/components/ui/Card";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import type { ToneWord } from "@/src/domain/content/types";

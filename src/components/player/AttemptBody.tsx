@@ -2,9 +2,10 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { type LayoutChangeEvent, type ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { PlayerBody } from "@/src/components/player/PlayerScreen";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import type { LiveSpeechStore } from "@/src/services/speaking/liveSpeechStore";
+
+import { PlayerBody } from "./PlayerScreen";
 
 const SCROLL_MARGIN = 8;
 /** How far below the top edge the words being spoken stay. */

@@ -1,40 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
-import { formatCount } from "@/src/domain/formatCount";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import type { AttemptSaving } from "@/src/hooks/useAttemptSaving";
 import type { OfflineModel, OfflineModelStatus } from "@/src/hooks/useOfflineModel";
-import type { OneTimeNotice } from "@/src/hooks/useOneTimeNotice";
-
-export function NetworkUseNotice({ isVisible, dismissNotice }: OneTimeNotice): ReactNode {
-  if (!isVisible) return null;
-
-  return (
-    <Notice
-      isOnPlayer
-      icon="wifi"
-      title="This may use the internet"
-      message="Your phone’s speech recognition may send what you say to its provider, such as Apple or Google."
-      onDismiss={dismissNotice}
-    />
-  );
-}
-
-export function UnsavedAttemptsNotice({ saving }: { saving: AttemptSaving }): ReactNode {
-  if (saving.unsavedCount === 0) return null;
-
-  return (
-    <Notice
-      isOnPlayer
-      icon="exclamation-circle"
-      color="danger"
-      title={`${formatCount(saving.unsavedCount, "attempt")} not saved`}
-      message="Your phone may be full. Free some space and save again before you leave this screen."
-      action={{ label: "Save again", onPress: saving.retrySave }}
-    />
-  );
-}
 
 const OFFLINE_MODEL_TEXTS: Record<
   OfflineModelStatus,

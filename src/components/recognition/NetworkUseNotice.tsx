@@ -1,0 +1,18 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/src/components/ui/Notice";
+import type { OneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+
+export function NetworkUseNotice({ isVisible, dismissNotice }: OneTimeNotice): ReactNode {
+  if (!isVisible) return null;
+
+  return (
+    <Notice
+      isOnPlayer
+      icon="wifi"
+      title="This may use the internet"
+      message="Your phone’s speech recognition may send what you say to its provider, such as Apple or Google."
+      onDismiss={dismissNotice}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/src/components/ui/Notice";
+import { formatCount } from "@/src/domain/formatCount";
+import type { AttemptSaving } from "@/src/hooks/useAttemptSaving";
+
+export function UnsavedAttemptsNotice({ saving }: { saving: AttemptSaving }): ReactNode {
+  if (saving.unsavedCount === 0) return null;
+
+  return (
+    <Notice
+      isOnPlayer
+      icon="exclamation-circle"
+      color="danger"
+      title={`${formatCount(saving.unsavedCount, "attempt")} not saved`}
+      message="Your phone may be full. Free some space and save again before you leave this screen."
+      action={{ label: "Save again", onPress: saving.retrySave }}
+    />
+  );
+}
