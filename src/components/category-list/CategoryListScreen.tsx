@@ -2,6 +2,8 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ItemDetail } from "@/src/components/item-detail/ItemDetail";
+import { type CategoryFilter, FilterChips } from "@/src/components/item-list/FilterChips";
+import { ItemList } from "@/src/components/item-list/ItemList";
 import { CATEGORY_LABELS, STEP_TITLES } from "@/src/components/labels";
 import type { RootScreenProps, RootStackParamList } from "@/src/components/navigation/routes";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
@@ -14,9 +16,6 @@ import { getStepCategories } from "@/src/domain/progress/learningPath";
 import type { ListedItem } from "@/src/hooks/useContent";
 import { useLayout } from "@/src/hooks/useLayout";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
-
-import { type CategoryFilter, FilterChips } from "./FilterChips";
-import { ItemList } from "./ItemList";
 
 export function CategoryListScreen({
   route: { params },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { ItemRow } from "@/src/components/category-list/ItemRow";
-import { StarButton } from "@/src/components/category-list/StarButton";
+import { ItemRow } from "@/src/components/item-list/ItemRow";
+import { StarButton } from "@/src/components/item-list/StarButton";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { List } from "@/src/components/ui/List";
 import { ListCaption } from "@/src/components/ui/ListCaption";

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { StarButton } from "@/src/components/category-list/StarButton";
+import { StarButton } from "@/src/components/item-list/StarButton";
 import { CATEGORY_LABELS } from "@/src/components/labels";
 import { EnglishToggle, JyutpingToggle } from "@/src/components/reader/DisplayToggles";
 import { LineList } from "@/src/components/reader/LineList";

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type CategoryFilter, FilterChips } from "@/src/components/category-list/FilterChips";
-import { ItemList } from "@/src/components/category-list/ItemList";
+import { type CategoryFilter, FilterChips } from "@/src/components/item-list/FilterChips";
+import { ItemList } from "@/src/components/item-list/ItemList";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { Divider } from "@/src/components/ui/Divider";

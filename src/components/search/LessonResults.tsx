@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { ItemRow } from "@/src/components/category-list/ItemRow";
+import { ItemRow } from "@/src/components/item-list/ItemRow";
 import { describeResultCount } from "@/src/components/labels";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { List } from "@/src/components/ui/List";
