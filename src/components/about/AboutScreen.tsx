@@ -2,10 +2,10 @@ import { Fragment, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Brand } from "@/src/components/art/Brand";
-import { SettingsGroup } from "@/src/components/settings/SettingsRow";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
+import { SettingsGroup } from "@/src/components/ui/SettingsRow";
 import { Text } from "@/src/components/ui/Text";
 import { useServices } from "@/src/hooks/useServices";
 

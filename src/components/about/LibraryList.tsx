@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SettingsGroup, SettingsRow } from "@/src/components/settings/SettingsRow";
+import { SettingsGroup, SettingsRow } from "@/src/components/ui/SettingsRow";
 import { Text } from "@/src/components/ui/Text";
 
 import { LIBRARY_GROUPS } from "./libraries";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { ChoiceSetting } from "@/src/components/settings/ChoiceSetting";
 import { Card } from "@/src/components/ui/Card";
 import type { Choice } from "@/src/components/ui/Choice";
+import { ChoiceSetting } from "@/src/components/ui/ChoiceSetting";
 import { Text } from "@/src/components/ui/Text";
 import type { Settings } from "@/src/domain/settings/settings";
 import { useSettings, useUpdateSettings } from "@/src/hooks/useSettings";

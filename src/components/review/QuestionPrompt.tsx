@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { LargeControl } from "@/src/components/player/LargeControl";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Text } from "@/src/components/ui/Text";
 import { TextButton } from "@/src/components/ui/TextButton";
@@ -9,8 +10,6 @@ import type { Prompt } from "@/src/domain/review/selectPrompt";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { getHeadwordFontSize } from "@/src/theme/typography";
-
-import { LargeControl } from "./LargeControl";
 
 const QUESTIONS: Record<Prompt, string> = {
   sound: "What does it mean?",

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ArtDisc } from "@/src/components/art/ArtDisc";
+import { LargeControl } from "@/src/components/player/LargeControl";
 import { PlayerQueryFallback } from "@/src/components/player/PlayerQueryFallback";
 import { PlayerBody, PlayerFooter, PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { Button } from "@/src/components/ui/Button";
@@ -14,7 +15,6 @@ import type { ReviewStatus } from "@/src/domain/review/types";
 import { useLayout } from "@/src/hooks/useLayout";
 import { useAddWords, useReviewStatus, useSuggestedWords } from "@/src/hooks/useReview";
 
-import { LargeControl } from "./LargeControl";
 import { PromptChoiceCard } from "./PromptChoiceCard";
 
 const EMPTY_MESSAGE =

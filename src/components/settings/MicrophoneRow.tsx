@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 
+import { SettingsRow } from "@/src/components/ui/SettingsRow";
 import { usePermission } from "@/src/hooks/usePermission";
 import { useServices } from "@/src/hooks/useServices";
-
-import { SettingsRow } from "./SettingsRow";
 
 const STATUSES = {
   pending: { description: "Checking…", icon: "microphone", iconColor: "textMuted" },

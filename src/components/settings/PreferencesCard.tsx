@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { SPEECH_RATE_CHOICES } from "@/src/components/labels";
 import { Card } from "@/src/components/ui/Card";
 import type { Choice } from "@/src/components/ui/Choice";
+import { ChoiceSetting } from "@/src/components/ui/ChoiceSetting";
 import {
   getRomanizationModeChanges,
   type RomanizationMode,
@@ -11,7 +12,6 @@ import {
 } from "@/src/domain/settings/settings";
 import { useSettings, useUpdateSettings } from "@/src/hooks/useSettings";
 
-import { ChoiceSetting } from "./ChoiceSetting";
 import { TextSizeSetting } from "./TextSizeSetting";
 
 const ROMANIZATION_CHOICES: Choice<RomanizationMode>[] = [

@@ -2,10 +2,9 @@ import { type ReactNode, useState } from "react";
 
 import { CheckboxRow } from "@/src/components/ui/CheckboxRow";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { SettingsRow } from "@/src/components/ui/SettingsRow";
 import { useResetProgress } from "@/src/hooks/useResetProgress";
 import type { ResetOptions } from "@/src/storage/resetRepository";
-
-import { SettingsRow } from "./SettingsRow";
 
 export function ResetProgressRow(): ReactNode {
   const resetProgress = useResetProgress();

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
+import { SettingsGroup, SettingsRow } from "@/src/components/ui/SettingsRow";
 
 import { ContentCard } from "./ContentCard";
 import { MicrophoneRow } from "./MicrophoneRow";
 import { PreferencesCard } from "./PreferencesCard";
 import { ResetProgressRow } from "./ResetProgressRow";
-import { SettingsGroup, SettingsRow } from "./SettingsRow";
 import { VoiceRow } from "./VoiceRow";
 
 export function SettingsScreen(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 
+import { SettingsRow } from "@/src/components/ui/SettingsRow";
 import { useAppSelector } from "@/src/hooks/useAppStore";
 import { useSpeech } from "@/src/hooks/useSpeech";
 
 import { SAMPLE_GREETING } from "./sampleGreeting";
-import { SettingsRow } from "./SettingsRow";
 
 const STATUSES = {
   available: { description: "Installed. Tap to hear it.", icon: "volume-up", iconColor: "primary" },

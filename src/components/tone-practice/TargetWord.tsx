@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { LargeControl } from "@/src/components/review/LargeControl";
+import { LargeControl } from "@/src/components/player/LargeControl";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Button } from "@/src/components/ui/Button";
 import { IconButton } from "@/src/components/ui/IconButton";

@@ -1,12 +1,13 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/src/components/ui/Card";
-import { Divider } from "@/src/components/ui/Divider";
-import { Icon } from "@/src/components/ui/Icon";
-import { Text } from "@/src/components/ui/Text";
-import { Touchable } from "@/src/components/ui/Touchable";
 import type { ColorName } from "@/src/theme/colors";
+
+import { Card } from "./Card";
+import { Divider } from "./Divider";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 type Props = {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { ChoiceGroupProps } from "@/src/components/ui/Choice";
-import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
-import { Text } from "@/src/components/ui/Text";
+import type { ChoiceGroupProps } from "./Choice";
+import { SegmentedControl } from "./SegmentedControl";
+import { Text } from "./Text";
 
 type Props<Value> = ChoiceGroupProps<Value> & { label: string };
 
