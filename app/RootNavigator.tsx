@@ -19,7 +19,7 @@ import { RolePlayScreen } from "@/src/components/role-play/RolePlayScreen";
 import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
 import { SpeakingPracticeScreen } from "@/src/components/speaking/SpeakingPracticeScreen";
 import { ToneCoachScreen } from "@/src/components/tone-coach/ToneCoachScreen";
-import { VoiceSetupScreen } from "@/src/components/tone-coach/VoiceSetup";
+import { VoiceSetupScreen } from "@/src/components/tone-coach/VoiceSetupScreen";
 import { ToneExerciseScreen } from "@/src/components/tone-practice/ToneExerciseScreen";
 import { SheetHost } from "@/src/components/ui/SheetHost";
 

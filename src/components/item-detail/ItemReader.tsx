@@ -17,9 +17,10 @@ import { useLinePlayer } from "@/src/hooks/useLinePlayer";
 import { useItemProgress } from "@/src/hooks/useProgress";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
-import { AdjacentItemButtons, useItemSkipControls } from "./AdjacentItemButtons";
+import { AdjacentItemButtons } from "./AdjacentItemButtons";
 import { HeadwordDetails } from "./HeadwordDetails";
 import { NoteButton, NoteCards } from "./ItemNotes";
+import { useItemSkipControls } from "./useItemSkipControls";
 
 export type ItemReaderProps = {
   item: ContentItem;

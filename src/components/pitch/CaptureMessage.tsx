@@ -1,25 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getPermissionExplanations } from "@/src/components/player/PermissionGate";
-import type { PlayerMessageProps } from "@/src/components/player/PlayerMessage";
-import { RECORDING_FAILURE_MESSAGES } from "@/src/components/player/recordingFailureMessages";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLayout } from "@/src/hooks/useLayout";
-import type { RejectionReason } from "@/src/hooks/useVoiceCapture";
 import type { ColorName } from "@/src/theme/colors";
-
-export const REJECTION_MESSAGES: Record<RejectionReason, PlayerMessageProps> = {
-  ...RECORDING_FAILURE_MESSAGES,
-  noVoice: {
-    icon: "comment-slash",
-    title: "We didn’t hear a voice",
-    message: "Speak closer to your phone, or find somewhere quieter, and try again.",
-  },
-  permissionDenied: getPermissionExplanations("microphone").denied,
-};
 
 export type CaptureMessageProps = {
   icon?: string;

@@ -1,58 +1,17 @@
 import type { ReactNode } from "react";
-import { Platform } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
-import { useOpenAppSettings } from "@/src/hooks/useOpenAppSettings";
 import { usePermission } from "@/src/hooks/usePermission";
 import { useServices } from "@/src/hooks/useServices";
 
-import { PlayerMessage, type PlayerMessageProps } from "./PlayerMessage";
+import { OpenSettingsButton } from "./OpenSettingsButton";
+import {
+  type AudioInput,
+  getPermissionExplanations,
+  needsSpeechPermission,
+} from "./permissionExplanations";
+import { PlayerMessage } from "./PlayerMessage";
 import { PlayerBody, PlayerFooter } from "./PlayerScreen";
-
-/** The AppPlatform member whose permission is needed. */
-type AudioInput = "recognizer" | "microphone";
-
-type Explanations = Record<"undetermined" | "denied", PlayerMessageProps>;
-
-const MICROPHONE_EXPLANATIONS: Explanations = {
-  undetermined: {
-    icon: "microphone",
-    title: "Let Hoi Hau hear you",
-    message:
-      "To check how you sound, Hoi Hau needs your microphone. It only listens while you record.",
-  },
-  denied: {
-    icon: "microphone-slash",
-    title: "Hoi Hau can’t hear you",
-    message: "To check how you sound, allow the microphone for Hoi Hau in Settings.",
-  },
-};
-
-const IOS_RECOGNIZER_EXPLANATIONS: Explanations = {
-  undetermined: {
-    ...MICROPHONE_EXPLANATIONS.undetermined,
-    message:
-      "To check how you sound, Hoi Hau needs speech recognition and your microphone, so you’ll be asked twice. It only listens while you record.",
-  },
-  denied: {
-    ...MICROPHONE_EXPLANATIONS.denied,
-    message:
-      "To check how you sound, allow both the microphone and speech recognition for Hoi Hau in Settings.",
-  },
-};
-
-function needsSpeechPermission(input: AudioInput): boolean {
-  return input === "recognizer" && Platform.OS === "ios";
-}
-
-export function getPermissionExplanations(input: AudioInput): Explanations {
-  return needsSpeechPermission(input) ? IOS_RECOGNIZER_EXPLANATIONS : MICROPHONE_EXPLANATIONS;
-}
-
-export function OpenSettingsButton(): ReactNode {
-  const openSettings = useOpenAppSettings();
-  return <Button variant="playerPrimary" icon="cog" label="Open Settings" onPress={openSettings} />;
-}
 
 type Props = {
   input: AudioInput;

@@ -2,8 +2,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
-import { CaptureMessage, REJECTION_MESSAGES } from "@/src/components/pitch/CaptureMessage";
+import { CaptureMessage } from "@/src/components/pitch/CaptureMessage";
 import { CHART_CARD_PADDING } from "@/src/components/pitch/PitchChart";
+import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
 import { AttemptBody } from "@/src/components/player/AttemptBody";
 import { TargetLineCard } from "@/src/components/player/TargetLineCard";

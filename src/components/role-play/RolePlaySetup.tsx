@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ArtDisc } from "@/src/components/art/ArtDisc";
-import { getPermissionExplanations } from "@/src/components/player/PermissionGate";
+import { getPermissionExplanations } from "@/src/components/player/permissionExplanations";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { NetworkUseNotice } from "@/src/components/recognition/NetworkUseNotice";
 import { Hanzi } from "@/src/components/text/Hanzi";

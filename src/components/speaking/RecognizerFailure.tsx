@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 
-import {
-  getPermissionExplanations,
-  OpenSettingsButton,
-} from "@/src/components/player/PermissionGate";
+import { OpenSettingsButton } from "@/src/components/player/OpenSettingsButton";
+import { getPermissionExplanations } from "@/src/components/player/permissionExplanations";
 import { PlayerMessage, type PlayerMessageProps } from "@/src/components/player/PlayerMessage";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";

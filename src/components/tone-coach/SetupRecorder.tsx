@@ -2,7 +2,8 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
-import { CaptureMessage, REJECTION_MESSAGES } from "@/src/components/pitch/CaptureMessage";
+import { CaptureMessage } from "@/src/components/pitch/CaptureMessage";
+import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
 import { AttemptBody } from "@/src/components/player/AttemptBody";
 import { Card } from "@/src/components/ui/Card";

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from "react";
 
-import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { PermissionGate } from "@/src/components/player/PermissionGate";
 import { PlayerMessage } from "@/src/components/player/PlayerMessage";
 import { PlayerBody, PlayerFooter, PlayerScreen } from "@/src/components/player/PlayerScreen";
@@ -65,8 +64,4 @@ export function VoiceSetup({ onFinish }: { onFinish(): void }): ReactNode {
       )}
     </PlayerScreen>
   );
-}
-
-export function VoiceSetupScreen({ navigation }: RootScreenProps<"VoiceSetup">): ReactNode {
-  return <VoiceSetup onFinish={navigation.goBack} />;
 }

@@ -1,7 +1,5 @@
-import {
-  type CaptureMessageProps,
-  REJECTION_MESSAGES,
-} from "@/src/components/pitch/CaptureMessage";
+import type { CaptureMessageProps } from "@/src/components/pitch/CaptureMessage";
+import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { type Tone, TONE_NAMES } from "@/src/domain/jyutping/tones";
 import type { ToneAdvice } from "@/src/domain/pitch/chooseAdvice";
 import type { ToneAssessment } from "@/src/domain/tone-coach/assessTone";

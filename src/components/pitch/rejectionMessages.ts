@@ -1,0 +1,14 @@
+import { getPermissionExplanations } from "@/src/components/player/permissionExplanations";
+import type { PlayerMessageProps } from "@/src/components/player/PlayerMessage";
+import { RECORDING_FAILURE_MESSAGES } from "@/src/components/player/recordingFailureMessages";
+import type { RejectionReason } from "@/src/hooks/useVoiceCapture";
+
+export const REJECTION_MESSAGES: Record<RejectionReason, PlayerMessageProps> = {
+  ...RECORDING_FAILURE_MESSAGES,
+  noVoice: {
+    icon: "comment-slash",
+    title: "We didn’t hear a voice",
+    message: "Speak closer to your phone, or find somewhere quieter, and try again.",
+  },
+  permissionDenied: getPermissionExplanations("microphone").denied,
+};

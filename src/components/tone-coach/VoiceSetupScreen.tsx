@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import type { RootScreenProps } from "@/src/components/navigation/routes";
+
+export function VoiceSetupScreen({ navigation }: RootScreenProps<"VoiceSetup">): ReactNode {
+  return <VoiceSetup onFinish={navigation.goBack} />;
+}
