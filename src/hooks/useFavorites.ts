@@ -1,7 +1,11 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+
+import type { Favorite } from "@/src/domain/records/types";
+import { attachItems, type RecordWithItem } from "@/src/services/favorites/attachItems";
 
 import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
+import { useToast } from "./useToast";
 
 export function useFavoriteItemIds(): ReadonlySet<string> | undefined {
   const { favorites } = useServices().storage;
@@ -22,5 +26,35 @@ export function useSetFavorite(): (change: FavoriteChange) => void {
         : storage.favorites.deleteFavorite(itemId),
     scopes: ["favorites"],
     errorMessage: "Couldn’t update your favourites.",
+  }).mutate;
+}
+
+export function useFavoriteList(): UseQueryResult<RecordWithItem<Favorite>[]> {
+  const { storage, content } = useServices();
+  return useQuery({
+    queryKey: ["favorites", "list"],
+    queryFn: async () => attachItems(await storage.favorites.listFavorites(), content.items),
+  });
+}
+
+/** Returns a function that deletes a favourite and offers Undo, which restores its position. */
+export function useDeleteFavorite(): (favorite: Favorite) => void {
+  const { favorites } = useServices().storage;
+  const showToast = useToast();
+  const { mutate: restoreFavorite } = useStorageMutation({
+    write: favorites.saveFavorite,
+    scopes: ["favorites"],
+    errorMessage: "Couldn’t restore this favourite.",
+  });
+
+  return useStorageMutation({
+    write: (favorite: Favorite) => favorites.deleteFavorite(favorite.itemId),
+    scopes: ["favorites"],
+    errorMessage: "Couldn’t remove this favourite.",
+    onSuccess: (_result, favorite) =>
+      showToast({
+        message: "Removed from Favourites.",
+        action: { label: "Undo", onPress: () => restoreFavorite(favorite) },
+      }),
   }).mutate;
 }

@@ -1,7 +1,8 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import unionBy from "lodash/unionBy";
 
 import type { Note } from "@/src/domain/records/types";
+import { attachItems, type RecordWithItem } from "@/src/services/favorites/attachItems";
 import { type NoteDraft, removeNoteDraft } from "@/src/state/noteDraftsSlice";
 
 import { useAppSelector, useAppStore } from "./useAppStore";
@@ -70,4 +71,12 @@ export function useItemNotes(itemId: string): ItemNotes {
 
   const itemDrafts = Object.values(drafts).filter((draft) => draft.itemId === itemId);
   return { notes: unionBy(itemDrafts, savedNotes, "id"), commitDraft };
+}
+
+export function useNoteList(): UseQueryResult<RecordWithItem<Note>[]> {
+  const { storage, content } = useServices();
+  return useQuery({
+    queryKey: ["notes", "list"],
+    queryFn: async () => attachItems(await storage.notes.listNotes(), content.items),
+  });
 }

@@ -13,7 +13,7 @@ import { Screen } from "@/src/components/ui/Screen";
 import { SearchField } from "@/src/components/ui/SearchField";
 import { SplitView } from "@/src/components/ui/SplitView";
 import { getStepCategories } from "@/src/domain/progress/learningPath";
-import type { ListedItem } from "@/src/hooks/useContent";
+import type { ListedItem } from "@/src/hooks/useItems";
 import { useLayout } from "@/src/hooks/useLayout";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 

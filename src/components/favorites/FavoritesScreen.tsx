@@ -7,8 +7,9 @@ import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
 import { SplitView } from "@/src/components/ui/SplitView";
 import type { ItemSummary } from "@/src/domain/content/types";
+import { useFavoriteList } from "@/src/hooks/useFavorites";
 import { useLayout } from "@/src/hooks/useLayout";
-import { useFavoriteList, useNoteList } from "@/src/hooks/useSavedRecords";
+import { useNoteList } from "@/src/hooks/useNotes";
 
 import { FavoritesEmptyState } from "./FavoritesEmptyState";
 import { ALL_RECORDS_FILTER } from "./favoritesFilters";

@@ -7,7 +7,7 @@ import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { Text } from "@/src/components/ui/Text";
 import type { JyutpingUnit, JyutpingUnitKind } from "@/src/domain/content/types";
-import { useJyutpingUnits } from "@/src/hooks/useContent";
+import { useJyutpingUnits } from "@/src/hooks/useJyutpingUnits";
 import { useColumnCount } from "@/src/hooks/useLayout";
 import { useHeardUnitIds } from "@/src/hooks/useProgress";
 import { useUnitSpeech } from "@/src/hooks/useUnitSpeech";

@@ -10,7 +10,7 @@ import {
   LEVELS,
   REDUPLICATION_PATTERNS,
 } from "@/src/domain/content/types";
-import { useTopics } from "@/src/hooks/useContent";
+import { useTopics } from "@/src/hooks/useItems";
 
 export type CategoryFilter = ItemFilter & { category: Category };
 

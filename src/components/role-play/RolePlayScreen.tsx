@@ -13,7 +13,7 @@ import {
   startWeakLineRound,
 } from "@/src/domain/role-play/rolePlaySession";
 import { useAttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useItem } from "@/src/hooks/useContent";
+import { useItem } from "@/src/hooks/useItems";
 import { usePermission } from "@/src/hooks/usePermission";
 import { useServices } from "@/src/hooks/useServices";
 

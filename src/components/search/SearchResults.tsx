@@ -11,8 +11,8 @@ import type { WordSummary } from "@/src/domain/dictionary/types";
 import { formatCount } from "@/src/domain/formatCount";
 import { SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { type ListedItem, useItemList } from "@/src/hooks/useContent";
 import { useWordSearch } from "@/src/hooks/useDictionary";
+import { type ListedItem, useItemList } from "@/src/hooks/useItems";
 
 import { LessonResults } from "./LessonResults";
 import { WordResults } from "./WordResults";

@@ -6,8 +6,6 @@ import type {
   ItemFilter,
   ItemSearchResult,
   ItemSummary,
-  JyutpingUnit,
-  ToneSet,
 } from "@/src/domain/content/types";
 
 import { useServices } from "./useServices";
@@ -42,17 +40,4 @@ export function useTopics(category: Category): string[] {
     queryFn: () => items.listTopics(category),
   });
   return topics;
-}
-
-export function useJyutpingUnits(): UseQueryResult<JyutpingUnit[]> {
-  const { pronunciation } = useServices().content;
-  return useQuery({ queryKey: ["content", "units"], queryFn: () => pronunciation.listUnits() });
-}
-
-export function useToneSets(): UseQueryResult<ToneSet[]> {
-  const { pronunciation } = useServices().content;
-  return useQuery({
-    queryKey: ["content", "toneSets"],
-    queryFn: () => pronunciation.listToneSets(),
-  });
 }
