@@ -14,10 +14,10 @@ import { nativeAudio } from "@/test/native/support/scriptedAudio";
 import { nativeNetwork } from "@/test/native/support/scriptedNetwork";
 import { nativeSpeech } from "@/test/native/support/scriptedSpeech";
 import { advanceTime, pressControl, sendEvent } from "@/test/support/appDriver";
+import { listRecordingFiles } from "@/test/support/createTestPlatform";
 import { launchWithNativeAudio, recordNativeTranscript } from "@/test/support/nativeAudioDriver";
 import {
   holdRecordButton,
-  listRecordingFiles,
   listSavedAttempts,
   practiseText,
   RECORD_BUTTON,

@@ -3,10 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { LineCard } from "@/src/components/reader/LineCard";
 import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
 import { advanceTime, launchApp, pressControl, sendEvent } from "@/test/support/appDriver";
+import { listSpokenTexts } from "@/test/support/createTestPlatform";
 import {
   DICTIONARY_ERROR_TITLE,
   failDictionaryCopy,
-  listSpokenTexts,
   readTextAloud,
 } from "@/test/support/dictionaryDriver";
 

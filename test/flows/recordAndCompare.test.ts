@@ -6,12 +6,8 @@ import { joinSignals, synthesizeSilence, synthesizeTone } from "@/test/audio/syn
 import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
 import { advanceTime, launchApp, pressControl, restartApp } from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
-import {
-  listCoachAttempts,
-  listRecordingFiles,
-  recordSignal,
-  startCapture,
-} from "@/test/support/captureDriver";
+import { listCoachAttempts, recordSignal, startCapture } from "@/test/support/captureDriver";
+import { listRecordingFiles } from "@/test/support/createTestPlatform";
 import { practiseDialogue } from "@/test/support/speakingDriver";
 
 const THREE_SYLLABLES = joinSignals(synthesizeTone(5), synthesizeTone(2), synthesizeTone(3));

@@ -5,8 +5,7 @@ import { MAX_SESSION_WORD_COUNT } from "@/src/domain/review/session";
 import { MATURE_CARD } from "@/test/fixtures/reviewCards";
 import { pressControl, restartApp } from "@/test/support/appDriver";
 import { openBuiltContent } from "@/test/support/builtContent";
-import { setWritesFailing } from "@/test/support/createTestPlatform";
-import { listSpokenTexts } from "@/test/support/dictionaryDriver";
+import { listSpokenTexts, setWritesFailing } from "@/test/support/createTestPlatform";
 import {
   answerQuestion,
   launchWithCards,

@@ -9,8 +9,7 @@ import {
   sendEvent,
 } from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
-import { setWritesFailing } from "@/test/support/createTestPlatform";
-import { listSpokenTexts } from "@/test/support/dictionaryDriver";
+import { listSpokenTexts, setWritesFailing } from "@/test/support/createTestPlatform";
 import { startRolePlay, waitForPartnerTurn } from "@/test/support/rolePlayDriver";
 import {
   holdRecordButton,

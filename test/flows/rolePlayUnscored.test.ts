@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getSpeechText } from "@/src/domain/content/expressions";
 import type { FakeRecognizer } from "@/test/fakes/fakeRecognizer";
 import { changeAppState, pressControl } from "@/test/support/appDriver";
-import { listSpokenTexts } from "@/test/support/dictionaryDriver";
+import { listSpokenTexts } from "@/test/support/createTestPlatform";
 import { startRolePlay, waitForPartnerTurn } from "@/test/support/rolePlayDriver";
 import { holdRecordButton, listSavedAttempts, RECORD_BUTTON } from "@/test/support/speakingDriver";
 

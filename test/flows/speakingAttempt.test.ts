@@ -10,10 +10,9 @@ import {
   pressControl,
   restartApp,
 } from "@/test/support/appDriver";
-import { setWritesFailing } from "@/test/support/createTestPlatform";
+import { listRecordingFiles, setWritesFailing } from "@/test/support/createTestPlatform";
 import {
   holdRecordButton,
-  listRecordingFiles,
   listSavedAttempts,
   practiseText,
   RECORD_BUTTON,

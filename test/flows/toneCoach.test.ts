@@ -13,7 +13,6 @@ import {
 import { advanceTime, changeAppState, launchApp, pressControl } from "@/test/support/appDriver";
 import {
   listCoachAttempts,
-  listRecordingFiles,
   loadVoiceProfile,
   openToneCoach,
   recordSignal,
@@ -21,7 +20,11 @@ import {
   seedVoiceProfile,
   startCapture,
 } from "@/test/support/captureDriver";
-import { setWritesFailing, type TestPlatform } from "@/test/support/createTestPlatform";
+import {
+  listRecordingFiles,
+  setWritesFailing,
+  type TestPlatform,
+} from "@/test/support/createTestPlatform";
 
 const BETWEEN_2_AND_5 = synthesizeUtterance([-1.45, -2.35, -1.85, -0.1, 1.7]);
 const UNLIKE_ANY_TONE = synthesizeUtterance([6, 5, -5, -6, 6]);

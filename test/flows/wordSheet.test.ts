@@ -11,10 +11,10 @@ import {
 } from "@/test/support/appDriver";
 import { loadBuiltItem, openBuiltContent } from "@/test/support/builtContent";
 import { seedVoiceProfile } from "@/test/support/captureDriver";
+import { listSpokenTexts } from "@/test/support/createTestPlatform";
 import {
   DICTIONARY_ERROR_TITLE,
   failDictionaryCopy,
-  listSpokenTexts,
   pressWord,
   readTextAloud,
   stallDictionaryCopy,

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus, BackHandler } from "react-native";
 
 import { App } from "@/app/App";
+import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
 
 import { createTestPlatform, type TestPlatform } from "./createTestPlatform";
 
@@ -10,7 +11,6 @@ type Label = string | RegExp;
 /** React commits between rounds, so each round lets one more dependent query or effect finish. */
 const SETTLE_ROUND_COUNT = 5;
 const SETTLE_ROUND_MS = 10;
-const SEARCH_DEBOUNCE_MS = 250;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 const backListeners = new Set<() => boolean>();

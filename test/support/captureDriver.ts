@@ -2,7 +2,6 @@ import { screen } from "@testing-library/react-native";
 
 import type { Tone } from "@/src/domain/jyutping/tones";
 import { RELEASE_DELAY_MS } from "@/src/services/audio/captureVoice";
-import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
 import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import { createSettingsRepository } from "@/src/storage/settingsRepository";
 import { synthesizeTone } from "@/test/audio/synthesize";
@@ -48,8 +47,4 @@ export async function loadVoiceProfile({ userDatabase }: TestPlatform) {
 
 export function listCoachAttempts({ userDatabase }: TestPlatform) {
   return userDatabase.queryRows("SELECT * FROM tone_coach_attempt ORDER BY rowid");
-}
-
-export function listRecordingFiles({ files }: TestPlatform) {
-  return files.listFileNames(RECORDINGS_DIRECTORY);
 }

@@ -1,3 +1,4 @@
+import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
 import { createFakeDevice } from "@/test/fakes/fakeDevice";
 import { createFakeFileTransfer } from "@/test/fakes/fakeFileTransfer";
 
@@ -22,4 +23,12 @@ export type TestPlatform = Awaited<ReturnType<typeof createTestPlatform>>;
 /** Makes every write to the user database fail, or succeed again. */
 export function setWritesFailing(platform: TestPlatform, isFailing: boolean) {
   return platform.userDatabase.runScript(`PRAGMA query_only = ${isFailing}`);
+}
+
+export function listRecordingFiles({ files }: TestPlatform) {
+  return files.listFileNames(RECORDINGS_DIRECTORY);
+}
+
+export function listSpokenTexts({ speaker }: TestPlatform) {
+  return speaker.utterances.map((utterance) => utterance.text);
 }

@@ -25,7 +25,3 @@ export async function readTextAloud(text: string) {
   await typeText("Text to read", text);
   await pressControl("Read aloud");
 }
-
-export function listSpokenTexts({ speaker }: TestPlatform) {
-  return speaker.utterances.map((utterance) => utterance.text);
-}

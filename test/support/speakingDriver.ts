@@ -49,7 +49,3 @@ export function listSavedAttempts({ userDatabase }: TestPlatform) {
      FROM speaking_attempt ORDER BY created_at`,
   );
 }
-
-export function listRecordingFiles({ files }: TestPlatform) {
-  return files.listFileNames("recordings");
-}

@@ -10,7 +10,7 @@ import { MAX_CONTROL_TEXT_SCALE } from "@/src/theme/typography";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
-const SEARCH_DEBOUNCE_MS = 250;
+export const SEARCH_DEBOUNCE_MS = 250;
 
 type Props = {
   label: string;
