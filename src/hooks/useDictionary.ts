@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { WordReading } from "@/src/domain/content/types";
 import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
-import { createReaderLines } from "@/src/domain/listen/freeText";
+import { createReaderLine } from "@/src/domain/listen/freeText";
 import { type LexiconEntry, loadLexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { useServices } from "./useServices";
 
@@ -56,11 +56,11 @@ export function useAnnotatedLines(text: string): FallbackQueries<ReaderLine[]> {
   const { dictionary, lexiconFallback } = useServices();
   const dictionaryQuery = useQuery({
     queryKey: ["content", "annotation", text],
-    queryFn: async () => createReaderLines(await dictionary.annotateText(text)),
+    queryFn: async () => (await dictionary.annotateText(text)).map(createReaderLine),
   });
   const fallbackQuery = useQuery({
     queryKey: ["content", "lexiconAnnotation", text],
-    queryFn: async () => createReaderLines(await lexiconFallback.annotateText(text)),
+    queryFn: async () => (await lexiconFallback.annotateText(text)).map(createReaderLine),
     enabled: dictionaryQuery.isError,
   });
   return {

@@ -8,8 +8,7 @@ import { type AudioCoordinator, createAudioCoordinator } from "./audio/audioCoor
 import { type BackupTransfer, createBackupTransfer } from "./backup/backupTransfer";
 import { type ContentLibrary, openContentLibrary } from "./content/contentLibrary";
 import { type ContentUpdater, createContentUpdater } from "./content/contentUpdater";
-import { createDictionary, type Dictionary } from "./dictionary/dictionary";
-import { createLexiconFallback, type LexiconFallback } from "./dictionary/lexiconFallback";
+import { createDictionary, createLexiconFallback, type Dictionary } from "./dictionary/dictionary";
 import { openBundledDatabase } from "./files/openBundledDatabase";
 import { createReviewDeck, type ReviewDeck } from "./review/reviewDeck";
 import { deleteOrphanedRecordings } from "./speaking/recordingRetention";
@@ -19,7 +18,7 @@ export type AppServices = {
   storage: UserStorage;
   content: ContentLibrary;
   dictionary: Dictionary;
-  lexiconFallback: LexiconFallback;
+  lexiconFallback: Dictionary;
   reviewDeck: ReviewDeck;
   backupTransfer: BackupTransfer;
   updater: ContentUpdater;

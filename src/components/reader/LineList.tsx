@@ -5,10 +5,9 @@ import { StyleSheet, View } from "react-native";
 
 import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import { isPracticable, listTokenWords, type ReaderLine } from "@/src/domain/content/expressions";
-import type { Category, Token } from "@/src/domain/content/types";
+import type { Category, Token, WordReading } from "@/src/domain/content/types";
 import type { LinePlayer } from "@/src/hooks/useLinePlayer";
 import { useSettings } from "@/src/hooks/useSettings";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 import type { LineAction, LineStatus } from "./LineActions";

@@ -1,8 +1,8 @@
 import differenceBy from "lodash/differenceBy";
 import type { ReactNode } from "react";
 
+import type { WordReading } from "@/src/domain/content/types";
 import type { WordDetails } from "@/src/domain/dictionary/types";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { WordRows } from "./WordRows";
 

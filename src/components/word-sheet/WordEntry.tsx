@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 
-import type { Expression } from "@/src/domain/content/types";
+import type { Expression, WordReading } from "@/src/domain/content/types";
 import { useLexiconEntry, useWordDetails } from "@/src/hooks/useDictionary";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
 
 import { DictionaryStatus } from "./DictionaryStatus";
 import { ExampleRows } from "./ExampleRows";

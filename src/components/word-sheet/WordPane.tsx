@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/src/components/ui/Card";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
+import type { WordReading } from "@/src/domain/content/types";
 
 import { useWordStack } from "./useWordStack";
 import { WordStackView } from "./WordStackView";

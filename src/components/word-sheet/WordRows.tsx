@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { ExpressionRow } from "@/src/components/text/ExpressionRow";
 import { Icon } from "@/src/components/ui/Icon";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
+import type { WordReading } from "@/src/domain/content/types";
 
 import { WordSection } from "./WordSection";
 

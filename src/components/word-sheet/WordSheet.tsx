@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Sheet } from "@/src/components/ui/Sheet";
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
+import type { WordReading } from "@/src/domain/content/types";
 
 import { useWordStack } from "./useWordStack";
 import { WordStackView } from "./WordStackView";

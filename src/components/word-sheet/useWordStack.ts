@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import type { WordReading } from "@/src/services/dictionary/wordSummaries";
+import type { WordReading } from "@/src/domain/content/types";
 
 export type WordStack = {
   initialWords: WordReading[];

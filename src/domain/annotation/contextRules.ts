@@ -1,5 +1,5 @@
 /** Gives a word a reading when the text on each side that the rule names matches its pattern. */
-export type ContextRule = {
+type ContextRule = {
   jyutping: string;
   /** Regular expression for the end of the preceding text, in traditional characters. */
   after?: string;

@@ -12,6 +12,10 @@ export type TextUnit = {
 /** Longer headwords are sayings and names, which read correctly as their parts. */
 const MAX_WORD_UNIT_COUNT = 8;
 
+/** Excludes final punctuation, which belongs to the sentence. */
+export const WEB_ADDRESS = String.raw`\b(?:[A-Za-z]+://|[Ww]{3}\.)[!-~]*[\w/=]`;
+/** Includes the full stop, which does not end a sentence. */
+const PERSONAL_TITLE = String.raw`(?:Dr|Mrs?|Ms)\.`;
 const HANZI = String.raw`(\p{Script=Han})\p{M}*`;
 const LETTER = String.raw`(?:(?!\p{Script=Han})[\p{L}\p{N}]\p{M}*)`;
 /** Includes inner punctuation, as in 3:30, don't and example.com. */
@@ -19,7 +23,16 @@ const ALPHANUMERIC_WORD = String.raw`(${LETTER}(?:['’.:/@_-]*${LETTER})*)`;
 const OPENING_MARKS = String.raw`\p{Ps}\p{Pi}\p{Sc}`;
 /** One run of punctuation and symbols, which keeps each emoji sequence whole. */
 const SYMBOLS = String.raw`[^\p{Script=Han}\p{L}\p{N}\s${OPENING_MARKS}]+`;
-const UNIT = new RegExp(`${HANZI}|${ALPHANUMERIC_WORD}|\\s+|[${OPENING_MARKS}]+|${SYMBOLS}`, "gu");
+const UNIT_PATTERNS = [
+  HANZI,
+  WEB_ADDRESS,
+  PERSONAL_TITLE,
+  ALPHANUMERIC_WORD,
+  String.raw`\s+`,
+  `[${OPENING_MARKS}]+`,
+  SYMBOLS,
+];
+const UNIT = new RegExp(UNIT_PATTERNS.join("|"), "gu");
 
 /** The texts of the result concatenate to `text`. */
 export function splitTextUnits(text: string, foldedCharacters: Map<string, string>): TextUnit[] {

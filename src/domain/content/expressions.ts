@@ -1,6 +1,6 @@
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
-import type { Expression, Segment, Token } from "./types";
+import type { Expression, Segment, Token, WordReading } from "./types";
 
 /** A line of the reader: a lesson's segment, or a sentence of the learner's own text. */
 export type ReaderLine = Pick<Segment, "hanzi" | "jyutping" | "tokens"> &
@@ -23,20 +23,17 @@ export function isPracticable({ hanzi, jyutping }: ReaderLine): boolean {
 }
 
 /** Returns the dictionary spelling and the reading of each token that is a word. */
-export function listTokenWords(tokens: Token[]): Pick<Expression, "hanzi" | "jyutping">[] {
+export function listTokenWords(tokens: Token[]): WordReading[] {
   return tokens.flatMap(({ headword, jyutping }) =>
     headword ? { hanzi: headword, jyutping } : [],
   );
 }
 
-export function createWordToken({
-  hanzi,
-  jyutping,
-}: Pick<Expression, "hanzi" | "jyutping">): Token {
+export function createWordToken({ hanzi, jyutping }: WordReading): Token {
   return { text: hanzi, jyutping, headword: hanzi };
 }
 
 /** The id of a new lexicon row, and of a saved word that only the dictionary lists. */
-export function createWordId({ hanzi, jyutping }: Pick<Expression, "hanzi" | "jyutping">): string {
+export function createWordId({ hanzi, jyutping }: WordReading): string {
   return [hanzi, jyutping.replaceAll(" ", "")].filter(Boolean).join("-");
 }

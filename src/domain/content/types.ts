@@ -73,6 +73,8 @@ export type Word = Expression & {
   note: string | null;
 };
 
+export type WordReading = Pick<Word, "hanzi" | "jyutping">;
+
 export type ItemSummary = {
   id: string;
   category: Category;

@@ -1,15 +1,15 @@
 import dropRightWhile from "lodash/dropRightWhile";
 import dropWhile from "lodash/dropWhile";
 
-import { type AnnotatedSentence, splitSentences } from "@/src/domain/annotation/splitSentences";
+import type { AnnotatedSentence } from "@/src/domain/annotation/splitSentences";
+import { WEB_ADDRESS } from "@/src/domain/annotation/textUnits";
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { Token } from "@/src/domain/content/types";
 
 /** In code points. */
 export const MAX_FREE_TEXT_LENGTH = 1000;
 
-const URL_PATTERN = /https?:\/\/[!-~]+/giu;
-const WHOLE_URL_PATTERN = new RegExp(`^${URL_PATTERN.source}$`, "i");
+const URL_PATTERN = new RegExp(WEB_ADDRESS, "g");
 /** Includes the code points that join or modify emoji. A keycap keeps its digit. */
 const EMOJI_PATTERN =
   /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\u200D\u20E3\uFE0F\u{E0020}-\u{E007F}]+/gu;
@@ -23,32 +23,13 @@ function removeUnspokenText(text: string): string {
   return text.replace(URL_PATTERN, " ").replace(EMOJI_PATTERN, " ").replace(/\s+/g, " ").trim();
 }
 
-function mergeUrlTokens(tokens: Token[]): Token[] {
-  const mergedTokens: Token[] = [];
-  for (const token of tokens) {
-    const previousText = mergedTokens.at(-1)?.text;
-    if (previousText && WHOLE_URL_PATTERN.test(previousText + token.text)) {
-      mergedTokens.splice(-1, 1, { text: previousText + token.text, jyutping: "", headword: null });
-    } else {
-      mergedTokens.push(token);
-    }
-  }
-  return mergedTokens;
-}
-
-function createReaderLine({ hanzi, jyutping, tokens }: AnnotatedSentence): ReaderLine {
+export function createReaderLine({ hanzi, jyutping, tokens }: AnnotatedSentence): ReaderLine {
   return {
     hanzi,
     jyutping,
     tokens: dropRightWhile(dropWhile(tokens, isWhitespace), isWhitespace),
     speechText: removeUnspokenText(hanzi),
   };
-}
-
-/** Splits `sentences` again, so that the question mark in a URL does not end a line. */
-export function createReaderLines(sentences: Pick<AnnotatedSentence, "tokens">[]): ReaderLine[] {
-  const tokens = mergeUrlTokens(sentences.flatMap((sentence) => sentence.tokens));
-  return splitSentences(tokens).map(createReaderLine);
 }
 
 /** Adds `pastedText` to the end of `text`, on a new line unless `text` is blank. */

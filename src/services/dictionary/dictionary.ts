@@ -1,5 +1,9 @@
 import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
-import { createDictionaryRepository } from "@/src/data/dictionary/dictionaryRepository";
+import {
+  createDictionaryRepository,
+  type DictionaryRepository,
+} from "@/src/data/dictionary/dictionaryRepository";
+import { EMPTY_DICTIONARY_REPOSITORY } from "@/src/data/dictionary/emptyDictionaryRepository";
 import { createLexiconRepository } from "@/src/data/dictionary/lexiconRepository";
 import { type AnnotatedSentence, splitSentences } from "@/src/domain/annotation/splitSentences";
 import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
@@ -23,25 +27,25 @@ export type Dictionary = {
   annotateText(text: string): Promise<AnnotatedSentence[]>;
 };
 
+type Content = ContentRepositories & { database: SqlReader };
+
 type DictionaryDependencies = {
-  content: ContentRepositories & { database: SqlReader };
+  content: Content;
   /** Opens dictionary.db. Called on first use, and again only after it has rejected. */
   openDatabase: () => Promise<SqlReader>;
 };
 
-export function createDictionary({ content, openDatabase }: DictionaryDependencies): Dictionary {
+function combineWordSources(
+  content: Content,
+  openRepository: () => Promise<DictionaryRepository>,
+): Dictionary {
   const lexicon = {
     ...createLexiconRepository(content.database),
     findWords: content.words.findWords,
   };
-  let databasePromise: Promise<SqlReader> | null = null;
 
   async function openSources(): Promise<WordSources> {
-    databasePromise ??= openDatabase().catch((error: unknown) => {
-      databasePromise = null;
-      throw error;
-    });
-    return { lexicon, dictionary: createDictionaryRepository(await databasePromise) };
+    return { lexicon, dictionary: await openRepository() };
   }
 
   return {
@@ -52,4 +56,21 @@ export function createDictionary({ content, openDatabase }: DictionaryDependenci
     lookUpWord: async (headword, jyutping) => lookUpWord(await openSources(), headword, jyutping),
     annotateText: async (text) => splitSentences(await tokenizeText(await openSources(), text)),
   };
+}
+
+export function createDictionary({ content, openDatabase }: DictionaryDependencies): Dictionary {
+  let databasePromise: Promise<SqlReader> | null = null;
+
+  return combineWordSources(content, async () => {
+    databasePromise ??= openDatabase().catch((error: unknown) => {
+      databasePromise = null;
+      throw error;
+    });
+    return createDictionaryRepository(await databasePromise);
+  });
+}
+
+/** Knows only the lexicon's words, for use while dictionary.db is unavailable. */
+export function createLexiconFallback(content: Content): Dictionary {
+  return combineWordSources(content, async () => EMPTY_DICTIONARY_REPOSITORY);
 }

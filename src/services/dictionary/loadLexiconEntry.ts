@@ -1,7 +1,7 @@
 import type { WordRepository } from "@/src/data/content/wordRepository";
-import type { Segment, Word } from "@/src/domain/content/types";
+import type { Segment, Word, WordReading } from "@/src/domain/content/types";
 
-import { findLexiconWord, type WordReading } from "./wordSummaries";
+import { findLexiconWord } from "./wordSummaries";
 
 const EXAMPLE_LIMIT = 5;
 

@@ -1,16 +1,11 @@
-import type { Token } from "@/src/domain/content/types";
+import type { Token, WordReading } from "@/src/domain/content/types";
 import type { WordDetails } from "@/src/domain/dictionary/types";
 import { alignReading, type RubyCell } from "@/src/domain/jyutping/alignReading";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import { splitHeadword } from "./tokenizeText";
 import type { WordSources } from "./WordSources";
-import {
-  findLexiconWord,
-  loadDefinitions,
-  summarizeReadings,
-  type WordReading,
-} from "./wordSummaries";
+import { findLexiconWord, loadDefinitions, summarizeReadings } from "./wordSummaries";
 
 function listCharacters(cells: RubyCell[]): WordReading[] {
   if (cells.length === 1) return [];

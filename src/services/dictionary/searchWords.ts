@@ -1,6 +1,7 @@
 import uniqBy from "lodash/uniqBy";
 
 import type { LexiconRow } from "@/src/data/dictionary/lexiconRepository";
+import { listTokenWords } from "@/src/domain/content/expressions";
 import type { IndexedWord, WordSummary } from "@/src/domain/dictionary/types";
 import { SEARCH_RESULT_LIMIT, type SearchQuery } from "@/src/domain/search/searchQuery";
 
@@ -55,10 +56,7 @@ async function summarizeDictionaryRows(
 }
 
 async function listWordsInText(sources: WordSources, text: string): Promise<WordSummary[]> {
-  const tokens = await tokenizeText(sources, text);
-  const readings = tokens.flatMap(({ headword, jyutping }) =>
-    headword ? { hanzi: headword, jyutping } : [],
-  );
+  const readings = listTokenWords(await tokenizeText(sources, text));
   const headwords = readings.map((reading) => reading.hanzi);
   return summarizeReadings(await loadDefinitions(sources, headwords), readings);
 }

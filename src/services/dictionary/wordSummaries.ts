@@ -1,15 +1,13 @@
 import uniqBy from "lodash/uniqBy";
 
 import type { DictionaryEntry } from "@/src/data/dictionary/dictionaryRepository";
-import type { Word } from "@/src/domain/content/types";
+import type { Word, WordReading } from "@/src/domain/content/types";
 import type { WordSummary } from "@/src/domain/dictionary/types";
 
 import type { WordSources } from "./WordSources";
 
-export type WordReading = Pick<Word, "hanzi" | "jyutping">;
-
 /** What both databases hold for a set of spellings. */
-export type Definitions = { lexiconWords: Word[]; entries: Map<string, DictionaryEntry> };
+type Definitions = { lexiconWords: Word[]; entries: Map<string, DictionaryEntry> };
 
 const SUMMARY_SENSE_COUNT = 3;
 

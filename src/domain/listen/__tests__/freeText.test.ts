@@ -1,7 +1,8 @@
 import fc from "fast-check";
 
+import { splitSentences } from "@/src/domain/annotation/splitSentences";
 import { splitTextUnits } from "@/src/domain/annotation/textUnits";
-import { appendPastedText, createReaderLines } from "@/src/domain/listen/freeText";
+import { appendPastedText, createReaderLine } from "@/src/domain/listen/freeText";
 
 function createLines(text: string) {
   const tokens = splitTextUnits(text, new Map()).map((unit) => ({
@@ -9,7 +10,7 @@ function createLines(text: string) {
     jyutping: "",
     headword: null,
   }));
-  return createReaderLines([{ tokens }]);
+  return splitSentences(tokens).map(createReaderLine);
 }
 
 test.each([
@@ -18,6 +19,7 @@ test.each([
   ["a flag", "香港🇭🇰", "香港"],
   ["a variation selector", "❤️", ""],
   ["the keycap around a digit", "1️⃣蛋撻", "1 蛋撻"],
+  ["a URL without a scheme", "睇www.example.com/a?b=1啦", "睇 啦"],
   ["a URL between hanzi", "睇https://example.com/a?b=1啦", "睇 啦"],
 ])("speechText omits %s", (_description, text, expectedSpeechText) => {
   expect(createLines(text)).toMatchObject([{ hanzi: text, speechText: expectedSpeechText }]);

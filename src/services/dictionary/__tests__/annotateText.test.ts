@@ -115,6 +115,8 @@ test.each([
   ["早晨！食咗飯未？", ["早晨！", "食咗飯未？"]],
   ["佢話：「好。」「唔該！」😀 再見", ["佢話：「好。」", "「唔該！」😀", "再見"]],
   ["\n蛋撻 $8.5\r\n\r\n😀奶茶\n", ["蛋撻 $8.5", "😀奶茶"]],
+  ["睇 https://a.hk/?b=1. 正！", ["睇 https://a.hk/?b=1.", "正！"]],
+  ["我搵Dr. Chan睇病", ["我搵Dr. Chan睇病"]],
   ["See you. 拜拜", ["See you.", "拜拜"]],
   [" \n ", []],
 ])("splits %j into sentences", async (text, expectedSentences) => {

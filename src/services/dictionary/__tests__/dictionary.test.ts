@@ -1,7 +1,7 @@
 import { CONTENT_DATABASE_PATH, DICTIONARY_DATABASE_PATH } from "@/scripts/shared/paths";
 import { openDatabaseFile } from "@/scripts/shared/sqlJsDatabase";
 import { createContentRepositories } from "@/src/data/content/createContentRepositories";
-import { createDictionary } from "@/src/services/dictionary/dictionary";
+import { createDictionary, createLexiconFallback } from "@/src/services/dictionary/dictionary";
 
 async function createFixture() {
   const database = await openDatabaseFile(CONTENT_DATABASE_PATH);
@@ -10,6 +10,7 @@ async function createFixture() {
   const content = { ...createContentRepositories(database), database };
   return {
     dictionary: createDictionary({ content, openDatabase }),
+    content,
     database,
     dictionaryDatabase,
     openDatabase,
@@ -56,4 +57,12 @@ test("annotates 1,000 characters with two dictionary queries", async () => {
   await dictionary.annotateText("我哋聽日一齊去飲茶。".repeat(100));
 
   expect(queryRows).toHaveBeenCalledTimes(2);
+});
+
+test("the lexicon fallback reads simplified text", async () => {
+  const { content } = await createFixture();
+
+  expect(await createLexiconFallback(content).annotateText("银行")).toMatchObject([
+    { jyutping: "ngan4 hong4" },
+  ]);
 });
