@@ -6,6 +6,7 @@ import { changeSettings } from "@/src/state/settingsSlice";
 import type { MergeResult } from "@/src/storage/backupRepository";
 
 import { useAppDispatch } from "./useAppStore";
+import { useDoubleTapFilter } from "./useDoubleTapFilter";
 import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
 
@@ -43,6 +44,8 @@ export function useBackup(): BackupControls {
     },
   });
 
+  const restoreBackup = useDoubleTapFilter<Backup>(restoration.mutate);
+
   async function runTransfer(
     status: "sharing" | "picking",
     transfer: () => Promise<BackupState>,
@@ -70,7 +73,7 @@ export function useBackup(): BackupControls {
     isRestoring: restoration.isPending,
     shareBackup: () => runTransfer("sharing", shareBackup),
     pickBackup: () => runTransfer("picking", pickBackup),
-    restoreBackup: restoration.mutate,
+    restoreBackup,
     resetState: () => setState(IDLE_STATE),
   };
 }

@@ -1,8 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
 import { createPickedFile } from "@/test/fakes/fakeFileTransfer";
-import { advanceTime, launchApp, openDrawerScreen, pressControl } from "@/test/support/appDriver";
+import {
+  launchApp,
+  openDrawerScreen,
+  pressControl,
+  pressControlTwice,
+} from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
 import { setWritesFailing, type TestPlatform } from "@/test/support/createTestPlatform";
 import { insertFavorite, insertNote } from "@/test/support/insertRecords";
@@ -137,13 +142,16 @@ test("a backup that cannot be written is reported", async () => {
 
 test("a double tap opens one share sheet", async () => {
   const { fileTransfer } = await openBackupScreen();
-  const button = screen.getByLabelText("Save a backup");
 
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await advanceTime();
+  await pressControlTwice("Save a backup");
 
   expect(fileTransfer.sharedFiles).toHaveLength(1);
+});
+
+test("a double tap on Restore reports the restored records", async () => {
+  await chooseFile(await openBackupScreen());
+
+  await pressControlTwice("Restore");
+
+  expect(screen.getByText("Backup restored")).toBeVisible();
 });

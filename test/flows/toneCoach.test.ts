@@ -10,7 +10,13 @@ import {
   synthesizeUtterance,
   synthesizeVoice,
 } from "@/test/audio/synthesize";
-import { advanceTime, changeAppState, launchApp, pressControl } from "@/test/support/appDriver";
+import {
+  advanceTime,
+  changeAppState,
+  launchApp,
+  pressControl,
+  pressControlTwice,
+} from "@/test/support/appDriver";
 import {
   listCoachAttempts,
   loadVoiceProfile,
@@ -202,4 +208,14 @@ test("the summary counts each matched word once, and offers more words", async (
 
   await pressControl("More words");
   expect(screen.getByLabelText("Word 1 of 6")).toBeOnTheScreen();
+});
+
+test("a double tap on a drill opens it once", async () => {
+  await launchApp(seedVoiceProfile);
+  await openToneCoach();
+
+  await pressControlTwice(/^Tone 2, /);
+  await pressControl("Back");
+
+  expect(screen.getByText("Practise one tone")).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { describeToneContrast } from "@/src/domain/tone-practice/describeToneContrast";
-import { advanceTime, launchApp, pressControl, sendEvent } from "@/test/support/appDriver";
+import {
+  launchApp,
+  pressControl,
+  pressControlTwice,
+  pressInOneBatch,
+  sendEvent,
+} from "@/test/support/appDriver";
 import { countRows } from "@/test/support/insertRecords";
 import {
   advanceToLastQuestion,
@@ -11,12 +17,6 @@ import {
   openExercise,
   pressChoice,
 } from "@/test/support/toneSessionDriver";
-
-/** Presses `elements` without a render between the presses. */
-async function pressInOneBatch(elements: Parameters<typeof fireEvent.press>[0][]) {
-  await act(async () => elements.forEach((element) => fireEvent.press(element)));
-  await advanceTime();
-}
 
 describe("a question", () => {
   test("plays once by itself, and again on request", async () => {
@@ -149,7 +149,7 @@ describe("a double tap", () => {
   test("on Next advances by one question", async () => {
     await answerQuestion(await openExercise("Tone Practice"));
 
-    await pressInOneBatch([screen.getByLabelText("Next"), screen.getByLabelText("Next")]);
+    await pressControlTwice("Next");
 
     expect(screen.getByText("Question 2 of 10")).toBeOnTheScreen();
   });

@@ -67,6 +67,17 @@ export function pressControl(label: Label) {
   return sendEvent(screen.getByLabelText(label), "press");
 }
 
+/** Presses each of `elements` before React renders again. */
+export async function pressInOneBatch(elements: Parameters<typeof fireEvent.press>[0][]) {
+  await act(async () => elements.forEach((element) => fireEvent.press(element)));
+  await advanceTime();
+}
+
+export function pressControlTwice(label: Label) {
+  const control = screen.getByLabelText(label);
+  return pressInOneBatch([control, control]);
+}
+
 export function typeText(label: Label, text: string) {
   return sendEvent(screen.getByLabelText(label), "changeText", text);
 }

@@ -12,6 +12,7 @@ import { Text } from "@/src/components/ui/Text";
 import { formatCount, formatNumber } from "@/src/domain/formatCount";
 import { describeReviewStatus } from "@/src/domain/review/formatReview";
 import type { ReviewStatus } from "@/src/domain/review/types";
+import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
 import { useLayout } from "@/src/hooks/useLayout";
 import { useAddWords, useReviewStatus, useSuggestedWords } from "@/src/hooks/useReview";
 
@@ -61,6 +62,7 @@ function ReviewOverview(): ReactNode {
   const statusQuery = useReviewStatus();
   const suggestionQuery = useSuggestedWords(useIsFocused());
   const addWords = useAddWords((wordIds) => navigation.navigate("ReviewSession", { wordIds }));
+  const learnWords = useDoubleTapFilter(addWords);
   const status = statusQuery.data;
   const suggestedWords = suggestionQuery.data;
   if (!status) return <PlayerQueryFallback query={statusQuery} />;
@@ -77,7 +79,7 @@ function ReviewOverview(): ReactNode {
           <Button
             variant={status.dueCount > 0 ? "playerSecondary" : "playerPrimary"}
             label={`Learn ${formatCount(suggestedWords.length, "new word")}`}
-            onPress={() => addWords(suggestedWords)}
+            onPress={() => learnWords(suggestedWords)}
           />
         )}
         {status.savedCount > 0 && (

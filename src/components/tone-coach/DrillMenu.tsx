@@ -8,6 +8,7 @@ import { TouchableCard } from "@/src/components/ui/Card";
 import { Grid } from "@/src/components/ui/Grid";
 import { Text } from "@/src/components/ui/Text";
 import { type Tone, TONE_NAMES, TONES } from "@/src/domain/jyutping/tones";
+import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
 import { useLayout } from "@/src/hooks/useLayout";
 
 import { RepeatSetupButton } from "./RepeatSetupButton";
@@ -34,12 +35,11 @@ const MIXED_DRILL: Drill = {
 
 function DrillTile({ tones, title, detail }: Drill): ReactNode {
   const navigation = useNavigation();
+  const openDrill = useDoubleTapFilter(() =>
+    navigation.dispatch(StackActions.push("ToneCoach", { tones })),
+  );
   return (
-    <TouchableCard
-      label={`${title}, ${detail}`}
-      style={styles.tile}
-      onPress={() => navigation.dispatch(StackActions.push("ToneCoach", { tones }))}
-    >
+    <TouchableCard label={`${title}, ${detail}`} style={styles.tile} onPress={() => openDrill()}>
       <View aria-hidden style={styles.contours}>
         {tones.map((tone) => (
           <ToneContour key={tone} tone={tone} width={tones.length === 1 ? 80 : 40} height={48} />

@@ -7,6 +7,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { Segment } from "@/src/domain/content/types";
+import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
 import { useSettings } from "@/src/hooks/useSettings";
 import type { LexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
 
@@ -18,11 +19,11 @@ export function ExampleRows({ entry: { word, examples }, onClose }: Props): Reac
   const navigation = useNavigation();
   const showsJyutping = useSettings().romanizationMode === "always";
 
-  function openLesson({ itemId, index }: Segment): void {
+  const openLesson = useDoubleTapFilter(({ itemId, index }: Segment) => {
     onClose();
     // From a lesson, navigate would replace its params and Back would skip that lesson.
     navigation.dispatch(StackActions.push("ItemDetail", { itemId, segmentIndex: index }));
-  }
+  });
 
   return (
     <WordSection title="In the lessons">
