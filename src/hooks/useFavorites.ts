@@ -5,7 +5,7 @@ import { attachItems, type RecordWithItem } from "@/src/services/favorites/attac
 
 import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
-import { useToast } from "./useToast";
+import { useUndoableDeletion } from "./useUndoableDeletion";
 
 export function useFavoriteItemIds(): ReadonlySet<string> | undefined {
   const { favorites } = useServices().storage;
@@ -40,21 +40,12 @@ export function useFavoriteList(): UseQueryResult<RecordWithItem<Favorite>[]> {
 /** Returns a function that deletes a favourite and offers Undo, which restores its position. */
 export function useDeleteFavorite(): (favorite: Favorite) => void {
   const { favorites } = useServices().storage;
-  const showToast = useToast();
-  const { mutate: restoreFavorite } = useStorageMutation({
-    write: favorites.saveFavorite,
-    scopes: ["favorites"],
-    errorMessage: "Couldn’t restore this favourite.",
+  return useUndoableDeletion<Favorite>({
+    deleteRecord: (favorite) => favorites.deleteFavorite(favorite.itemId).then(() => favorite),
+    restoreRecord: favorites.saveFavorite,
+    scope: "favorites",
+    describeDeletion: () => "Removed from Favourites.",
+    deleteErrorMessage: "Couldn’t remove this favourite.",
+    restoreErrorMessage: "Couldn’t restore this favourite.",
   });
-
-  return useStorageMutation({
-    write: (favorite: Favorite) => favorites.deleteFavorite(favorite.itemId),
-    scopes: ["favorites"],
-    errorMessage: "Couldn’t remove this favourite.",
-    onSuccess: (_result, favorite) =>
-      showToast({
-        message: "Removed from Favourites.",
-        action: { label: "Undo", onPress: () => restoreFavorite(favorite) },
-      }),
-  }).mutate;
 }

@@ -16,6 +16,7 @@ import { loadHistoryPage } from "@/src/services/history/loadHistoryPage";
 import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
 import { useToast } from "./useToast";
+import { useUndoableDeletion } from "./useUndoableDeletion";
 
 function flattenPages({ pages }: InfiniteData<HistoryPage>): HistoryEntry[] {
   return pages.flatMap((page) => page.entries);
@@ -39,25 +40,14 @@ export function useHistoryEntries(): UseInfiniteQueryResult<HistoryEntry[]> {
 export function useDeleteHistoryEntry(): (entry: HistoryEntry) => void {
   const { storage, platform } = useServices();
   const stores = { history: storage.history, files: platform.files };
-  const showToast = useToast();
-  const { mutate: restoreEntry } = useStorageMutation({
-    write: (deletedEntry: DeletedEntry) => restoreHistoryEntry(stores, deletedEntry),
-    scopes: ["history"],
-    errorMessage: "Couldn’t restore this entry.",
+  return useUndoableDeletion<HistoryEntry, DeletedEntry>({
+    deleteRecord: (entry) => deleteHistoryEntry(stores, entry),
+    restoreRecord: (deletedEntry) => restoreHistoryEntry(stores, deletedEntry),
+    scope: "history",
+    describeDeletion: () => "Deleted from History.",
+    deleteErrorMessage: "Couldn’t delete this entry.",
+    restoreErrorMessage: "Couldn’t restore this entry.",
   });
-
-  return useStorageMutation({
-    write: (entry: HistoryEntry) => deleteHistoryEntry(stores, entry),
-    scopes: ["history"],
-    errorMessage: "Couldn’t delete this entry.",
-    onSuccess(deletedEntry) {
-      if (!deletedEntry) return;
-      showToast({
-        message: "Deleted from History.",
-        action: { label: "Undo", onPress: () => restoreEntry(deletedEntry) },
-      });
-    },
-  }).mutate;
 }
 
 export function useClearHistory(): () => void {

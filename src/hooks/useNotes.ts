@@ -8,7 +8,7 @@ import { type NoteDraft, removeNoteDraft } from "@/src/state/noteDraftsSlice";
 import { useAppSelector, useAppStore } from "./useAppStore";
 import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
-import { useToast } from "./useToast";
+import { useUndoableDeletion } from "./useUndoableDeletion";
 
 function useSaveNote(): (note: Note) => void {
   const { notes } = useServices().storage;
@@ -27,18 +27,14 @@ function useSaveNote(): (note: Note) => void {
 /** Returns a function that deletes a note and offers Undo. */
 export function useDeleteNote(): (note: Note) => void {
   const { notes } = useServices().storage;
-  const showToast = useToast();
-  const saveNote = useSaveNote();
-  return useStorageMutation({
-    write: (note: Note) => notes.deleteNote(note.id),
-    scopes: ["notes"],
-    errorMessage: "Couldn’t delete your note.",
-    onSuccess: (_result, note) =>
-      showToast({
-        message: "Note deleted.",
-        action: { label: "Undo", onPress: () => saveNote(note) },
-      }),
-  }).mutate;
+  return useUndoableDeletion<Note>({
+    deleteRecord: (note) => notes.deleteNote(note.id).then(() => note),
+    restoreRecord: notes.saveNote,
+    scope: "notes",
+    describeDeletion: () => "Note deleted.",
+    deleteErrorMessage: "Couldn’t delete your note.",
+    restoreErrorMessage: "Couldn’t save your note.",
+  });
 }
 
 type ItemNotes = {

@@ -10,10 +10,11 @@ import type { ReviewCard, ReviewStatus, SavedWord, WordSnapshot } from "@/src/do
 
 import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
-import { useToast } from "./useToast";
 import { useToday } from "./useToday";
+import { useUndoableDeletion } from "./useUndoableDeletion";
 
 const SAVED_WORD_PAGE_SIZE = 100;
+const WRITE_ERROR_MESSAGE = "Couldn’t update your saved words.";
 
 export function useReviewStatus(): UseQueryResult<ReviewStatus> {
   const { review } = useServices().storage;
@@ -68,7 +69,7 @@ function useReviewWriter<Input>(
   return useStorageMutation({
     write,
     scopes: ["review"],
-    errorMessage: "Couldn’t update your saved words.",
+    errorMessage: WRITE_ERROR_MESSAGE,
     onSuccess: (_result, input) => onSuccess?.(input),
   }).mutate;
 }
@@ -88,14 +89,12 @@ export function useDeleteCards(): (wordIds: string[]) => void {
 /** Returns a function that deletes a card and offers Undo, which restores its schedule. */
 export function useRemoveWord(): (card: ReviewCard) => void {
   const { review } = useServices().storage;
-  const showToast = useToast();
-  const saveCard = useReviewWriter(review.saveCard);
-  return useReviewWriter(
-    (card: ReviewCard) => review.deleteCards([card.wordId]),
-    (card) =>
-      showToast({
-        message: `${card.hanzi} removed from review.`,
-        action: { label: "Undo", onPress: () => saveCard(card) },
-      }),
-  );
+  return useUndoableDeletion<ReviewCard>({
+    deleteRecord: (card) => review.deleteCards([card.wordId]).then(() => card),
+    restoreRecord: review.saveCard,
+    scope: "review",
+    describeDeletion: (card) => `${card.hanzi} removed from review.`,
+    deleteErrorMessage: WRITE_ERROR_MESSAGE,
+    restoreErrorMessage: WRITE_ERROR_MESSAGE,
+  });
 }

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
 import { HISTORY_PAGE_SIZE } from "@/src/services/history/loadHistoryPage";
 import {
+  advanceTime,
   launchApp,
   openDrawerScreen,
   pressControl,
@@ -271,3 +273,23 @@ test("a page that fails to load can be retried", async () => {
 
   expect(screen.getByText("1 May 2026")).toBeOnTheScreen();
 });
+
+async function pressFirstDeleteButtonTwice(intervalMs: number) {
+  await sendEvent(screen.getAllByLabelText(/^Delete /)[0], "press");
+  await advanceTime(intervalMs);
+  await sendEvent(screen.getAllByLabelText(/^Delete /)[0], "press");
+}
+
+test.each([
+  [0, 2],
+  [DOUBLE_TAP_INTERVAL_MS, 1],
+])(
+  "two taps on the top Delete button, %i ms apart, leave %i of 3 entries",
+  async (intervalMs, expectedCount) => {
+    await launchHistory(insertEveryKind);
+
+    await pressFirstDeleteButtonTwice(intervalMs);
+
+    expect(countEntryRows()).toBe(expectedCount);
+  },
+);

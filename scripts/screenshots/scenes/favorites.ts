@@ -19,7 +19,8 @@ export const FAVORITES_SCENES: Scene[] = [
       await pressControl("Cancel");
       await pressControl(/^Delete note on /);
       await waitForText("1 note");
-      await pressControl(/^Delete note on /);
+      await pressControl("Clear all");
+      await pressControl("Clear");
       await waitForText("No notes yet");
       await captureScreen("favorites-no-notes");
     },
