@@ -1,9 +1,14 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { addDays } from "@/src/domain/calendarDate";
 import { MAX_SESSION_WORD_COUNT } from "@/src/domain/review/session";
 import { MATURE_CARD } from "@/test/fixtures/reviewCards";
-import { pressControl, restartApp } from "@/test/support/appDriver";
+import {
+  pressControl,
+  pressControlImmediately,
+  pressControlTwice,
+  restartApp,
+} from "@/test/support/appDriver";
 import { openBuiltContent } from "@/test/support/builtContent";
 import { listSpokenTexts, setWritesFailing } from "@/test/support/createTestPlatform";
 import {
@@ -143,12 +148,29 @@ test("a double tap on a rating counts once", async () => {
   const { platform } = await startSession(1);
   await pressControl("Show answer");
 
-  fireEvent.press(screen.getByLabelText(/^Good, /));
-  await pressControl(/^Good, /);
+  await pressControlTwice(/^Good, /);
 
   expect(await listStoredCards(platform)).toMatchObject([
     { reviewCount: MATURE_CARD.reviewCount + 1 },
   ]);
+});
+
+test("a double tap on Show answer does not rate the word", async () => {
+  await startSession(1);
+
+  await pressControl("Show answer");
+  await pressControlImmediately(/^Good, /);
+
+  expect(screen.getByLabelText(/^Answer: /)).toBeVisible();
+});
+
+test("a double tap on the last rating does not dismiss the summary", async () => {
+  await startSession(1);
+
+  await answerQuestion("Good");
+  await pressControlImmediately("Done");
+
+  expect(screen.getByText("1 word reviewed")).toBeVisible();
 });
 
 test("a failed write keeps the answer on screen, and Retry stores it", async () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { getSpeechText } from "@/src/domain/content/expressions";
 import type { FakeRecognizer } from "@/test/fakes/fakeRecognizer";
-import { changeAppState, pressControl } from "@/test/support/appDriver";
+import { changeAppState, pressControl, pressControlImmediately } from "@/test/support/appDriver";
 import { listSpokenTexts } from "@/test/support/createTestPlatform";
 import { startRolePlay, waitForPartnerTurn } from "@/test/support/rolePlayDriver";
 import { holdRecordButton, listSavedAttempts, RECORD_BUTTON } from "@/test/support/speakingDriver";
@@ -99,4 +99,13 @@ test("going offline continues unscored on later lines until Try again", async ()
   await pressControl("Try again");
 
   expect(screen.getByLabelText(RECORD_BUTTON)).toBeOnTheScreen();
+});
+
+test("a double tap that plays the learner's line does not end the turn", async () => {
+  const { platform, lines } = await startAsFirstSpeaker({ hasCantonese: false });
+
+  await pressControl("Say it, then hear it");
+  await pressControlImmediately("Continue");
+
+  expect(listSpokenTexts(platform)).toEqual([getSpeechText(lines[0])]);
 });

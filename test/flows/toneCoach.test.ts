@@ -15,6 +15,7 @@ import {
   changeAppState,
   launchApp,
   pressControl,
+  pressControlImmediately,
   pressControlTwice,
 } from "@/test/support/appDriver";
 import {
@@ -218,4 +219,13 @@ test("a double tap on a drill opens it once", async () => {
   await pressControl("Back");
 
   expect(screen.getByText("Practise one tone")).toBeOnTheScreen();
+});
+
+test("a double tap on Next word advances by one word", async () => {
+  await openDrill();
+
+  await pressControl("Next word");
+  await pressControlImmediately("Next word");
+
+  expect(screen.getByLabelText(/^Word 2 of /)).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { describeToneContrast } from "@/src/domain/tone-practice/describeToneCon
 import {
   launchApp,
   pressControl,
+  pressControlImmediately,
   pressControlTwice,
   pressInOneBatch,
   sendEvent,
@@ -160,7 +161,7 @@ describe("a double tap", () => {
     await answerQuestion(platform);
 
     await pressControl("See results");
-    await pressControl("Go again");
+    await pressControlImmediately("Go again");
 
     expect(screen.getByText("10 of 10 correct")).toBeOnTheScreen();
   });

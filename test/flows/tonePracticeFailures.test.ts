@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { DOUBLE_TAP_INTERVAL_MS } from "@/src/components/tone-practice/ButtonPair";
-import { advanceTime, changeAppState, pressControl } from "@/test/support/appDriver";
+import { changeAppState, pressControl } from "@/test/support/appDriver";
 import { setWritesFailing } from "@/test/support/createTestPlatform";
 import { countRows } from "@/test/support/insertRecords";
 import {
@@ -40,7 +39,6 @@ test("a question that fails to play has no choices until a retry plays it", asyn
   await answerQuestion(platform);
   platform.speaker.isFailing = true;
   await pressControl("Next");
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   expect(listChoiceTones()).toEqual([]);
 
   platform.speaker.isFailing = false;

@@ -1,8 +1,9 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, type AppStateStatus, BackHandler } from "react-native";
+import { AppState, type AppStateStatus, BackHandler, StyleSheet } from "react-native";
 
 import { App } from "@/app/App";
 import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
 
 import { createTestPlatform, type TestPlatform } from "./createTestPlatform";
 
@@ -63,8 +64,22 @@ export async function sendEvent(element, eventName: string, ...eventData: unknow
   await advanceTime();
 }
 
-export function pressControl(label: Label) {
+function isInert(element): boolean {
+  if (!element) return false;
+  return (
+    StyleSheet.flatten(element.props.style)?.pointerEvents === "none" || isInert(element.parent)
+  );
+}
+
+/** The second tap of a double tap, which a DoubleTapGuard ignores. */
+export function pressControlImmediately(label: Label) {
   return sendEvent(screen.getByLabelText(label), "press");
+}
+
+/** Waits first if a DoubleTapGuard would ignore the press. */
+export async function pressControl(label: Label) {
+  if (isInert(screen.getByLabelText(label))) await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await pressControlImmediately(label);
 }
 
 /** Presses each of `elements` before React renders again. */
@@ -73,9 +88,10 @@ export async function pressInOneBatch(elements: Parameters<typeof fireEvent.pres
   await advanceTime();
 }
 
-export function pressControlTwice(label: Label) {
+export async function pressControlTwice(label: Label) {
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   const control = screen.getByLabelText(label);
-  return pressInOneBatch([control, control]);
+  await pressInOneBatch([control, control]);
 }
 
 export function typeText(label: Label, text: string) {

@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
-import { DOUBLE_TAP_INTERVAL_MS } from "@/src/components/tone-practice/ButtonPair";
 import { getSpeechText } from "@/src/domain/content/expressions";
 import { TONES } from "@/src/domain/jyutping/tones";
 import { NUMBER_WORDS } from "@/src/domain/tone-practice/numberQuestions";
 import { QUESTION_COUNT } from "@/src/domain/tone-practice/session";
 
-import { advanceTime, launchApp, pressControl, sendEvent } from "./appDriver";
+import { launchApp, pressControl, sendEvent } from "./appDriver";
 import { openBuiltContent } from "./builtContent";
 import type { TestPlatform } from "./createTestPlatform";
 
@@ -55,5 +54,4 @@ export async function completeSession(platform: TestPlatform, { mistakeCount = 0
   await advanceToLastQuestion(platform, { mistakeCount });
   await answerQuestion(platform);
   await pressControl("See results");
-  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 }

@@ -4,6 +4,7 @@ import type { ReactNode, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { ScreenHeader, type ScreenHeaderProps } from "@/src/components/ui/ScreenHeader";
 import { useBottomInset } from "@/src/hooks/useBottomInset";
@@ -53,6 +54,15 @@ export function PlayerFooter({ children }: { children?: ReactNode }): ReactNode 
     <View style={[styles.column, styles.footer, { marginBottom: useBottomInset() }]}>
       {children}
     </View>
+  );
+}
+
+/** A PlayerFooter whose buttons replace the one that the learner has just pressed. */
+export function GuardedPlayerFooter({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <DoubleTapGuard>
+      <PlayerFooter>{children}</PlayerFooter>
+    </DoubleTapGuard>
   );
 }
 

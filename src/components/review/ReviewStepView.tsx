@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 
-import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { GuardedPlayerFooter, PlayerBody } from "@/src/components/player/PlayerScreen";
 import { Button } from "@/src/components/ui/Button";
 import { TextButton } from "@/src/components/ui/TextButton";
 import type { Expression } from "@/src/domain/content/types";
@@ -61,7 +61,7 @@ export function ReviewStepView({
           />
         )}
       </PlayerBody>
-      <PlayerFooter>
+      <GuardedPlayerFooter key={isRevealed ? "answer" : "question"}>
         {isIntroduction && (
           <>
             <TextButton
@@ -76,7 +76,7 @@ export function ReviewStepView({
         {!isRevealed && (
           <Button variant="playerPrimary" label="Show answer" onPress={() => setIsRevealed(true)} />
         )}
-      </PlayerFooter>
+      </GuardedPlayerFooter>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { GuardedPlayerFooter, PlayerBody } from "@/src/components/player/PlayerScreen";
 import { ExpressionRow } from "@/src/components/text/ExpressionRow";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
@@ -59,7 +59,7 @@ export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): Re
           )}
         </View>
       </PlayerBody>
-      <PlayerFooter>
+      <GuardedPlayerFooter>
         {description && (
           <Text variant="smallStrong" color="onPlayer" isCentered hasLimitedScale>
             {`${description.title} · ${description.detail}`}
@@ -73,7 +73,7 @@ export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): Re
           />
         )}
         <Button variant="playerPrimary" label="Done" onPress={() => navigation.goBack()} />
-      </PlayerFooter>
+      </GuardedPlayerFooter>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { RATING_LABELS } from "@/src/components/labels";
 import { PlayerMessage } from "@/src/components/player/PlayerMessage";
-import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
+import { GuardedPlayerFooter, PlayerBody } from "@/src/components/player/PlayerScreen";
 import { ScoreHeader } from "@/src/components/recognition/ScoreHeader";
 import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import { Hanzi } from "@/src/components/text/Hanzi";
@@ -98,7 +98,7 @@ export function RolePlaySummary({
           ))}
         </Card>
       </PlayerBody>
-      <PlayerFooter>
+      <GuardedPlayerFooter>
         {weakLineCount > 0 && (
           <Button
             variant="playerPrimary"
@@ -120,7 +120,7 @@ export function RolePlaySummary({
             onPress={() => navigation.goBack()}
           />
         </View>
-      </PlayerFooter>
+      </GuardedPlayerFooter>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ControlRow } from "@/src/components/player/ControlRow";
 import { HALO_WIDTH, useRecordButtonSize } from "@/src/components/player/RecordButton";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
+import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { Segment } from "@/src/domain/content/types";
@@ -26,9 +27,11 @@ type TurnButtonProps = {
 function TurnButton({ icon, label, onPress, onListen }: TurnButtonProps): ReactNode {
   return (
     <ControlRow caption={label} trailingControl={null} onListen={onListen}>
-      <Touchable label={label} style={styles.disc} onPress={onPress}>
-        <IconDisc icon={icon} size={useRecordButtonSize()} background="onPlayer" color="player" />
-      </Touchable>
+      <DoubleTapGuard contentKey={label}>
+        <Touchable label={label} style={styles.disc} onPress={onPress}>
+          <IconDisc icon={icon} size={useRecordButtonSize()} background="onPlayer" color="player" />
+        </Touchable>
+      </DoubleTapGuard>
     </ControlRow>
   );
 }

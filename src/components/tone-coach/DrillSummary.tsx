@@ -2,7 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PlayerBody, PlayerFooter, PlayerScreen } from "@/src/components/player/PlayerScreen";
+import {
+  GuardedPlayerFooter,
+  PlayerBody,
+  PlayerScreen,
+} from "@/src/components/player/PlayerScreen";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
@@ -37,14 +41,14 @@ export function DrillSummary({ words, matchedWords, onRestart }: Props): ReactNo
           <WordChecklist words={words} checkedWords={matchedWords} checkedLabel="matched" />
         </Card>
       </PlayerBody>
-      <PlayerFooter>
+      <GuardedPlayerFooter>
         <Button variant="playerSecondary" label="More words" onPress={onRestart} />
         <Button
           variant="playerPrimary"
           label="Choose a drill"
           onPress={() => navigation.goBack()}
         />
-      </PlayerFooter>
+      </GuardedPlayerFooter>
     </PlayerScreen>
   );
 }

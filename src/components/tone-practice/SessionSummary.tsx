@@ -63,7 +63,6 @@ export function SessionSummary({
       </PlayerBody>
       <PlayerFooter>
         <ButtonPair
-          key={primaryAction.label}
           secondary={{ label: "Done", onPress: () => navigation.goBack() }}
           primary={primaryAction}
         />
