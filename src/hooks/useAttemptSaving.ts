@@ -1,8 +1,8 @@
 import type { SpeakingAttempt } from "@/src/domain/records/types";
 import { saveSpeakingAttempt } from "@/src/services/speaking/recordingRetention";
 
+import { useBatchMutation } from "./useBatchMutation";
 import { useServices } from "./useServices";
-import { useStorageMutation } from "./useStorageMutation";
 
 export type AttemptSaving = {
   unsavedCount: number;
@@ -13,7 +13,7 @@ export type AttemptSaving = {
 
 export function useAttemptSaving(): AttemptSaving {
   const { storage, platform } = useServices();
-  const { isError, variables, mutate } = useStorageMutation({
+  const { failedCount, writeBatch } = useBatchMutation({
     async write(attempts: SpeakingAttempt[]) {
       for (const attempt of attempts) {
         await saveSpeakingAttempt(storage.speakingAttempts, platform.files, attempt);
@@ -22,11 +22,10 @@ export function useAttemptSaving(): AttemptSaving {
     scopes: ["history"],
     errorMessage: "Couldn’t save your attempt.",
   });
-  const unsavedAttempts = isError ? variables : [];
 
   return {
-    unsavedCount: unsavedAttempts.length,
-    saveAttempt: (attempt) => mutate([...unsavedAttempts, attempt]),
-    retrySave: () => mutate(unsavedAttempts),
+    unsavedCount: failedCount,
+    saveAttempt: (attempt) => writeBatch([attempt]),
+    retrySave: () => writeBatch([]),
   };
 }

@@ -10,16 +10,23 @@ import { useServices } from "./useServices";
 import { useStorageMutation } from "./useStorageMutation";
 import { useUndoableDeletion } from "./useUndoableDeletion";
 
-function useSaveNote(): (note: Note) => void {
-  const { notes } = useServices().storage;
+/** The write reads the current draft, because the note can be edited again before Retry. */
+function useSaveNoteDraft(): (noteId: string) => void {
+  const { storage, platform } = useServices();
   const store = useAppStore();
+
   return useStorageMutation({
-    write: notes.saveNote,
+    async write(noteId: string) {
+      const draft = store.getState().noteDrafts[noteId];
+      if (draft)
+        await storage.notes.saveNote({ ...draft, updatedAt: platform.clock().toISOString() });
+      return draft;
+    },
     scopes: ["notes"],
     errorMessage: "Couldn’t save your note.",
-    onSuccess(_result, note) {
-      const isDraftSaved = store.getState().noteDrafts[note.id]?.text === note.text;
-      if (isDraftSaved) store.dispatch(removeNoteDraft(note.id));
+    onSuccess(savedDraft, noteId) {
+      if (store.getState().noteDrafts[noteId] === savedDraft)
+        store.dispatch(removeNoteDraft(noteId));
     },
   }).mutate;
 }
@@ -45,10 +52,10 @@ type ItemNotes = {
 };
 
 export function useItemNotes(itemId: string): ItemNotes {
-  const { storage, platform } = useServices();
+  const { storage } = useServices();
   const store = useAppStore();
   const drafts = useAppSelector((state) => state.noteDrafts);
-  const saveNote = useSaveNote();
+  const saveDraft = useSaveNoteDraft();
   const deleteNote = useDeleteNote();
   const { data: savedNotes = [] } = useQuery({
     queryKey: ["notes", "item", itemId],
@@ -58,7 +65,7 @@ export function useItemNotes(itemId: string): ItemNotes {
   function commitDraft(noteId: string): void {
     const draft = store.getState().noteDrafts[noteId];
     if (!draft) return;
-    if (draft.text.trim()) return saveNote({ ...draft, updatedAt: platform.clock().toISOString() });
+    if (draft.text.trim()) return saveDraft(noteId);
 
     store.dispatch(removeNoteDraft(noteId));
     const savedNote = savedNotes.find((note) => note.id === noteId);

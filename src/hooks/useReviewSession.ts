@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useId, useState } from "react";
+import { useId, useRef, useState } from "react";
 
 import { toCalendarDate } from "@/src/domain/calendarDate";
 import { rateCard } from "@/src/domain/review/scheduler";
@@ -28,7 +28,7 @@ export function useSessionEntries(wordIds: string[] | undefined): UseQueryResult
   });
 }
 
-type SessionChange = { card: ReviewCard; nextSession: ReviewSession };
+type SessionChange = { card: ReviewCard; baseSession: ReviewSession; nextSession: ReviewSession };
 
 type ReviewSessionControls = {
   session: ReviewSession;
@@ -42,27 +42,46 @@ export function useReviewSession(entries: ReviewEntry[]): ReviewSessionControls 
   const { storage, platform } = useServices();
   const [session, setSession] = useState(() => createReviewSession(entries));
 
+  const sessionRef = useRef(session);
+
+  function applySession(nextSession: ReviewSession): void {
+    sessionRef.current = nextSession;
+    setSession(nextSession);
+  }
+
   const { mutate: commitChange } = useStorageMutation({
-    write: ({ card }: SessionChange) => storage.review.saveCard(card),
+    async write({ card, baseSession }: SessionChange) {
+      // Retry stays on screen after the session has moved on.
+      const isCurrent = baseSession === sessionRef.current;
+      if (isCurrent) await storage.review.saveCard(card);
+      return isCurrent;
+    },
     scopes: ["review"],
     errorMessage: "Couldn’t save your answer.",
-    onSuccess: (_result, { nextSession }) => setSession(nextSession),
+    onSuccess(isSaved, { nextSession }) {
+      if (isSaved) applySession(nextSession);
+    },
   });
 
   function rateWord(rating: ReviewRating): void {
     platform.device.playHaptic("tap");
     const card = rateCard(session.remainingSteps[0].card, rating, platform.clock());
-    commitChange({ card, nextSession: recordAnswer(session, rating, card) });
+    commitChange({ card, baseSession: session, nextSession: recordAnswer(session, rating, card) });
   }
 
   function undoStep(): void {
     const { previous } = session;
-    if (previous) commitChange({ card: previous.remainingSteps[0].card, nextSession: previous });
+    if (!previous) return;
+    commitChange({
+      card: previous.remainingSteps[0].card,
+      baseSession: session,
+      nextSession: previous,
+    });
   }
 
   return {
     session,
-    finishIntroduction: () => setSession(advanceSession(session)),
+    finishIntroduction: () => applySession(advanceSession(session)),
     rateWord,
     undoStep,
   };

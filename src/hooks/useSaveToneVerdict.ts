@@ -8,8 +8,8 @@ import type { ToneCoachAttempt } from "@/src/domain/records/types";
 import { changeSettings } from "@/src/state/settingsSlice";
 
 import { useAppStore } from "./useAppStore";
+import { useBatchMutation } from "./useBatchMutation";
 import { useServices } from "./useServices";
-import { useStorageMutation } from "./useStorageMutation";
 
 /**
  * Returns a function that stores a verdict, together with any whose save failed earlier, and the
@@ -20,7 +20,7 @@ export function useSaveToneVerdict(
 ): (word: ToneWord, verdict: ToneVerdict) => void {
   const { storage, platform } = useServices();
   const store = useAppStore();
-  const { isError, variables, mutate } = useStorageMutation({
+  const { writeBatch } = useBatchMutation({
     async write(attempts: ToneCoachAttempt[]) {
       for (const attempt of attempts) await storage.toneCoachAttempts.saveAttempt(attempt);
       await storage.settings.saveSettings({ voiceProfile: store.getState().settings.voiceProfile });
@@ -40,6 +40,6 @@ export function useSaveToneVerdict(
       secondHeardTone: verdict.tones.at(1) ?? null,
       createdAt: platform.clock().toISOString(),
     };
-    mutate(isError ? [...variables, attempt] : [attempt]);
+    writeBatch([attempt]);
   };
 }

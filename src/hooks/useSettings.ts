@@ -1,9 +1,11 @@
+import pick from "lodash/pick";
+
 import type { Settings } from "@/src/domain/settings/settings";
 import { changeSettings } from "@/src/state/settingsSlice";
 
-import { useAppDispatch, useAppSelector } from "./useAppStore";
+import { useAppSelector, useAppStore } from "./useAppStore";
+import { useBatchMutation } from "./useBatchMutation";
 import { useServices } from "./useServices";
-import { useStorageMutation } from "./useStorageMutation";
 
 export function useSettings(): Settings {
   return useAppSelector((state) => state.settings);
@@ -12,15 +14,17 @@ export function useSettings(): Settings {
 /** Returns a function that applies changes at once and then stores them. */
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { storage } = useServices();
-  const dispatch = useAppDispatch();
-  const { mutate: saveSettings } = useStorageMutation({
-    write: storage.settings.saveSettings,
+  const store = useAppStore();
+  const { writeBatch } = useBatchMutation({
+    // Reads the current values, because a setting can change again before Retry.
+    write: (names: string[]) =>
+      storage.settings.saveSettings(pick(store.getState().settings, names)),
     scopes: [],
     errorMessage: "Couldn’t save this setting.",
   });
 
   return (changes) => {
-    dispatch(changeSettings(changes));
-    saveSettings(changes);
+    store.dispatch(changeSettings(changes));
+    writeBatch(Object.keys(changes));
   };
 }

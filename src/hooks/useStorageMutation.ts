@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/r
 import type { QueryScope } from "./queryKeys";
 import { useToast } from "./useToast";
 
-type StorageMutationOptions<Input, Result> = {
+export type StorageMutationOptions<Input, Result> = {
   write(input: Input): Promise<Result>;
   /** The queries to refresh after the write. */
   scopes: QueryScope[];

@@ -51,6 +51,35 @@ test("a note that cannot be saved shows a message and keeps its text", async () 
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("Unsaved");
 });
 
+test("Retry does not overwrite a later edit", async () => {
+  const platform = await startNote("First");
+  await setWritesFailing(platform, true);
+  await pressControl("Save note");
+  await setWritesFailing(platform, false);
+  await pressControl("Edit note");
+  await typeText("Note", "Second");
+  await pressControl("Save note");
+
+  await pressControl("Retry");
+
+  expect(await platform.userDatabase.queryRows("SELECT text FROM note")).toEqual([
+    { text: "Second" },
+  ]);
+});
+
+test("Retry stores a note whose sheet has closed", async () => {
+  const platform = await startNote("First");
+  await setWritesFailing(platform, true);
+  await pressControl("Save note");
+  await setWritesFailing(platform, false);
+
+  await pressControl("Retry");
+
+  expect(await platform.userDatabase.queryRows("SELECT text FROM note")).toEqual([
+    { text: "First" },
+  ]);
+});
+
 test("emptying a note deletes it, and Undo restores it", async () => {
   await startNote("Original");
   await pressControl("Save note");

@@ -186,6 +186,20 @@ test("a failed write keeps the answer on screen, and Retry stores it", async () 
   expect(screen.getByText(/^All caught up/)).toBeVisible();
 });
 
+test("Retry does not overwrite a later answer", async () => {
+  const { platform } = await startSession(1);
+  await setWritesFailing(platform, true);
+  await answerQuestion("Again");
+  await setWritesFailing(platform, false);
+  await pressControl(/^Good, /);
+  const expectedCards = await listStoredCards(platform);
+
+  await pressControl("Retry");
+
+  expect(await listStoredCards(platform)).toEqual(expectedCards);
+  expect(screen.getByText("1 word reviewed")).toBeVisible();
+});
+
 test("a session that fails to load offers Retry", async () => {
   const { platform } = await launchWithCards(1);
   await platform.userDatabase.runScript("ALTER TABLE review_card RENAME TO unavailable");

@@ -166,6 +166,20 @@ test("a setting that cannot be saved shows a message, and Retry stores it", asyn
   expect(screen.getByRole("radio", { name: "Dark" })).toBeChecked();
 });
 
+test("Retry does not overwrite a later choice", async () => {
+  const platform = await launchSettings();
+  await setWritesFailing(platform, true);
+  await pressControl("Dark");
+  await setWritesFailing(platform, false);
+  await pressControl("Light");
+
+  await pressControl("Retry");
+  await restartApp(platform);
+  await openDrawerScreen("Settings");
+
+  expect(screen.getByRole("radio", { name: "Light" })).toBeChecked();
+});
+
 test("an installed voice plays a sample", async () => {
   const { speaker } = await launchSettings();
 

@@ -1,0 +1,19 @@
+import { type StorageMutationOptions, useStorageMutation } from "./useStorageMutation";
+
+type BatchMutation<Input> = {
+  failedCount: number;
+  /** Writes `inputs` together with every earlier input that is not yet stored. */
+  writeBatch(inputs: Input[]): void;
+};
+
+/** `options.write` must be idempotent, because it can receive an input more than once. */
+export function useBatchMutation<Input>(
+  options: StorageMutationOptions<Input[], void>,
+): BatchMutation<Input> {
+  const { isError, isSuccess, variables: lastBatch = [], mutate } = useStorageMutation(options);
+
+  return {
+    failedCount: isError ? lastBatch.length : 0,
+    writeBatch: (inputs) => mutate(isSuccess ? inputs : [...lastBatch, ...inputs]),
+  };
+}
