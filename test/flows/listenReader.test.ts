@@ -2,7 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { LineCard } from "@/src/components/reader/LineCard";
 import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
-import { advanceTime, launchApp, pressControl, sendEvent } from "@/test/support/appDriver";
+import {
+  advanceTime,
+  changeAppState,
+  launchApp,
+  pressControl,
+  sendEvent,
+} from "@/test/support/appDriver";
 import { listSpokenTexts } from "@/test/support/createTestPlatform";
 import {
   DICTIONARY_ERROR_TITLE,
@@ -141,4 +147,20 @@ test("Retry after a dictionary failure adds the missing readings", async () => {
   await pressControl("Retry");
 
   expect(getLine(0)).toHaveTextContent(/^jau\d鈾$/);
+});
+
+test("text that finishes loading in the background is not spoken", async () => {
+  const copyDurationMs = 5000;
+  const platform = await launchApp(({ dictionaryAsset }) => {
+    const { copyTo } = dictionaryAsset;
+    dictionaryAsset.copyTo = (path) =>
+      new Promise((resolve) => setTimeout(resolve, copyDurationMs)).then(() => copyTo(path));
+  });
+  await readTextAloud("早晨");
+
+  await changeAppState("background");
+  await advanceTime(copyDurationMs);
+
+  expect(getLine(0)).toBeOnTheScreen();
+  expect(listSpokenTexts(platform)).toEqual([]);
 });

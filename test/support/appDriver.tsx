@@ -28,6 +28,7 @@ beforeEach(() => {
     now: new Date("2027-01-08T09:00:00"),
     doNotFake: ["nextTick", "queueMicrotask"],
   });
+  AppState.currentState = "active";
   trackListeners(AppState, appStateListeners);
   trackListeners(BackHandler, backListeners);
 });
@@ -122,6 +123,7 @@ export async function openDrawerScreen(name: string) {
 }
 
 export async function changeAppState(state: AppStateStatus) {
+  AppState.currentState = state;
   await act(async () => appStateListeners.forEach((listener) => listener(state)));
   await advanceTime();
 }
