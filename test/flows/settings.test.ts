@@ -228,3 +228,12 @@ test.each([
     expect(screen.getByLabelText(/^Microphone, Allowed/)).toBeOnTheScreen();
   },
 );
+
+test("the microphone row reports that the phone's settings failed to open", async () => {
+  const { device } = await launchSettings();
+  jest.mocked(device.openAppSettings).mockRejectedValue(new Error("No activity found."));
+
+  await pressControl(/^Microphone, /);
+
+  expect(screen.getByText(/^Couldn’t open Settings/)).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { SettingsRow } from "@/src/components/ui/SettingsRow";
+import { useOpenAppSettings } from "@/src/hooks/useOpenAppSettings";
 import { usePermission } from "@/src/hooks/usePermission";
 import { useServices } from "@/src/hooks/useServices";
 
@@ -29,7 +30,8 @@ const STATUSES = {
 } as const;
 
 export function MicrophoneRow(): ReactNode {
-  const { microphone, recognizer, device } = useServices().platform;
+  const { microphone, recognizer } = useServices().platform;
+  const openAppSettings = useOpenAppSettings();
   const { status, requestPermission } = usePermission(microphone);
   // iOS has a separate permission for speech recognition.
   const isRecognitionDenied = usePermission(recognizer).status === "denied";
@@ -39,7 +41,7 @@ export function MicrophoneRow(): ReactNode {
     <SettingsRow
       title="Microphone"
       {...STATUSES[displayStatus ?? "pending"]}
-      onPress={() => (status === "undetermined" ? requestPermission() : device.openAppSettings())}
+      onPress={() => (status === "undetermined" ? requestPermission() : openAppSettings())}
     />
   );
 }
