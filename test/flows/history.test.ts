@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
 import { HISTORY_PAGE_SIZE } from "@/src/services/history/loadHistoryPage";
@@ -293,3 +294,15 @@ test.each([
     expect(countEntryRows()).toBe(expectedCount);
   },
 );
+
+test("each of two consecutive deletions is announced", async () => {
+  await launchHistory(insertEveryKind);
+  const announcementSpy = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
+
+  await pressFirstDeleteButtonTwice(DOUBLE_TAP_INTERVAL_MS);
+
+  expect(announcementSpy.mock.calls).toEqual([
+    ["Deleted from History."],
+    ["Deleted from History."],
+  ]);
+});

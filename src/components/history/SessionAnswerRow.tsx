@@ -25,6 +25,7 @@ export function SessionAnswerRow({ char, correctTone, chosenTone }: SessionAnswe
       accessible
       testID="session-answer"
       aria-label={`${char}, tone ${correctTone}. ${isCorrect ? "Correct" : mistake}`}
+      accessibilityLanguage="zh-HK"
       style={styles.row}
     >
       <View style={styles.icon}>

@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { Button } from "@/src/components/ui/Button";
+import { LOAD_FAILURE_MESSAGE } from "@/src/components/ui/QueryFallback";
 
 import { PlayerMessage } from "./PlayerMessage";
 import { PlayerBody, PlayerFooter } from "./PlayerScreen";
@@ -12,11 +13,7 @@ export function PlayerQueryFallback({ query }: { query: UseQueryResult }): React
   return (
     <>
       <PlayerBody>
-        <PlayerMessage
-          icon="exclamation"
-          title="This didn’t load"
-          message="Nothing has been lost. Try again, or close and reopen the app."
-        />
+        <PlayerMessage icon="exclamation" {...LOAD_FAILURE_MESSAGE} />
       </PlayerBody>
       <PlayerFooter>
         <Button variant="playerPrimary" label="Retry" onPress={() => query.refetch()} />

@@ -17,7 +17,7 @@ export function ToneHintRow({ hint }: { hint: ToneHint }): ReactNode {
   return (
     <View style={[styles.hint, !isCompact && styles.row]}>
       <ToneContour tone={targetTone} width={64} height={46} />
-      <View accessible style={!isCompact && styles.fill}>
+      <View accessible accessibilityLanguage="zh-HK" style={!isCompact && styles.fill}>
         <Text variant="smallStrong">Right sound, different tone</Text>
         <Text variant="small">
           Aim for {hint.targetCharacter}&nbsp;<Jyutping>{hint.targetSyllable}</Jyutping>,{" "}

@@ -58,7 +58,7 @@ export function RolePlaySetup({
       <PlayerBody>
         <NetworkUseNotice {...networkNotice} />
         <VoiceBanner isOnPlayer />
-        <View accessible role="heading" style={styles.title}>
+        <View accessible role="heading" accessibilityLanguage="zh-HK" style={styles.title}>
           {hasSpaceForArt && <ArtDisc category="dialogue" size={140} />}
           <Hanzi size={isCompact ? 20 : 38} color="onPlayer" isCentered>
             {item.title}

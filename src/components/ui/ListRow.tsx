@@ -20,7 +20,11 @@ export function ListRow({ action, isSelected = false, ...touchableProps }: Props
   return (
     <View style={[styles.row, isSelected && { backgroundColor: colors.page }]}>
       {onPress ? (
-        <Touchable style={mainStyle} {...touchableProps} />
+        <Touchable
+          accessibilityState={{ selected: isSelected }}
+          style={mainStyle}
+          {...touchableProps}
+        />
       ) : (
         <View
           accessible

@@ -2,6 +2,7 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useHasElapsed } from "@/src/hooks/useHasElapsed";
 import { useTheme } from "@/src/hooks/useTheme";
 
@@ -10,6 +11,11 @@ import { ScrollPage } from "./ScrollPage";
 
 /** Local reads usually finish within a frame, when a spinner would only flicker. */
 const SPINNER_DELAY_MS = 200;
+
+export const LOAD_FAILURE_MESSAGE = {
+  title: "This didn’t load",
+  message: "Nothing has been lost. Try again, or close and reopen the app.",
+};
 
 type Props = { query: Pick<UseQueryResult, "isError"> & { refetch(): unknown } };
 
@@ -30,13 +36,13 @@ function DelayedSpinner(): ReactNode {
 
 /** The loading or error state of a query that has no data. */
 export function QueryFallback({ query }: Props): ReactNode {
+  useAnnouncement(query.isError ? LOAD_FAILURE_MESSAGE.title : null);
   if (!query.isError) return <DelayedSpinner />;
   return (
     <ScrollPage>
       <EmptyState
         art="miniStory"
-        title="This didn’t load"
-        message="Nothing has been lost. Try again, or close and reopen the app."
+        {...LOAD_FAILURE_MESSAGE}
         action={{ label: "Retry", onPress: () => query.refetch() }}
       />
     </ScrollPage>

@@ -1,8 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useScreenReaderEnabled } from "@/src/hooks/useScreenReaderEnabled";
 import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
 import { type Toast, ToastContext } from "@/src/hooks/useToast";
@@ -23,7 +22,6 @@ type ToastBarProps = { toast: Toast; onHide(): void };
 function ToastBar({ toast: { message, action }, onHide }: ToastBarProps): ReactNode {
   const { scheme, textScale } = useTheme();
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
 
   return (
     <ThemeContext value={createTheme(scheme === "light" ? "dark" : "light", textScale)}>
@@ -54,6 +52,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   useEffect(() => {
     if (!toast) return;
+    // useAnnouncement would skip a toast that repeats the previous message.
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timer);
   }, [toast, durationMs]);
