@@ -10,14 +10,23 @@ const SCENARIO_LABELS: Record<keyof Scenario, string> = {
   permission: "Microphone permission",
   recognizer: "Recogniser (simulated)",
   microphone: "Microphone input",
-  update: "Content update (restarts)",
-  dictionary: "Dictionary (restarts)",
+  update: "Content update",
+  dictionary: "Dictionary",
   screenReader: "Screen reader",
-  startup: "Start-up (restarts)",
+  startup: "Start-up",
   userDatabase: "Learner’s database",
-  questionOrder: "Question order (restarts)",
-  records: "Favourites and History (restarts)",
+  questionOrder: "Question order",
+  records: "Favourites and History",
 };
+
+/** The app reads these once, so changing one reloads its frame. */
+const RESTARTING_OPTIONS: (keyof Scenario)[] = [
+  "update",
+  "dictionary",
+  "startup",
+  "questionOrder",
+  "records",
+];
 
 type SelectFieldProps = {
   label: string;
@@ -64,7 +73,7 @@ export function Workbench(): ReactNode {
   return (
     <div style={styles.page}>
       <iframe
-        key={`${scenario.update}-${scenario.startup}-${scenario.records}-${scenario.questionOrder}`}
+        key={RESTARTING_OPTIONS.map((name) => scenario[name]).join()}
         title="Hoi Hau"
         src="?app"
         allow="microphone; clipboard-read"
@@ -81,7 +90,7 @@ export function Workbench(): ReactNode {
         {(Object.keys(SCENARIO_OPTIONS) as (keyof Scenario)[]).map((name) => (
           <SelectField
             key={name}
-            label={SCENARIO_LABELS[name]}
+            label={`${SCENARIO_LABELS[name]}${RESTARTING_OPTIONS.includes(name) ? " (restarts)" : ""}`}
             options={SCENARIO_OPTIONS[name]}
             value={scenario[name]}
             onChange={(value) => changeScenario(name, value)}
