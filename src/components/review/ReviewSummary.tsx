@@ -7,9 +7,9 @@ import { ExpressionRow } from "@/src/components/text/ExpressionRow";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
+import { RowSection } from "@/src/components/ui/RowSection";
 import { Text } from "@/src/components/ui/Text";
 import { SpeakerIcon } from "@/src/components/voice/SpeakerIcon";
-import { WordSection } from "@/src/components/word-sheet/WordSection";
 import { formatCount } from "@/src/domain/formatCount";
 import { describeReviewStatus } from "@/src/domain/review/formatReview";
 import type { SessionSummary } from "@/src/domain/review/session";
@@ -45,7 +45,7 @@ export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): Re
           </Card>
           {forgottenWords.length > 0 && (
             <Card style={styles.words}>
-              <WordSection title="Worth another look">
+              <RowSection title="Worth another look">
                 {forgottenWords.map((word) => (
                   <ExpressionRow
                     key={word.id}
@@ -54,7 +54,7 @@ export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): Re
                     onPress={() => startSpeech(word)}
                   />
                 ))}
-              </WordSection>
+              </RowSection>
             </Card>
           )}
         </View>

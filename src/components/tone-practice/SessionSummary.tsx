@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { Card } from "@/src/components/ui/Card";
 import { Notice } from "@/src/components/ui/Notice";
-import { WordSection } from "@/src/components/word-sheet/WordSection";
+import { RowSection } from "@/src/components/ui/RowSection";
 import type { ToneAttempt } from "@/src/domain/records/types";
 import type { ToneQuestion } from "@/src/domain/tone-practice/session";
 import { useSpeech } from "@/src/hooks/useSpeech";
@@ -49,7 +49,7 @@ export function SessionSummary({
         )}
         <ScoreCard attempts={attempts} />
         <Card style={styles.answers}>
-          <WordSection title="Your answers">
+          <RowSection title="Your answers">
             {attempts.map((attempt, index) => (
               <AnswerRow
                 key={attempt.id}
@@ -58,7 +58,7 @@ export function SessionSummary({
                 onPlay={startSpeech}
               />
             ))}
-          </WordSection>
+          </RowSection>
         </Card>
       </PlayerBody>
       <PlayerFooter>

@@ -4,14 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { RubyText } from "@/src/components/text/RubyText";
 import { Icon } from "@/src/components/ui/Icon";
+import { RowSection } from "@/src/components/ui/RowSection";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { Segment } from "@/src/domain/content/types";
 import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
 import { useSettings } from "@/src/hooks/useSettings";
 import type { LexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
-
-import { WordSection } from "./WordSection";
 
 type Props = { entry: LexiconEntry; onClose(): void };
 
@@ -26,7 +25,7 @@ export function ExampleRows({ entry: { word, examples }, onClose }: Props): Reac
   });
 
   return (
-    <WordSection title="In the lessons">
+    <RowSection title="In the lessons">
       {examples.map((example) => (
         <Touchable
           key={example.id}
@@ -50,7 +49,7 @@ export function ExampleRows({ entry: { word, examples }, onClose }: Props): Reac
           <Icon name="chevron-right" size={13} color="textMuted" />
         </Touchable>
       ))}
-    </WordSection>
+    </RowSection>
   );
 }
 

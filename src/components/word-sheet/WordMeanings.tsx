@@ -2,11 +2,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RegisterBadge } from "@/src/components/text/RegisterBadge";
+import { RowSection } from "@/src/components/ui/RowSection";
 import { Text } from "@/src/components/ui/Text";
 import type { Word } from "@/src/domain/content/types";
 import type { WordDetails } from "@/src/domain/dictionary/types";
-
-import { WordSection } from "./WordSection";
 
 export function LexiconMeaning({ word }: { word: Word }): ReactNode {
   return (
@@ -48,9 +47,9 @@ export function WrittenSenses({ details }: { details: WordDetails }): ReactNode 
   if (senses.length === 0) return null;
 
   return (
-    <WordSection title={`${details.lexiconWord ? "In" : "Also in"} standard written Chinese`}>
+    <RowSection title={`${details.lexiconWord ? "In" : "Also in"} standard written Chinese`}>
       <Text style={styles.senses}>{senses.join(" · ")}</Text>
-    </WordSection>
+    </RowSection>
   );
 }
 

@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 
 import { ExpressionRow } from "@/src/components/text/ExpressionRow";
 import { Icon } from "@/src/components/ui/Icon";
+import { RowSection } from "@/src/components/ui/RowSection";
 import type { WordReading } from "@/src/domain/content/types";
-
-import { WordSection } from "./WordSection";
 
 type Props = {
   title: string;
@@ -14,7 +13,7 @@ type Props = {
 
 export function WordRows({ title, words, onOpenWord }: Props): ReactNode {
   return (
-    <WordSection title={title}>
+    <RowSection title={title}>
       {words.map(({ hanzi, jyutping, english = "" }, index) => (
         <ExpressionRow
           key={index}
@@ -23,6 +22,6 @@ export function WordRows({ title, words, onOpenWord }: Props): ReactNode {
           onPress={() => onOpenWord({ hanzi, jyutping })}
         />
       ))}
-    </WordSection>
+    </RowSection>
   );
 }

@@ -1,13 +1,13 @@
 import { Children, Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 
-import { Divider } from "@/src/components/ui/Divider";
-import { SectionTitle } from "@/src/components/ui/SectionTitle";
+import { Divider } from "./Divider";
+import { SectionTitle } from "./SectionTitle";
 
 type Props = { title: string; children: ReactNode };
 
 /** Separates `children` with dividers, and renders nothing when there are none. */
-export function WordSection({ title, children }: Props): ReactNode {
+export function RowSection({ title, children }: Props): ReactNode {
   const rows = Children.toArray(children);
   if (rows.length === 0) return null;
 
