@@ -18,8 +18,8 @@ function useSaveNoteDraft(): (noteId: string) => void {
   return useStorageMutation({
     async write(noteId: string) {
       const draft = store.getState().noteDrafts[noteId];
-      if (draft)
-        await storage.notes.saveNote({ ...draft, updatedAt: platform.clock().toISOString() });
+      if (!draft?.text.trim()) return null;
+      await storage.notes.saveNote({ ...draft, updatedAt: platform.clock().toISOString() });
       return draft;
     },
     scopes: ["notes"],
