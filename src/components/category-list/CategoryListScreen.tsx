@@ -1,21 +1,17 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { ItemDetail } from "@/src/components/item-detail/ItemDetail";
-import { type CategoryFilter, FilterChips } from "@/src/components/item-list/FilterChips";
-import { ItemList } from "@/src/components/item-list/ItemList";
+import type { CategoryFilter } from "@/src/components/item-list/FilterChips";
+import { ItemBrowser } from "@/src/components/item-list/ItemBrowser";
 import { CATEGORY_LABELS, STEP_TITLES } from "@/src/components/labels";
 import type { RootScreenProps, RootStackParamList } from "@/src/components/navigation/routes";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
-import { Divider } from "@/src/components/ui/Divider";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Screen } from "@/src/components/ui/Screen";
-import { SearchField } from "@/src/components/ui/SearchField";
 import { SplitView } from "@/src/components/ui/SplitView";
 import { getStepCategories } from "@/src/domain/progress/learningPath";
 import type { ListedItem } from "@/src/hooks/useItems";
 import { useLayout } from "@/src/hooks/useLayout";
-import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 export function CategoryListScreen({
   route: { params },
@@ -26,7 +22,6 @@ export function CategoryListScreen({
   const title =
     "step" in params ? STEP_TITLES[params.step] : CATEGORY_LABELS[params.category].title;
   const [filter, setFilter] = useState<CategoryFilter>({ category: categories[0] });
-  const [query, setQuery] = useState("");
   const [selection, setSelection] = useState<RootStackParamList["ItemDetail"] | null>(null);
 
   function openItem(item: ListedItem): void {
@@ -53,24 +48,16 @@ export function CategoryListScreen({
     <CategoryTheme category={filter.category}>
       <SplitView detail={detail}>
         <Screen title={title} background="surface">
-          <View style={styles.search}>
-            <SearchField label={`Search ${title}`} onSearch={setQuery} />
-          </View>
-          <FilterChips categories={categories} filter={filter} onChange={setFilter} />
-          <Divider />
-          <ItemList
+          <ItemBrowser
+            searchLabel={`Search ${title}`}
+            categories={categories}
             filter={filter}
-            query={query}
             selectedItemId={isWide ? selection?.itemId : undefined}
+            onChangeFilter={setFilter}
             onOpenItem={openItem}
-            onClearFilters={() => setFilter({ category: filter.category })}
           />
         </Screen>
       </SplitView>
     </CategoryTheme>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 10 },
-});

@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Divider } from "@/src/components/ui/Divider";
+import { SearchField } from "@/src/components/ui/SearchField";
+import type { Category } from "@/src/domain/content/types";
+import type { ListedItem } from "@/src/hooks/useItems";
+import { PAGE_MARGIN } from "@/src/theme/metrics";
+
+import { type CategoryFilter, FilterChips } from "./FilterChips";
+import { ItemList } from "./ItemList";
+
+type Props = {
+  searchLabel: string;
+  categories: Category[];
+  filter: CategoryFilter;
+  selectedItemId?: string;
+  onChangeFilter(filter: CategoryFilter): void;
+  onOpenItem(item: ListedItem): void;
+};
+
+export function ItemBrowser({
+  searchLabel,
+  categories,
+  filter,
+  selectedItemId,
+  onChangeFilter,
+  onOpenItem,
+}: Props): ReactNode {
+  const [query, setQuery] = useState("");
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label={searchLabel} onSearch={setQuery} />
+      </View>
+      <FilterChips categories={categories} filter={filter} onChange={onChangeFilter} />
+      <Divider />
+      <ItemList
+        filter={filter}
+        query={query}
+        selectedItemId={selectedItemId}
+        onOpenItem={onOpenItem}
+        onClearFilters={() => onChangeFilter({ category: filter.category })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 10 },
+});
