@@ -11,9 +11,10 @@ import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
 
 import { EnglishPromptBubble, LineBubble } from "./LineBubble";
+import { PartnerTurnControls } from "./PartnerTurnControls";
 import { ScoredTurnControls } from "./ScoredTurnControls";
-import { PartnerTurnControls, UnscoredTurnControls } from "./TurnControls";
 import { UnscoredReasonRow } from "./UnscoredReasonRow";
+import { UnscoredTurnControls } from "./UnscoredTurnControls";
 import type { UnscoredReason } from "./useUnscoredReason";
 
 type Props = {
