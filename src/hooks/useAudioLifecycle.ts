@@ -1,9 +1,8 @@
-import { useCallback, useEffect } from "react";
-
 import { setVoiceAvailability } from "@/src/state/voiceSlice";
 
 import { useAppStateChange } from "./useAppStateChange";
 import { useAppDispatch } from "./useAppStore";
+import { useForegroundEffect } from "./useForegroundEffect";
 import { useServices } from "./useServices";
 
 /** Looks for a Cantonese voice whenever the app becomes active, and stops audio when it leaves. */
@@ -11,14 +10,11 @@ export function useAudioLifecycle(): void {
   const { audio, platform } = useServices();
   const dispatch = useAppDispatch();
 
-  const detectVoice = useCallback(async () => {
+  useForegroundEffect(async () => {
     dispatch(setVoiceAvailability(await platform.speaker.detectVoice()));
-  }, [dispatch, platform]);
-
-  useEffect(() => void detectVoice(), [detectVoice]);
+  });
 
   useAppStateChange((isActive) => {
-    if (isActive) void detectVoice();
-    else audio.cancelCurrentActivity();
+    if (!isActive) audio.cancelCurrentActivity();
   });
 }

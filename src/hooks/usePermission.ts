@@ -1,11 +1,11 @@
-import { useCallback, useEffect, useState } from "react";
+import { useState } from "react";
 
 import type {
   MicrophonePermission,
   PermissionStatus,
 } from "@/src/platform/audio/MicrophonePermission";
 
-import { useAppStateChange } from "./useAppStateChange";
+import { useForegroundEffect } from "./useForegroundEffect";
 
 export type Permission = {
   /** Null until the first check has finished. */
@@ -18,14 +18,9 @@ export type Permission = {
 export function usePermission(permission: MicrophonePermission): Permission {
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  const refreshStatus = useCallback(() => {
-    permission.getPermission().then(setStatus, () => setStatus("undetermined"));
-  }, [permission]);
-
-  useEffect(refreshStatus, [refreshStatus]);
-  useAppStateChange((isActive) => {
-    if (isActive) refreshStatus();
-  });
+  useForegroundEffect(() =>
+    permission.getPermission().then(setStatus, () => setStatus("undetermined")),
+  );
 
   async function requestPermission(): Promise<PermissionStatus> {
     const newStatus = await permission.requestPermission().catch(() => "denied" as const);

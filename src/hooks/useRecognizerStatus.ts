@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState } from "react";
+import { useState } from "react";
 
-import { useAppStateChange } from "./useAppStateChange";
+import { useForegroundEffect } from "./useForegroundEffect";
 import { useServices } from "./useServices";
 
 /** The failures that another attempt would repeat, and that therefore hide the record button. */
@@ -19,16 +19,10 @@ export function useRecognizerStatus(): RecognizerStatus {
   const [hasRecognizer, setHasRecognizer] = useState(false);
   const [blockingFailure, setBlockingFailure] = useState<BlockingFailure | null>(null);
 
-  const refreshStatus = useCallback(() => {
-    void recognizer.isAvailable().then((isAvailable) => {
-      setHasRecognizer(isAvailable);
-      setBlockingFailure(isAvailable ? null : "unavailable");
-    });
-  }, [recognizer]);
-
-  useEffect(refreshStatus, [refreshStatus]);
-  useAppStateChange((isActive) => {
-    if (isActive) refreshStatus();
+  useForegroundEffect(async () => {
+    const isAvailable = await recognizer.isAvailable();
+    setHasRecognizer(isAvailable);
+    setBlockingFailure(isAvailable ? null : "unavailable");
   });
 
   return { hasRecognizer, blockingFailure, setBlockingFailure };
