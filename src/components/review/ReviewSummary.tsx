@@ -2,11 +2,11 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FractionRing } from "@/src/components/player/FractionRing";
 import { GuardedPlayerFooter, PlayerBody } from "@/src/components/player/PlayerScreen";
 import { ExpressionRow } from "@/src/components/text/ExpressionRow";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
-import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { RowSection } from "@/src/components/ui/RowSection";
 import { Text } from "@/src/components/ui/Text";
 import { SpeakerIcon } from "@/src/components/voice/SpeakerIcon";
@@ -33,9 +33,7 @@ export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): Re
       <PlayerBody>
         <View style={styles.cards}>
           <Card style={styles.result}>
-            <ProgressRing percentage={(100 * rememberedCount) / wordCount} size={112}>
-              <Text variant="title" hasLimitedScale>{`${rememberedCount}/${wordCount}`}</Text>
-            </ProgressRing>
+            <FractionRing correctCount={rememberedCount} totalCount={wordCount} />
             <Text role="heading" variant="title" isCentered style={styles.title}>
               {title}
             </Text>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { FractionRing } from "@/src/components/player/FractionRing";
 import {
   GuardedPlayerFooter,
   PlayerBody,
@@ -9,7 +10,6 @@ import {
 } from "@/src/components/player/PlayerScreen";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
-import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
 import type { ToneWord } from "@/src/domain/content/types";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
@@ -28,12 +28,7 @@ export function DrillSummary({ words, matchedWords, onRestart }: Props): ReactNo
       <PlayerBody>
         <Card style={styles.card}>
           <View style={styles.result}>
-            <ProgressRing percentage={(100 * matchedWords.length) / words.length} size={112}>
-              <Text
-                variant="title"
-                hasLimitedScale
-              >{`${matchedWords.length}/${words.length}`}</Text>
-            </ProgressRing>
+            <FractionRing correctCount={matchedWords.length} totalCount={words.length} />
             <Text role="heading" variant="heading" isCentered>
               {result}
             </Text>
