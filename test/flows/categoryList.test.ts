@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
 import {
   advanceTime,
   launchApp,
@@ -69,7 +70,7 @@ test("search waits for a pause in typing", async () => {
 
   await typeText("Search Dialogues", "xylophone");
   expect(screen.queryByText("No matches")).toBeNull();
-  await advanceTime(250);
+  await advanceTime(SEARCH_DEBOUNCE_MS);
 
   expect(screen.getByText("No matches")).toBeOnTheScreen();
 });

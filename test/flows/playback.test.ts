@@ -12,6 +12,7 @@ import {
   sendEvent,
 } from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
+import { listSpokenTexts } from "@/test/support/createTestPlatform";
 
 const WHOLE_ITEM_MS = 60_000;
 
@@ -19,7 +20,7 @@ async function openDialogue() {
   const { segments } = await loadBuiltItem({ category: "dialogue" });
   const platform = await launchApp();
   await openItem("Dialogues");
-  const getSpokenTexts = () => platform.speaker.utterances.map(({ text }) => text);
+  const getSpokenTexts = () => listSpokenTexts(platform);
   return { platform, getSpokenTexts, lineTexts: segments.map(getSpeechText) };
 }
 
