@@ -12,6 +12,7 @@ export const SCENARIO_OPTIONS = {
     "halfHeard",
     "nothingHeard",
     "noRecording",
+    "interrupted",
     "offline",
     "unavailable",
     "failing",

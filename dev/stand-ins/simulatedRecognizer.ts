@@ -16,6 +16,7 @@ const TICKS_PER_CHARACTER = 3;
 const SAMPLE_RATE = 16_000;
 
 const IMMEDIATE_FAILURES: Partial<Record<Scenario["recognizer"], RecognitionFailure>> = {
+  interrupted: "cancelled",
   offline: "offline",
   unavailable: "unavailable",
   failing: "failed",

@@ -90,6 +90,9 @@ export const SPEAKING_SCENES: Scene[] = [
       await releaseAndCapture(driver, "Dashed characters", "speaking-half-heard");
       await holdRecordButton(driver, "noRecording");
       await releaseAndCapture(driver, "no recording to play", "speaking-no-recording");
+      await driver.changeScenario({ userDatabase: "failing" });
+      await holdRecordButton(driver, "exactMatch");
+      await releaseAndCapture(driver, "1 attempt not saved", "speaking-save-failed");
     },
   },
   {
@@ -116,6 +119,7 @@ export const SPEAKING_SCENES: Scene[] = [
       await driver.holdControl(RECORD_BUTTON);
       await driver.waitForText("Release to check");
       await releaseAndCapture(driver, "Keep holding", "speaking-quick-tap");
+      await captureStartFailure(driver, "interrupted", "was interrupted", "speaking-interrupted");
       await captureStartFailure(driver, "failing", "That didn’t record", "speaking-failed");
       await captureStartFailure(driver, "offline", "You’re offline", "speaking-offline");
       await driver.pressControl("Download");
