@@ -8,13 +8,13 @@ import {
   REGISTERS,
 } from "@/src/domain/content/types";
 
-import { textSchema } from "./parseFormats";
+import { englishSchema, textSchema } from "./parseFormats";
 
 const segmentSchema = z
   .object({
     speaker: z.enum(DIALOGUE_ROLES).optional(),
     words: textSchema,
-    english: textSchema.optional(),
+    english: englishSchema.optional(),
     speechText: textSchema.optional(),
   })
   .strict();
@@ -29,14 +29,14 @@ export const itemSchema = z
   .object({
     id: z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)+$/, "must be lower-case kebab-case ASCII"),
     title: textSchema,
-    english: textSchema.optional(),
+    english: englishSchema.optional(),
     level: z.coerce
       .number()
       .catch(0)
       .refine(isLevel, `must be one of ${LEVELS.join(", ")}`),
     topic: textSchema.regex(/^[^A-Z]*$/, "must be lower case").optional(),
-    note: textSchema.optional(),
-    literal: textSchema.optional(),
+    note: englishSchema.optional(),
+    literal: englishSchema.optional(),
     register: z.enum(REGISTERS).optional(),
     keyChar: z
       .string()

@@ -4,6 +4,7 @@ import { REGISTERS } from "@/src/domain/content/types";
 import { splitSyllables } from "@/src/domain/jyutping/syllable";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
+import { convertQuotes } from "./convertQuotes";
 import type { LexiconWord } from "./Course";
 import type { Diagnostic, ReportError } from "./diagnostics";
 import { validateFontCoverage } from "./font";
@@ -42,9 +43,9 @@ function createWord(row: LexiconRow, filePath: string, lineNumber: number): Lexi
     id: row.id,
     hanzi: row.hanzi,
     jyutping: row.jyutping,
-    english: row.english,
+    english: convertQuotes(row.english),
     register: row.register ?? null,
-    note: row.note ?? null,
+    note: row.note ? convertQuotes(row.note) : null,
     speechText: row.speech_text ?? null,
     isDefault: row.selection !== "explicit",
     filePath,

@@ -1,6 +1,7 @@
 import { parseDocument } from "yaml";
 import { z } from "zod";
 
+import { convertQuotes } from "./convertQuotes";
 import { createReporter, type Diagnostic, type ReportError } from "./diagnostics";
 import { validateFontCoverage } from "./font";
 import type { SourceFile } from "./sourceFiles";
@@ -18,6 +19,7 @@ type TsvFormat<Value> = {
 };
 
 export const textSchema = z.string().trim().min(1, "must not be empty");
+export const englishSchema = textSchema.transform(convertQuotes);
 
 function applySchema<Value>(
   input: unknown,

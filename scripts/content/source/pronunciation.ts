@@ -12,7 +12,7 @@ import { TONES } from "@/src/domain/jyutping/tones";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 
 import type { Diagnostic } from "./diagnostics";
-import { parseYamlList, type SourceEntry, textSchema } from "./parseFormats";
+import { englishSchema, parseYamlList, type SourceEntry, textSchema } from "./parseFormats";
 import type { SourceFile } from "./sourceFiles";
 import { validateReading } from "./validateReading";
 
@@ -22,7 +22,7 @@ const expressionSchema = z
   .object({
     hanzi: textSchema,
     jyutping: textSchema,
-    english: textSchema,
+    english: englishSchema,
     speechText: textSchema.nullable().default(null),
   })
   .strict();
@@ -30,7 +30,7 @@ const expressionSchema = z
 const unitSchema = z
   .object({
     symbol: textSchema,
-    hint: textSchema,
+    hint: englishSchema,
     examples: z.array(expressionSchema).min(1).max(MAX_EXAMPLE_COUNT),
   })
   .strict();
