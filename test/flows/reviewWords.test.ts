@@ -50,7 +50,7 @@ test("a new word that the learner already knows is scheduled without being asked
 });
 
 test("no new words are offered once every most-used word is saved", async () => {
-  await launchWithCards(Infinity);
+  await launchWithCards(Number.MAX_SAFE_INTEGER);
 
   await openReview();
 
