@@ -1,4 +1,4 @@
-import { splitTerms } from "@/src/domain/search/searchEntry";
+import { splitTerms } from "@/src/domain/search/searchTerms";
 
 /** The words of one sense. `noteTerms` are those in parentheses, which only qualify it. */
 export type SenseTerms = { terms: string[]; noteTerms: string[] };

@@ -1,4 +1,4 @@
-import { splitTerms } from "@/src/domain/search/searchEntry";
+import { splitTerms } from "@/src/domain/search/searchTerms";
 
 /** Returns the key that a word's traditional, simplified and variant spellings share. */
 export function getSpellingKey(hanzi: string): string {

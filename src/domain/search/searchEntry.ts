@@ -1,9 +1,9 @@
 import capitalize from "lodash/capitalize";
-import deburr from "lodash/deburr";
 
 import type { Expression } from "@/src/domain/content/types";
 import { removeTones, splitSyllables } from "@/src/domain/jyutping/syllable";
-import { foldText } from "@/src/domain/text/foldText";
+
+import { getSenseKey, splitTerms } from "./searchTerms";
 
 /** The normalised forms of one title or segment, which the content build stores for search. */
 type SearchEntry = {
@@ -22,19 +22,7 @@ type SearchEntry = {
 
 export const TITLE_SEGMENT_INDEX = -1;
 
-/** A run of letters and digits, or one symbol. Sentence punctuation only separates terms. */
-const TERM = /[\p{L}\p{N}]+|[\p{S}%_'"&#@*\\]/gu;
 const PARENTHETICAL = /\([^)]*\)/g;
-
-export function splitTerms(text: string): string[] {
-  const foldedText = deburr(foldText(text)).replace(/[‘’ʼ]/g, "'").replace(/[“”]/g, '"');
-  return removeTones(foldedText).match(TERM) ?? [];
-}
-
-/** Joins `terms` without a leading "to" or article, so that "eat" equals "to eat". */
-export function getSenseKey(terms: string[]): string {
-  return terms.join(" ").replace(/^(to|an?|the) /, "");
-}
 
 export function createSearchEntry(text: Omit<Expression, "speechText">): SearchEntry {
   const { hanzi, jyutping, english } = text;

@@ -1,7 +1,7 @@
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
 import { cleanQuery } from "./cleanQuery";
-import { getSenseKey, splitTerms } from "./searchEntry";
+import { getSenseKey, splitTerms } from "./searchTerms";
 
 export const SEARCH_RESULT_LIMIT = 200;
 
