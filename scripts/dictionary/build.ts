@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { DICTIONARY_DATABASE_PATH, PROJECT_DIRECTORY } from "@/scripts/shared/paths";
+import { runCommand } from "@/scripts/shared/runCommand";
 import { writeFileAtomically } from "@/scripts/shared/writeFileAtomically";
 
 const INPUT_DIRECTORIES = [
@@ -60,4 +61,4 @@ async function buildDictionary(): Promise<void> {
   console.log(`dictionary.db: ${entries.length} entries, ${(bytes.length / 1e6).toFixed(1)} MB.`);
 }
 
-void buildDictionary();
+void runCommand(buildDictionary);

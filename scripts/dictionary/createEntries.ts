@@ -1,21 +1,25 @@
 import uniq from "lodash/uniq";
 
 import { type CedictLine, type Headword, listHeadwords } from "./cedictHeadwords";
-import { listReadableCharacters, listReadings } from "./readings";
+import { listReadableCharacters, listReadings, type SourceEntry } from "./readings";
+import { removeObscureReadings } from "./removeObscureReadings";
 import { sortHeadwords } from "./sortHeadwords";
 import { SPOKEN_READINGS } from "./spokenReadings";
 
-/** `readings` starts with the usual one. */
-export type SourceEntry = Headword & { readings: string[] };
-
-function addReadings(headword: Headword): SourceEntry {
-  const spokenReading = SPOKEN_READINGS[headword.hanzi];
-  const readings = listReadings(headword.hanzi);
-  return { ...headword, readings: spokenReading ? uniq([spokenReading, ...readings]) : readings };
+function addSpokenReading(entry: SourceEntry): SourceEntry {
+  const spokenReading = SPOKEN_READINGS[entry.hanzi];
+  return spokenReading ? { ...entry, readings: uniq([spokenReading, ...entry.readings]) } : entry;
 }
 
 function createEmptyHeadword(hanzi: string): Headword {
-  return { hanzi, simplifiedSpellings: [], senses: [], isProperNoun: false, isReference: false };
+  return {
+    hanzi,
+    simplifiedSpellings: [],
+    morphemes: [],
+    senses: [],
+    isProperNoun: false,
+    isReference: false,
+  };
 }
 
 /** Returns CC-CEDICT's headwords, commonest first, then entries that have only a reading. */
@@ -27,5 +31,9 @@ export function createEntries(lines: CedictLine[]): SourceEntry[] {
     ...Object.keys(SPOKEN_READINGS),
     ...listReadableCharacters(),
   ]).filter((hanzi) => !spellings.has(hanzi));
-  return [...headwords, ...missingSpellings.map(createEmptyHeadword)].map(addReadings);
+  const entries = [...headwords, ...missingSpellings.map(createEmptyHeadword)].map((headword) => ({
+    ...headword,
+    readings: listReadings(headword),
+  }));
+  return removeObscureReadings(entries).map(addSpokenReading);
 }

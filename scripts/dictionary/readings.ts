@@ -1,6 +1,12 @@
 import uniq from "lodash/uniq";
 import { getJyutpingCandidates, getJyutpingList } from "to-jyutping";
 
+import type { Headword } from "./cedictHeadwords";
+import { COMPOUND_READINGS } from "./compoundReadings";
+
+/** `readings` starts with the usual one. */
+export type SourceEntry = Headword & { readings: string[] };
+
 /** The end of Unicode's last ideographic plane. */
 const MAX_IDEOGRAPH_CODE_POINT = 0x3ffff;
 /** to-jyutping ranks its candidates, and later ones belong to single rare words. */
@@ -20,21 +26,34 @@ function restoreInitial(character: string, syllable: string): string {
   return standardReading ?? syllable;
 }
 
+/** Keeps a `syllable` other than the character's first, which to-jyutping chose for this word. */
+function applyCompoundReading(
+  { hanzi, morphemes }: Headword,
+  index: number,
+  syllable: string,
+): string {
+  const reading = COMPOUND_READINGS[morphemes[index]];
+  if (!reading || reading.exceptions?.test(hanzi)) return syllable;
+  const [character] = morphemes[index];
+  return syllable === listCandidates(character)[0] ? reading.jyutping : syllable;
+}
+
 export function listReadableCharacters(): string[] {
   return Array.from({ length: MAX_IDEOGRAPH_CODE_POINT + 1 }, (_value, codePoint) =>
     String.fromCodePoint(codePoint),
   ).filter((character) => listCandidates(character).length > 0);
 }
 
-/** Returns to-jyutping's reading of `hanzi`, followed by its alternatives if it is one character. */
-export function listReadings(hanzi: string): string[] {
+/** Returns the reading of `headword`, followed by its alternatives if it is one character. */
+export function listReadings(headword: Headword): string[] {
+  const { hanzi } = headword;
   const pairs = getJyutpingList(hanzi);
   if (pairs.length === 1) {
     const readings = listCandidates(hanzi).map((syllable) => restoreInitial(hanzi, syllable));
     return uniq(readings).slice(0, MAX_READING_COUNT);
   }
-  const syllables = pairs.flatMap(([character, syllable]) =>
-    syllable ? restoreInitial(character, syllable) : [],
+  const syllables = pairs.flatMap(([character, syllable], index) =>
+    syllable ? restoreInitial(character, applyCompoundReading(headword, index, syllable)) : [],
   );
   return [syllables.join(" ")];
 }

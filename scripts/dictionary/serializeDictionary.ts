@@ -1,13 +1,12 @@
 import uniq from "lodash/uniq";
 
-import { loadSqlJsDatabase } from "@/scripts/shared/sqlJsDatabase";
-import { insertTables, type Row, type Tables } from "@/scripts/shared/tables";
+import { serializeTables, type Row, type Tables } from "@/scripts/shared/tables";
 import { createWordIndexTables, WORD_INDEX_SCHEMA } from "@/scripts/shared/wordIndex";
 import { parseGloss, type SenseTerms } from "@/src/domain/dictionary/englishTerms";
 import { foldText } from "@/src/domain/text/foldText";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
-import type { SourceEntry } from "./createEntries";
+import type { SourceEntry } from "./readings";
 
 /** A longer sense names its subject first and then describes it. */
 const MAX_INDEXED_TERMS_PER_SENSE = 7;
@@ -65,14 +64,6 @@ function createTables(entries: SourceEntry[]): Tables {
 }
 
 /** Returns the SQLite file of the dictionary. The same `entries` always give the same bytes. */
-export async function serializeDictionary(entries: SourceEntry[]): Promise<Uint8Array> {
-  const database = await loadSqlJsDatabase();
-  try {
-    database.exec(`BEGIN; ${SCHEMA}`);
-    insertTables(database, createTables(entries));
-    database.exec("COMMIT; VACUUM");
-    return database.export();
-  } finally {
-    database.close();
-  }
+export function serializeDictionary(entries: SourceEntry[]): Promise<Uint8Array> {
+  return serializeTables(SCHEMA, createTables(entries));
 }

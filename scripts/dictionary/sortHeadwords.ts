@@ -20,7 +20,7 @@ function listSubstrings(hanzi: string): string[] {
 }
 
 /** Counts, for each text of up to three characters, its distinct neighbours inside `headwords`. */
-function countNeighbours(headwords: Headword[]): Record<string, number | undefined> {
+function countNeighbors(headwords: Headword[]): Record<string, number | undefined> {
   const substrings = uniq(headwords.flatMap(({ hanzi }) => listSubstrings(hanzi)));
   return countBy(substrings.flatMap((text) => [text.replace(/^./u, ""), text.replace(/.$/u, "")]));
 }
@@ -30,8 +30,8 @@ function countNeighbours(headwords: Headword[]): Record<string, number | undefin
  * word has several senses, is written with common characters and occurs inside other headwords.
  */
 export function sortHeadwords(headwords: Headword[]): Headword[] {
-  const neighbourCounts = countNeighbours(headwords);
-  const getProductivity = (text: string): number => (neighbourCounts[text] ?? 0) + 1;
+  const neighborCounts = countNeighbors(headwords);
+  const getProductivity = (text: string): number => (neighborCounts[text] ?? 0) + 1;
 
   function estimateLogFrequency({ hanzi, senses, isProperNoun, isReference }: Headword): number {
     const characters = Array.from(hanzi);

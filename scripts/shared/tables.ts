@@ -2,6 +2,8 @@ import type { Database } from "sql.js";
 
 import type { SqlValue } from "@/src/platform/database/SqlDatabase";
 
+import { loadSqlJsDatabase } from "./sqlJsDatabase";
+
 /** Values by column name. */
 export type Row = Record<string, SqlValue>;
 
@@ -19,6 +21,16 @@ function insertRows(database: Database, tableName: string, rows: Row[]): void {
   statement.free();
 }
 
-export function insertTables(database: Database, tables: Tables): void {
-  for (const [tableName, rows] of Object.entries(tables)) insertRows(database, tableName, rows);
+/** Returns an SQLite file. The same `schema` and `tables` always give the same bytes. */
+export async function serializeTables(schema: string, tables: Tables): Promise<Uint8Array> {
+  const database = await loadSqlJsDatabase();
+  try {
+    // A file in WAL mode would leave sidecar files that outlive its replacement.
+    database.exec(`PRAGMA journal_mode = DELETE; BEGIN; ${schema}`);
+    for (const [tableName, rows] of Object.entries(tables)) insertRows(database, tableName, rows);
+    database.exec("COMMIT; VACUUM");
+    return database.export();
+  } finally {
+    database.close();
+  }
 }

@@ -1,6 +1,5 @@
 import type { Course } from "@/scripts/content/source/Course";
-import { loadSqlJsDatabase } from "@/scripts/shared/sqlJsDatabase";
-import { insertTables, type Tables } from "@/scripts/shared/tables";
+import { serializeTables, type Tables } from "@/scripts/shared/tables";
 import { CONTENT_SCHEMA_VERSION } from "@/src/data/content/packInfo";
 
 import { createItemTables } from "./itemTables";
@@ -19,16 +18,7 @@ function createTables(course: Course): Tables {
 }
 
 /** Returns the SQLite file of a content pack. The same `course` always gives the same bytes. */
-export async function buildPack(course: Course): Promise<Uint8Array> {
-  const database = await loadSqlJsDatabase();
-  try {
-    // A pack in WAL mode would leave sidecar files that outlive a swap of the database file.
-    database.exec(`PRAGMA journal_mode = DELETE; PRAGMA user_version = ${CONTENT_SCHEMA_VERSION}`);
-    database.exec(`BEGIN; ${CONTENT_SCHEMA}`);
-    insertTables(database, createTables(course));
-    database.exec("COMMIT; VACUUM");
-    return database.export();
-  } finally {
-    database.close();
-  }
+export function buildPack(course: Course): Promise<Uint8Array> {
+  const schema = `PRAGMA user_version = ${CONTENT_SCHEMA_VERSION}; ${CONTENT_SCHEMA}`;
+  return serializeTables(schema, createTables(course));
 }

@@ -22,7 +22,7 @@ function createItemRow(item: CourseItem, order: number): Row {
   };
 }
 
-function toStoredToken({ text, jyutping, headword }: Token): StoredToken {
+function createStoredToken({ text, jyutping, headword }: Token): StoredToken {
   return headword === text ? [text, jyutping] : [text, jyutping, headword];
 }
 
@@ -36,7 +36,7 @@ function createSegmentRow(segment: CourseSegment, exampleRank: number | null): R
     english: segment.english,
     speaker: segment.speaker,
     speech_text: segment.speechText,
-    tokens: JSON.stringify(segment.tokens.map(toStoredToken)),
+    tokens: JSON.stringify(segment.tokens.map(createStoredToken)),
     example_rank: exampleRank,
   };
 }

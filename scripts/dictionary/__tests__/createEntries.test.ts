@@ -14,6 +14,18 @@ const LINES = [
   { traditional: "裏", simplified: "里", pinyin: "li3", english: ["variant of 裡|里[li3]"] },
   { traditional: "裡", simplified: "里", pinyin: "li3", english: ["inside"] },
   { traditional: "醫", simplified: "医", pinyin: "yi1", english: ["doctor"] },
+  ...[
+    ["量子", "liang4 zi3"],
+    ["平價", "ping2 jia4"],
+    ["相機", "xiang4 ji1"],
+    ["好玩", "hao4 wan2"],
+    ["好玩", "hao3 wan2"],
+  ].map(([hanzi, pinyin]) => ({
+    traditional: hanzi,
+    simplified: hanzi,
+    pinyin,
+    english: ["gloss"],
+  })),
 ];
 const entries = createEntries(LINES);
 
@@ -35,6 +47,23 @@ test("creates no entry for a simplified character", () => {
 
 test("keeps the literary reading as an alternative to a spoken one", () => {
   expect(findEntry("鹿")?.readings.slice(0, 2)).toEqual(["luk2", "luk6"]);
+});
+
+test.each([
+  ["量子", "loeng6 zi2", "its pinyin selects the reading"],
+  ["平價", "peng4 gaa3", "it is an exception"],
+  ["相機", "soeng2 gei1", "to-jyutping has the word"],
+  ["好玩", "hou2 waan2", "its lines disagree on the pinyin"],
+])("reads %s as %s because %s", (hanzi, jyutping) => {
+  expect(findEntry(hanzi)?.readings).toEqual([jyutping]);
+});
+
+test.each([
+  ["drops an alternative reading that no word uses", "包", ["baau1"]],
+  ["keeps an alternative reading that a word uses", "量", ["loeng4", "loeng6"]],
+  ["keeps the literary form of a colloquial reading", "聽", ["teng1", "ting1"]],
+])("%s", (_description, hanzi, expectedReadings) => {
+  expect(findEntry(hanzi)?.readings).toEqual(expectedReadings);
 });
 
 test("every spoken reading has one valid syllable a character", () => {
