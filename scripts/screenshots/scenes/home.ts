@@ -13,6 +13,38 @@ export const HOME_SCENES: Scene[] = [
     },
   },
   {
+    name: "home-after-guide",
+    async run({ page, pressControl, waitForText, returnToTabs, captureScreen }) {
+      await pressControl(/^Welcome/);
+      let heardCount = 0;
+      for (const kind of ["Initial", "Final", "Tone"]) {
+        await pressControl(`${kind}s`);
+        const units = page.getByLabel(new RegExp(`^${kind} [a-z1-6]`));
+        await units.first().waitFor();
+        for (const unit of await units.all()) {
+          await unit.click();
+          await page.getByLabel(new RegExp(`^${++heardCount} of \\d+ sounds heard`)).waitFor();
+        }
+      }
+      await returnToTabs();
+      await waitForText("Try Tone Practice");
+      await captureScreen("home-after-guide");
+    },
+  },
+  {
+    name: "home-next-item",
+    async run({ pressControl, waitForText, returnToTabs, captureScreen }) {
+      await pressControl(/^Core characters, /);
+      await pressControl(/^一, /);
+      await pressControl("Mark studied");
+      await pressControl("English");
+      await captureScreen("lesson-without-english");
+      await returnToTabs();
+      await waitForText(/^Next character/);
+      await captureScreen("home-next-item-without-english");
+    },
+  },
+  {
     name: "home-without-voice",
     scenario: { voice: "missing" },
     async run({ waitForText, captureScreen, pressControl }) {

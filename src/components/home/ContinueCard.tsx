@@ -8,13 +8,16 @@ import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
+import { formatCount } from "@/src/domain/formatCount";
 import { JYUTPING_UNIT_COUNT } from "@/src/domain/progress/learningPath";
+import { NUMBER_WORDS } from "@/src/domain/tone-practice/numberQuestions";
+import { useSettings } from "@/src/hooks/useSettings";
 import type { LearningProgress } from "@/src/services/progress/loadLearningProgress";
 
 type CardLayoutProps = {
   overline: string;
   title: string;
-  subtitle: string;
+  subtitle?: string;
   fraction: number;
   progressText: string;
   levelText?: string;
@@ -44,9 +47,11 @@ function CardLayout({
           <Text variant="title" numberOfLines={3}>
             {title}
           </Text>
-          <Text variant="small" color="textMuted" numberOfLines={3}>
-            {subtitle}
-          </Text>
+          {subtitle ? (
+            <Text variant="small" color="textMuted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         <IconDisc icon="play" />
       </View>
@@ -65,29 +70,61 @@ function CardLayout({
   );
 }
 
-export function ContinueCard({ progress }: { progress: LearningProgress }): ReactNode {
+/** Leads along the learning path until the learner opens an item. */
+function FirstStepsCard({ progress }: { progress: LearningProgress }): ReactNode {
   const navigation = useNavigation();
+  const { heardUnitCount, identifiedNumberCount, itemCounts } = progress;
 
-  if (!progress.resumePoint) {
+  if (heardUnitCount < JYUTPING_UNIT_COUNT) {
     return (
       <CardLayout
         overline="Welcome"
         title="Start with the Jyutping Guide"
         subtitle="Jyutping spells Cantonese sounds in letters you already know."
-        fraction={progress.heardUnitCount / JYUTPING_UNIT_COUNT}
-        progressText={`${progress.heardUnitCount} of ${JYUTPING_UNIT_COUNT} sounds heard`}
+        fraction={heardUnitCount / JYUTPING_UNIT_COUNT}
+        progressText={`${heardUnitCount} of ${JYUTPING_UNIT_COUNT} sounds heard`}
         onPress={() => navigation.navigate("Guide")}
       />
     );
   }
+
+  if (identifiedNumberCount === 0) {
+    return (
+      <CardLayout
+        overline="Next step"
+        title="Try Tone Practice"
+        subtitle="You’ve heard every sound. Now tell the six tones apart."
+        fraction={0}
+        progressText={`0 of ${NUMBER_WORDS.length} numbers recognised`}
+        onPress={() => navigation.navigate("TonePractice")}
+      />
+    );
+  }
+
+  return (
+    <CardLayout
+      overline="Next step"
+      title="Learn your first words"
+      subtitle="Begin with the ones people say most."
+      fraction={0}
+      progressText={`0 of ${formatCount(itemCounts.mostUsed, "word")} studied`}
+      onPress={() => navigation.navigate("CategoryList", { step: "vocabulary" })}
+    />
+  );
+}
+
+export function ContinueCard({ progress }: { progress: LearningProgress }): ReactNode {
+  const navigation = useNavigation();
+  const { showsEnglish } = useSettings();
+  if (!progress.resumePoint) return <FirstStepsCard progress={progress} />;
 
   const { item, segmentIndex } = progress.resumePoint;
   return (
     <CategoryTheme category={item.category}>
       <CardLayout
         overline={`Continue · ${CATEGORY_LABELS[item.category].title}`}
-        title={item.english}
-        subtitle={item.title}
+        title={showsEnglish ? item.english : item.title}
+        subtitle={showsEnglish ? item.title : undefined}
         fraction={(segmentIndex + 1) / item.segments.length}
         progressText={`Line ${segmentIndex + 1} of ${item.segments.length}`}
         levelText={`Level ${item.level}`}

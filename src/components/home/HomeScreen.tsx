@@ -20,6 +20,7 @@ import { MAX_PAGE_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 import { CategoryTile } from "./CategoryTile";
 import { ContinueCard } from "./ContinueCard";
 import { LearningPathCard } from "./LearningPathCard";
+import { NextItemRow } from "./NextItemRow";
 
 const MIN_TILE_WIDTH = 140;
 const MAX_TILE_COLUMN_COUNT = 5;
@@ -48,6 +49,7 @@ function HomeContent({ progress }: { progress: LearningProgress }): ReactNode {
       <View style={isWide ? styles.overviewRow : styles.overviewColumn}>
         <View style={isWide && styles.continuePane}>
           <ContinueCard progress={progress} />
+          {progress.nextItem && <NextItemRow item={progress.nextItem} />}
           <DueWordsRow />
         </View>
         {!isWide && <SectionTitle>Learning path</SectionTitle>}

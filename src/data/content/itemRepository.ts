@@ -27,6 +27,8 @@ export type ItemRepository = {
   /** Ids that the pack lacks have no entry in the result. */
   getItemSummaries(itemIds: string[]): Promise<Map<string, ItemSummary>>;
   getItem(itemId: string): Promise<ContentItem | null>;
+  /** Returns the item that follows `itemId` in its category, or null after the last. */
+  getNextItem(itemId: string): Promise<ItemSummary | null>;
 };
 
 type CountRow = { category: Category; itemCount: number };
@@ -85,6 +87,17 @@ export function createItemRepository(database: SqlReader): ItemRepository {
         [JSON.stringify(itemIds)],
       );
       return new Map(summaries.map((summary) => [summary.id, summary]));
+    },
+
+    async getNextItem(itemId) {
+      const [nextItem] = await database.queryRows<ItemSummary>(
+        `SELECT ${ITEM_SUMMARY_COLUMNS} FROM content_item AS previous
+         JOIN content_item AS item
+           ON item.category = previous.category AND item."order" > previous."order"
+         WHERE previous.id = ? ORDER BY item."order" LIMIT 1`,
+        [itemId],
+      );
+      return nextItem ?? null;
     },
 
     async getItem(itemId) {

@@ -1,11 +1,15 @@
 import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
-import type { ContentItem } from "@/src/domain/content/types";
+import type { ContentItem, ItemSummary } from "@/src/domain/content/types";
 import type { ProgressCounts } from "@/src/domain/progress/learningPath";
 import type { UserStorage } from "@/src/storage/createUserStorage";
 
 type ResumePoint = { item: ContentItem; segmentIndex: number };
 
-export type LearningProgress = ProgressCounts & { resumePoint: ResumePoint | null };
+export type LearningProgress = ProgressCounts & {
+  resumePoint: ResumePoint | null;
+  /** The item after that of `resumePoint`. Null until that one is studied. */
+  nextItem: ItemSummary | null;
+};
 
 /** How far back to look when a content update has removed the last opened items. */
 const RESUME_CANDIDATE_COUNT = 20;
@@ -35,8 +39,11 @@ export async function loadLearningProgress(
       content.items.getCategoryCounts(),
     ]);
 
+  const isResumedItemStudied = resumePoint && studiedItemIds.includes(resumePoint.item.id);
+
   return {
     resumePoint,
+    nextItem: isResumedItemStudied ? await content.items.getNextItem(resumePoint.item.id) : null,
     heardUnitCount: heardUnitIds.length,
     identifiedNumberCount,
     studiedCounts: await content.items.countItemsByCategory(studiedItemIds),
