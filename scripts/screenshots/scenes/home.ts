@@ -1,4 +1,8 @@
+import assert from "node:assert";
+
 import type { Scene } from "@/scripts/screenshots/Scene";
+
+const MAX_MOUNTED_ROW_COUNT = 60;
 
 export const HOME_SCENES: Scene[] = [
   {
@@ -33,12 +37,14 @@ export const HOME_SCENES: Scene[] = [
   },
   {
     name: "home-next-item",
-    async run({ pressControl, waitForText, returnToTabs, captureScreen }) {
+    async run({ page, pressControl, waitForText, returnToTabs, captureScreen }) {
       await pressControl(/^Core characters, /);
       await pressControl(/^一, /);
       await pressControl("Mark studied");
       await pressControl("English");
       await captureScreen("lesson-without-english");
+      const rowCount = await page.getByTestId("item-row").count();
+      assert(rowCount <= MAX_MOUNTED_ROW_COUNT, `The covered list mounted ${rowCount} rows`);
       await returnToTabs();
       await waitForText(/^Next character/);
       await captureScreen("home-next-item-without-english");
