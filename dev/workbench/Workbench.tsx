@@ -80,7 +80,12 @@ export function Workbench(): ReactNode {
         style={{ ...styles.frame, ...SCREEN_SIZES[sizeName] }}
       />
       <aside style={styles.panel}>
-        <strong>Simulated phone</strong>
+        <strong style={styles.fullRow}>Simulated phone</strong>
+        <span style={styles.fullRow}>
+          Lessons are silent unless this browser has a Cantonese voice. The recogniser follows a
+          script and does not hear you. Tone Coach uses your real microphone, with the browser’s own
+          permission, unless you choose a synthesised input.
+        </span>
         <SelectField
           label="Screen"
           options={Object.keys(SCREEN_SIZES)}
@@ -96,11 +101,6 @@ export function Workbench(): ReactNode {
             onChange={(value) => changeScenario(name, value)}
           />
         ))}
-        <small>
-          Lessons are silent unless this browser has a Cantonese voice. The recogniser follows a
-          script and does not hear you. Tone Coach uses your real microphone, with the browser’s own
-          permission, unless you choose a synthesised input.
-        </small>
       </aside>
     </div>
   );
@@ -129,12 +129,14 @@ const styles = {
   panel: {
     display: "grid",
     flexShrink: 0,
+    gridTemplateColumns: "repeat(2, 180px)",
+    alignItems: "end",
     gap: 12,
-    width: 220,
     padding: 20,
     borderRadius: 12,
     background: "#FFFFFF",
   },
+  fullRow: { gridColumn: "1 / -1" },
   field: { display: "grid", gap: 4 },
   select: { padding: 6, font: "inherit" },
 } satisfies Record<string, CSSProperties>;
