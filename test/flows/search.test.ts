@@ -29,6 +29,20 @@ test.each([
   expect(getWordRows()[0]).toHaveAccessibleName(new RegExp(`^${expectedHanzi}, `));
 });
 
+test.each([
+  ["I'm allergic to peanuts", "花生敏感"],
+  ["I am allergic to peanuts", "花生敏感"],
+  ["peanut allergy", "花生敏感"],
+  ["where is the toilet?", "喺邊"],
+  ["I do not understand you", "唔明"],
+])('searching for the sentence "%s" lists a lesson with %s', async (query, expectedHanzi) => {
+  await openSearch();
+
+  await searchFor(query);
+
+  expect(screen.getAllByTestId("item-row")[0]).toHaveTextContent(expectedHanzi, { exact: false });
+});
+
 test("every example fills the field and finds words and lessons", async () => {
   await openSearch();
   const labels = screen

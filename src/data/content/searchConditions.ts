@@ -1,10 +1,11 @@
+import { listKeywordPatterns } from "@/src/domain/search/keywords";
 import { TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
 import type { SearchQuery } from "@/src/domain/search/searchQuery";
 
 import type { SqlCondition } from "./itemSql";
 
 /** Conditions on `search_entry AS entry`. SearchEntry describes the format of its columns. */
-type SearchConditions = {
+export type SearchConditions = {
   /** Holds for every match. */
   match: SqlCondition;
   /** Best first. A match that meets none of them ranks last. */
@@ -16,11 +17,15 @@ const MIN_INFIX_LENGTH = 3;
 
 const NO_MATCH: SqlCondition = { sql: "FALSE", parameters: [] };
 
-function matchAny(...conditions: SqlCondition[]): SqlCondition {
+function joinConditions(operator: "AND" | "OR", conditions: SqlCondition[]): SqlCondition {
   return {
-    sql: `(${conditions.map((condition) => condition.sql).join(" OR ")})`,
+    sql: `(${conditions.map((condition) => condition.sql).join(` ${operator} `)})`,
     parameters: conditions.flatMap((condition) => condition.parameters),
   };
+}
+
+function matchAny(...conditions: SqlCondition[]): SqlCondition {
+  return joinConditions("OR", conditions);
 }
 
 function matchSubstring(column: string, text: string): SqlCondition {
@@ -66,4 +71,14 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
   // One letter starts a word in most segments, and ranking them all would exceed a frame.
   const match = /^[a-z]$/.test(spacedTerms) ? restrictToTitles(prefixMatch) : prefixMatch;
   return { match, tiers: [exactMatch, wordMatch] };
+}
+
+/** Matches every content word of `query`, in any order and form. Null if it has none. */
+export function createKeywordConditions(query: SearchQuery): SearchConditions | null {
+  const keywordMatches = listKeywordPatterns(query).map((patterns) =>
+    matchAny(...patterns.map((pattern) => matchSubstring("english", pattern))),
+  );
+  if (keywordMatches.length === 0) return null;
+  const match = joinConditions("AND", keywordMatches);
+  return { match, tiers: [match] };
 }

@@ -4,7 +4,11 @@ import { parseSearchQuery, SEARCH_RESULT_LIMIT } from "@/src/domain/search/searc
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
 import { createFilterCondition, ITEM_SUMMARY_COLUMNS, type SqlCondition } from "./itemSql";
-import { createSearchConditions } from "./searchConditions";
+import {
+  createKeywordConditions,
+  createSearchConditions,
+  type SearchConditions,
+} from "./searchConditions";
 
 type ResultRow = ItemSummary & { matchedSegment: string | null };
 
@@ -16,15 +20,12 @@ function createEntryFilter(filter: ItemFilter): SqlCondition {
 }
 
 /** Ranks each item by its best entry. Within a tier, a title ranks above a segment. */
-export async function searchItems(
+async function queryMatches(
   database: SqlReader,
-  queryText: string,
+  { match, tiers }: SearchConditions,
+  typedText: string,
   filter: ItemFilter,
 ): Promise<ItemSearchResult[]> {
-  const query = parseSearchQuery(queryText);
-  if (!query) return [];
-
-  const { match, tiers } = createSearchConditions(query);
   const itemFilter = createEntryFilter(filter);
   const tierCases = tiers.map((tier, index) => `WHEN ${tier.sql} THEN ${index}`).join(" ");
 
@@ -45,7 +46,30 @@ export async function searchItems(
         FROM segment WHERE item_id = item.id AND "index" = result.segment_index) AS matchedSegment
      FROM result JOIN content_item AS item ON item."order" = result.item_order
      ORDER BY result.rank, ? NOT IN (item.title, replace(item.jyutping, ' ', '')), item."order"`,
-    [...[...tiers, itemFilter, match].flatMap(({ parameters }) => parameters), query.typedText],
+    [...[...tiers, itemFilter, match].flatMap(({ parameters }) => parameters), typedText],
   );
   return rows.map((row) => ({ ...row, matchedSegment: JSON.parse(row.matchedSegment ?? "null") }));
+}
+
+/** Searches for `queryText` as a phrase and, if that finds nothing, for its English keywords. */
+export async function searchItems(
+  database: SqlReader,
+  queryText: string,
+  filter: ItemFilter,
+): Promise<ItemSearchResult[]> {
+  const query = parseSearchQuery(queryText);
+  if (!query) return [];
+
+  const phraseResults = await queryMatches(
+    database,
+    createSearchConditions(query),
+    query.typedText,
+    filter,
+  );
+  if (phraseResults.length > 0) return phraseResults;
+
+  const keywordConditions = createKeywordConditions(query);
+  return keywordConditions
+    ? queryMatches(database, keywordConditions, query.typedText, filter)
+    : [];
 }
