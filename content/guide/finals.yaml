@@ -78,9 +78,9 @@
 - symbol: am
   hint: Like the um in "hum".
   examples:
+    - { hanzi: 金, jyutping: gam1, english: gold }
     - { hanzi: 心, jyutping: sam1, english: heart }
     - { hanzi: 飲茶, jyutping: jam2 caa4, english: to have dim sum }
-    - { hanzi: 金, jyutping: gam1, english: gold }
 
 - symbol: an
   hint: Like the un in "fun".
@@ -99,16 +99,16 @@
 - symbol: ap
   hint: Like "up". Close your lips and hold the p in.
   examples:
+    - { hanzi: 吸, jyutping: kap1, english: to breathe in }
     - { hanzi: 十, jyutping: sap6, english: ten }
     - { hanzi: 入, jyutping: jap6, english: to enter }
-    - { hanzi: 急, jyutping: gap1, english: urgent }
 
 - symbol: at
   hint: Like the ut in "cut", with the t held in.
   examples:
+    - { hanzi: 日, jyutping: jat6, english: day }
     - { hanzi: 七, jyutping: cat1, english: seven }
     - { hanzi: 一, jyutping: jat1, english: one }
-    - { hanzi: 筆, jyutping: bat1, english: pen }
 
 - symbol: ak
   hint: Like the uck in "duck", with the k held in.
@@ -148,9 +148,9 @@
 - symbol: i
   hint: Like the ee in "see".
   examples:
+    - { hanzi: 詩, jyutping: si1, english: poem }
     - { hanzi: 二, jyutping: ji6, english: two }
     - { hanzi: 紙, jyutping: zi2, english: paper }
-    - { hanzi: 詩, jyutping: si1, english: poem }
 
 - symbol: iu
   hint: The ee of "see" gliding into the oo of "too".
@@ -162,15 +162,15 @@
 - symbol: im
   hint: Like the eem in "seem".
   examples:
+    - { hanzi: 尖, jyutping: zim1, english: pointed }
     - { hanzi: 甜, jyutping: tim4, english: sweet }
     - { hanzi: 鹽, jyutping: jim4, english: salt }
-    - { hanzi: 點心, jyutping: dim2 sam1, english: dim sum }
 
 - symbol: in
   hint: Like the een in "seen".
   examples:
-    - { hanzi: 天, jyutping: tin1, english: sky }
     - { hanzi: 千, jyutping: cin1, english: thousand }
+    - { hanzi: 天, jyutping: tin1, english: sky }
     - { hanzi: 電, jyutping: din6, english: electricity }
 
 - symbol: ing
@@ -183,9 +183,9 @@
 - symbol: ip
   hint: Like the eep in "keep", with the p held in.
   examples:
+    - { hanzi: 頁, jyutping: jip6, english: page }
     - { hanzi: 接, jyutping: zip3, english: to pick someone up }
     - { hanzi: 貼, jyutping: tip3, english: to stick on }
-    - { hanzi: 樹葉, jyutping: syu6 jip6, english: leaf }
 
 - symbol: it
   hint: Like "eat", with the t held in.

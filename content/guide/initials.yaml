@@ -127,6 +127,6 @@
 - symbol: j
   hint: Like the y in "yes", never the j in "jam".
   examples:
+    - { hanzi: 有, jyutping: jau5, english: to have }
     - { hanzi: 一, jyutping: jat1, english: one }
     - { hanzi: 熱, jyutping: jit6, english: hot }
-    - { hanzi: 醫生, jyutping: ji1 sang1, english: doctor }
