@@ -78,6 +78,20 @@ test("toggling Jyutping off and on returns to on-tap mode", async () => {
   expect(screen.getByLabelText("Jyutping on tap")).toBeChecked();
 });
 
+test("a lesson says that its words can be tapped", async () => {
+  await launchApp();
+
+  await openItem("Dialogues");
+
+  expect(screen.getByText("Tap any word to look it up.")).toBeOnTheScreen();
+});
+
+test("in on-tap mode, a lesson says what the first tap does", async () => {
+  await openDialogueInOnTapMode();
+
+  expect(screen.getByText(/^Tap a line for its Jyutping/)).toBeOnTheScreen();
+});
+
 test("a slang headword shows its register, literal meaning and note", async () => {
   const { literalMeaning, note } = await loadBuiltItem({ category: "hkSlang" });
   await launchApp();

@@ -19,7 +19,7 @@ export function HeadwordDetails({ item }: { item: ContentItem }): ReactNode {
       {showsEnglish && item.literalMeaning ? (
         <Text variant="small" isCentered>{`Literally: ${item.literalMeaning}`}</Text>
       ) : null}
-      {item.note ? (
+      {showsEnglish && item.note ? (
         <Text variant="small" color="textMuted" isCentered>
           {item.note}
         </Text>

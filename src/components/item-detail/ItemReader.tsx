@@ -11,10 +11,12 @@ import { RolePlayChip } from "@/src/components/role-play/RolePlayChip";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
+import { Text } from "@/src/components/ui/Text";
 import { type ContentItem, HEADWORD_CATEGORIES, type ItemFilter } from "@/src/domain/content/types";
 import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/useFavorites";
 import { useLinePlayer } from "@/src/hooks/useLinePlayer";
 import { useItemProgress } from "@/src/hooks/useProgress";
+import { useSettings } from "@/src/hooks/useSettings";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
 import { AdjacentItemButtons } from "./AdjacentItemButtons";
@@ -46,6 +48,8 @@ export function ItemReader({
   const itemSkipControls = useItemSkipControls(item, filter, onOpenItem);
   const isFavorite = useFavoriteItemIds()?.has(item.id);
   const setFavorite = useSetFavorite();
+  const { showsEnglish, romanizationMode } = useSettings();
+  const itemTitle = showsEnglish ? item.english : item.title;
   const hasHeadword = HEADWORD_CATEGORIES.includes(item.category);
 
   useEffect(
@@ -55,7 +59,7 @@ export function ItemReader({
 
   return (
     <Screen
-      title={hasHeadword ? CATEGORY_LABELS[item.category].title : item.english}
+      title={hasHeadword ? CATEGORY_LABELS[item.category].title : itemTitle}
       navigationButton={navigationButton}
       actionsWidth={2 * MIN_TOUCH_SIZE}
       actions={
@@ -75,6 +79,11 @@ export function ItemReader({
             <JyutpingToggle />
             <EnglishToggle />
             {item.category === "dialogue" && <RolePlayChip itemId={item.id} />}
+            <Text variant="caption" color="textMuted" hasLimitedScale style={styles.hint}>
+              {romanizationMode === "onTap"
+                ? "Tap a line for its Jyutping, then any word to look it up."
+                : "Tap any word to look it up."}
+            </Text>
           </View>
         }
         footer={
@@ -104,5 +113,6 @@ export function ItemReader({
 }
 
 const styles = StyleSheet.create({
-  toggles: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+  toggles: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+  hint: { flexGrow: 1, flexBasis: 140 },
 });

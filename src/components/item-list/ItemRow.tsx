@@ -1,3 +1,4 @@
+import compact from "lodash/compact";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -33,14 +34,22 @@ export function ItemRow({
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { isCompact } = useLayout();
-  const showsJyutping = useSettings().romanizationMode === "always";
+  const settings = useSettings();
+  const showsJyutping = settings.romanizationMode === "always";
+  const isSearchResult = item.matchedSegment !== undefined;
+  const showsEnglish = settings.showsEnglish || isSearchResult;
   const categoryTitle = CATEGORY_LABELS[item.category].title;
   const levelBadge = <Badge text={`Level ${item.level}`} />;
 
   return (
     <ListRow
       testID="item-row"
-      label={`${item.title}, ${item.english}, level ${item.level}${isStudied ? ", studied" : ""}`}
+      label={compact([
+        item.title,
+        showsEnglish && item.english,
+        `level ${item.level}`,
+        isStudied && "studied",
+      ]).join(", ")}
       accessibilityHint={showsCategory ? categoryTitle : undefined}
       isSelected={isSelected}
       action={action}
@@ -63,9 +72,11 @@ export function ItemRow({
             {item.jyutping}
           </Jyutping>
         )}
-        <Text variant="small" color="textMuted" numberOfLines={2}>
-          {item.english}
-        </Text>
+        {showsEnglish && (
+          <Text variant="small" color="textMuted" numberOfLines={2}>
+            {item.english}
+          </Text>
+        )}
         {item.matchedSegment && (
           <View style={[styles.match, { borderLeftColor: colors.primary }]}>
             <Hanzi size={16} numberOfLines={2}>

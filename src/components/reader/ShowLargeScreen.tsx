@@ -10,6 +10,7 @@ import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps"
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useBottomInset } from "@/src/hooks/useBottomInset";
 import { useServices } from "@/src/hooks/useServices";
+import { useSettings } from "@/src/hooks/useSettings";
 import { useSpeech } from "@/src/hooks/useSpeech";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 import { fitHanziFontSize, HANZI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
@@ -17,6 +18,7 @@ import { fitHanziFontSize, HANZI_LINE_HEIGHT_RATIO } from "@/src/theme/typograph
 export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactNode {
   const { line } = route.params;
   const { device } = useServices().platform;
+  const { showsEnglish } = useSettings();
   const { startSpeech } = useSpeech();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
   const fontSize = area && fitHanziFontSize(countCodePoints(line.hanzi), area.width, area.height);
@@ -42,7 +44,7 @@ export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactN
         )}
       </ScrollView>
       <View style={[styles.footer, { marginBottom: useBottomInset() }]}>
-        {line.english ? (
+        {showsEnglish && line.english ? (
           <Text color="textMuted" isCentered hasLimitedScale>
             {line.english}
           </Text>
