@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 
 import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
 import {
@@ -53,6 +53,25 @@ test("the topic filter starts the list at that topic's first item", async () => 
   await pressControl("Allergies");
 
   expect(getRows()[0]).toHaveTextContent(title, { exact: false });
+});
+
+test("the filter chips scroll with the rows", async () => {
+  await launchApp();
+
+  await openCategory("Sentences");
+
+  expect(within(screen.getByTestId("item-list")).getByLabelText("All topics")).toBeOnTheScreen();
+});
+
+test("the filter chips stay mounted when the results change", async () => {
+  await launchApp();
+  await openCategory("Sentences");
+  const topicChip = screen.getByLabelText("Allergies");
+
+  await sendEvent(topicChip, "press");
+  await searchFor("xylophone");
+
+  expect(topicChip).toBeOnTheScreen();
 });
 
 test("phrases are grouped under their key character", async () => {

@@ -72,5 +72,5 @@ export function FilterChips({ categories, filter, onChange }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  rows: { paddingVertical: 6 },
+  rows: { paddingBottom: 6 },
 });

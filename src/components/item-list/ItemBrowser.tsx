@@ -34,9 +34,13 @@ export function ItemBrowser({
       <View style={styles.search}>
         <SearchField label={searchLabel} onSearch={setQuery} />
       </View>
-      <FilterChips categories={categories} filter={filter} onChange={onChangeFilter} />
-      <Divider />
       <ItemList
+        header={
+          <>
+            <FilterChips categories={categories} filter={filter} onChange={onChangeFilter} />
+            <Divider />
+          </>
+        }
         filter={filter}
         query={query}
         selectedItemId={selectedItemId}
@@ -48,5 +52,5 @@ export function ItemBrowser({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 10 },
+  search: { paddingHorizontal: PAGE_MARGIN, paddingTop: 10, paddingBottom: 6 },
 });

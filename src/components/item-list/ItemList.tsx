@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { describeResultCount } from "@/src/components/labels";
@@ -7,7 +8,6 @@ import { EmptyState } from "@/src/components/ui/EmptyState";
 import { List } from "@/src/components/ui/List";
 import { ListCaption } from "@/src/components/ui/ListCaption";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
-import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { Text } from "@/src/components/ui/Text";
 import { insertKeyCharHeadings } from "@/src/domain/content/insertKeyCharHeadings";
 import { formatNumber } from "@/src/domain/formatCount";
@@ -22,6 +22,8 @@ import { ItemRow } from "./ItemRow";
 import { StarButton } from "./StarButton";
 
 type Props = {
+  /** Scrolls with the rows, which leaves them the whole height of a small phone. */
+  header: ReactNode;
   filter: CategoryFilter;
   query: string;
   selectedItemId: string | undefined;
@@ -50,6 +52,7 @@ function KeyCharHeading({ keyChar }: { keyChar: string }): ReactNode {
 }
 
 export function ItemList({
+  header,
   filter,
   query,
   selectedItemId,
@@ -61,13 +64,37 @@ export function ItemList({
   const favoriteItemIds = useFavoriteItemIds();
   const setFavorite = useSetFavorite();
 
+  const listRef = useRef<FlashListRef<ListedItem | string>>(null);
+
+  // Remounting the list would also reset the horizontal scroll offsets inside `header`.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, query]);
+
   const items = itemsQuery.data;
   if (!items) return <QueryFallback query={itemsQuery} />;
 
-  if (items.length === 0) {
-    const hasFilters = Boolean(filter.level ?? filter.pattern ?? filter.topic);
-    return (
-      <ScrollPage>
+  const hasFilters = Boolean(filter.level ?? filter.pattern ?? filter.topic);
+  const studiedCount = items.filter((item) => studiedItemIds?.has(item.id)).length;
+  const caption = query
+    ? describeResultCount(items.length)
+    : `${formatNumber(studiedCount)} of ${formatNumber(items.length)} studied`;
+
+  return (
+    <List
+      ref={listRef}
+      testID="item-list"
+      data={query ? items : insertKeyCharHeadings(items)}
+      // With item ids, new results would reuse views out of order, which changes the focus order.
+      keyExtractor={(_row, index) => String(index)}
+      getItemType={(row) => typeof row}
+      ListHeaderComponent={
+        <>
+          {header}
+          {items.length > 0 && <ListCaption>{caption}</ListCaption>}
+        </>
+      }
+      ListEmptyComponent={
         <EmptyState
           art={filter.category}
           title="No matches"
@@ -78,23 +105,7 @@ export function ItemList({
           }
           action={hasFilters ? { label: "Clear filters", onPress: onClearFilters } : undefined}
         />
-      </ScrollPage>
-    );
-  }
-
-  const studiedCount = items.filter((item) => studiedItemIds?.has(item.id)).length;
-  const caption = query
-    ? describeResultCount(items.length)
-    : `${formatNumber(studiedCount)} of ${formatNumber(items.length)} studied`;
-
-  return (
-    <List
-      // Different results start from the top.
-      key={`${items[0].id}:${items.length}`}
-      data={query ? items : insertKeyCharHeadings(items)}
-      keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
-      getItemType={(row) => typeof row}
-      ListHeaderComponent={<ListCaption>{caption}</ListCaption>}
+      }
       renderItem={({ item: row }) =>
         typeof row === "string" ? (
           <KeyCharHeading keyChar={row} />

@@ -1,12 +1,14 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactNode } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, RefAttributes } from "react";
 
 import { useBottomInset } from "@/src/hooks/useBottomInset";
 
 import { Divider } from "./Divider";
 
 /** A virtualised list of full-width rows that fills the rest of its screen. */
-export function List<Row>(props: FlashListProps<Row>): ReactNode {
+export function List<Row>(
+  props: FlashListProps<Row> & RefAttributes<FlashListRef<Row>>,
+): ReactNode {
   return (
     <FlashList
       ItemSeparatorComponent={Divider}
