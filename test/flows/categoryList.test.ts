@@ -94,6 +94,19 @@ test("search waits for a pause in typing", async () => {
   expect(screen.getByText("No matches")).toBeOnTheScreen();
 });
 
+test.each([
+  ["exam", "Articles", { category: "article", topic: "exam practice" }],
+  ["numbers", "Core characters", { category: "character", topic: "numbers" }],
+] as const)('searching for "%s" in %s lists that topic', async (query, categoryTitle, filter) => {
+  const { title } = await loadBuiltItem(filter, 1);
+  await launchApp();
+  await openCategory(categoryTitle);
+
+  await searchFor(query);
+
+  expect(screen.getByLabelText(new RegExp(`^${title}, `))).toBeOnTheScreen();
+});
+
 test("search says when its results are capped", async () => {
   await launchApp();
   await openCategory("Most-used words");

@@ -34,6 +34,7 @@ test.each([
   ["I am allergic to peanuts", "花生敏感"],
   ["peanut allergy", "花生敏感"],
   ["where is the toilet?", "喺邊"],
+  ["Where’s the bathroom", "喺邊"],
   ["I do not understand you", "唔明"],
 ])('searching for the sentence "%s" lists a lesson with %s', async (query, expectedHanzi) => {
   await openSearch();

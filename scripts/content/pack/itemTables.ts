@@ -42,8 +42,8 @@ function createSegmentRow(segment: CourseSegment, exampleRank: number | null): R
 }
 
 function createSearchRows(item: CourseItem, order: number): Row[] {
-  const { title: hanzi, jyutping, english, category, segments } = item;
-  const title = { hanzi, jyutping, english, index: TITLE_SEGMENT_INDEX };
+  const { title: hanzi, jyutping, english, topic, category, segments } = item;
+  const title = { hanzi, jyutping, english, topic, index: TITLE_SEGMENT_INDEX };
   const body = HEADWORD_CATEGORIES.includes(category) ? segments.slice(1) : segments;
 
   return [title, ...body].map((text) => {

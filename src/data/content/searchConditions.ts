@@ -1,5 +1,5 @@
 import { listKeywordPatterns } from "@/src/domain/search/keywords";
-import { TITLE_SEGMENT_INDEX } from "@/src/domain/search/searchEntry";
+import { TITLE_SEGMENT_INDEX, TOPIC_PREFIX } from "@/src/domain/search/searchEntry";
 import type { SearchQuery } from "@/src/domain/search/searchQuery";
 
 import type { SqlCondition } from "./itemSql";
@@ -47,7 +47,7 @@ function restrictToTitles({ sql, parameters }: SqlCondition): SqlCondition {
   return { sql: `(entry.segment_index = ${TITLE_SEGMENT_INDEX} AND ${sql})`, parameters };
 }
 
-/** Ranks exact matches, then whole words or syllables, then their beginnings, then the rest. */
+/** Ranks exact matches, then whole words or syllables, then prefixes and topics, then the rest. */
 export function createSearchConditions(query: SearchQuery): SearchConditions {
   const { hasHanzi, unspacedTerms, spacedTerms, senseKey } = query;
   const exactHanzi = { sql: "entry.hanzi = ?", parameters: [unspacedTerms] };
@@ -66,7 +66,13 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
   const infixMatch = matchAny(syllablePrefix, matchSubstring("english", spacedTerms));
 
   if (spacedTerms.length >= MIN_INFIX_LENGTH) {
-    return { match: infixMatch, tiers: [exactMatch, wordMatch, prefixMatch] };
+    const topicMatch = restrictToTitles(
+      matchSubstring("english_senses", TOPIC_PREFIX + spacedTerms),
+    );
+    return {
+      match: matchAny(infixMatch, topicMatch),
+      tiers: [exactMatch, wordMatch, matchAny(prefixMatch, topicMatch)],
+    };
   }
   // One letter starts a word in most segments, and ranking them all would exceed a frame.
   const match = /^[a-z]$/.test(spacedTerms) ? restrictToTitles(prefixMatch) : prefixMatch;

@@ -16,7 +16,7 @@ const IRREGULAR_FORMS = new Map(
    understood:understand woke:wake women:woman won:win wore:wear written:write wrote:write
    apartment:flat candy:sweet cellphone:mobile cookie:biscuit eggplant:aubergine elevator:lift
    gray:grey hi:hello mom:mum movie:film pants:trousers restroom:toilet soccer:football subway:mtr
-   trash:rubbish vacation:holiday`
+   trash:rubbish vacation:holiday bathroom:toilet washroom:toilet cab:taxi`
     .split(/\s+/)
     .map((pair) => pair.split(":") as [string, string]),
 );

@@ -16,23 +16,27 @@ type SearchEntry = {
   tonelessJyutping: string;
   /** The terms of the English and the Latin words of the hanzi, each with a space on both sides. */
   english: string;
-  /** "|eat|have a meal|": each sense that an exact match can equal. */
+  /** "|eat|have a meal|topic:food": each sense that an exact match can equal, then a title's topic. */
   englishSenses: string;
 };
 
+type SearchText = Omit<Expression, "speechText"> & { topic?: string | null };
+
 export const TITLE_SEGMENT_INDEX = -1;
+export const TOPIC_PREFIX = "topic:";
 
 const PARENTHETICAL = /\([^)]*\)/g;
 
-export function createSearchEntry(text: Omit<Expression, "speechText">): SearchEntry {
-  const { hanzi, jyutping, english } = text;
+export function createSearchEntry(text: SearchText): SearchEntry {
+  const { hanzi, jyutping, english, topic } = text;
   const latinWords = hanzi.match(/[a-z]+/gi) ?? [];
   const senses = english.replace(PARENTHETICAL, "").split(";");
+  const topicKey = topic ? TOPIC_PREFIX + splitTerms(topic).join(" ") : "";
 
   return {
     hanzi: splitTerms(hanzi).join(""),
     tonelessJyutping: `${splitSyllables(removeTones(jyutping)).map(capitalize).join("")}.`,
     english: ` ${[english, ...latinWords].flatMap(splitTerms).join(" ")} `,
-    englishSenses: `|${senses.map(splitTerms).map(getSenseKey).join("|")}|`,
+    englishSenses: `|${senses.map(splitTerms).map(getSenseKey).join("|")}|${topicKey}`,
   };
 }
