@@ -55,6 +55,7 @@ export const LineCard = memo(function LineCard({
   const { colors } = useTheme();
   const { isCompact } = useLayout();
   const voiceButtonProps = useVoiceButtonProps();
+  const showsJyutping = romanizationMode === "always";
   const isHeadword = headwordDetails !== undefined;
   const actionButtons = listActionButtons(line);
   const hasWords = line.tokens.some((token) => token.headword !== null);
@@ -80,14 +81,16 @@ export const LineCard = memo(function LineCard({
         onPress={handlePress}
       >
         {line.speaker && (
-          <View style={!isCompact && styles.speaker}>
+          <View
+            style={!isCompact && (showsJyutping ? styles.speakerBelowJyutping : styles.speaker)}
+          >
             <LetterDisc text={line.speaker} fillColor={status ? colors.primary : undefined} />
           </View>
         )}
         <View style={[styles.text, !isCompact && styles.fill]}>
           <RubyText
             tokens={line.tokens}
-            showsJyutping={romanizationMode === "always"}
+            showsJyutping={showsJyutping}
             hanziSize={isHeadword ? getHeadwordFontSize(countCodePoints(line.hanzi)) : undefined}
             isCentered={isHeadword}
             selectedToken={selectedToken}
@@ -117,7 +120,11 @@ export const LineCard = memo(function LineCard({
           icon="volume-up"
           size={17}
           color={status?.isPlaying ? "primary" : "textMuted"}
-          style={[styles.playButton, (isCompact || isHeadword) && styles.cornerPlayButton]}
+          style={[
+            styles.playButton,
+            !showsJyutping && styles.playButtonWithoutJyutping,
+            (isCompact || isHeadword) && styles.cornerPlayButton,
+          ]}
           onPress={() => onAction("play", index)}
         />
       )}
@@ -141,9 +148,11 @@ const styles = StyleSheet.create({
   },
   speakerBeside: { flexDirection: "row" },
   headword: { paddingLeft: 16, paddingRight: 16, paddingTop: 36, paddingBottom: 20 },
-  speaker: { paddingTop: 22 },
+  speaker: { paddingTop: 5 },
+  speakerBelowJyutping: { paddingTop: 22 },
   text: { gap: 2 },
   fill: { flex: 1 },
   playButton: { position: "absolute", top: 24, right: 0 },
+  playButtonWithoutJyutping: { top: 8 },
   cornerPlayButton: { top: 2 },
 });
