@@ -33,6 +33,8 @@ test.each([
   ["I'm allergic to peanuts", "花生敏感"],
   ["I am allergic to peanuts", "花生敏感"],
   ["peanut allergy", "花生敏感"],
+  ["I am vegetarian", "我食"],
+  ["I need a doctor", "醫生"],
   ["where is the toilet?", "喺邊"],
   ["Where’s the bathroom", "喺邊"],
   ["I do not understand you", "唔明"],

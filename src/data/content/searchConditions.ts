@@ -79,12 +79,27 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
   return { match, tiers: [exactMatch, wordMatch] };
 }
 
-/** Matches every content word of `query`, in any order and form. Null if it has none. */
+/**
+ * Matches every content word of `query`, in any order and form. The typed forms rank first, and
+ * among them the entries with the query's first word ("I’m lost" for "I am lost"). Returns null
+ * for a query without content words.
+ */
 export function createKeywordConditions(query: SearchQuery): SearchConditions | null {
   const keywordMatches = listKeywordPatterns(query).map((patterns) =>
-    matchAny(...patterns.map((pattern) => matchSubstring("english", pattern))),
+    patterns.map((pattern) => matchSubstring("english", pattern)),
   );
   if (keywordMatches.length === 0) return null;
-  const match = joinConditions("AND", keywordMatches);
-  return { match, tiers: [match] };
+
+  const typedMatch = joinConditions(
+    "AND",
+    keywordMatches.map((matches) => matches[0]),
+  );
+  const firstWordMatch = matchSubstring("english", ` ${query.spacedTerms.split(" ")[0]} `);
+  return {
+    match: joinConditions(
+      "AND",
+      keywordMatches.map((matches) => matchAny(...matches)),
+    ),
+    tiers: [joinConditions("AND", [typedMatch, firstWordMatch]), typedMatch],
+  };
 }

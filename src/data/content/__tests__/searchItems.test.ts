@@ -72,6 +72,24 @@ test.each(["don't", "don’t"])("%s matches both kinds of apostrophe", async (qu
   expect(await searchIds(query)).toEqual(["sentence-no-noodles", "dialogue-cafe"]);
 });
 
+test("a phrase without a match finds the lines with all of its content words", async () => {
+  expect(await searchIds("I do not want noodles")).toContain("sentence-no-noodles");
+});
+
+test("a negated phrase does not find an affirmative line", async () => {
+  expect(await searchIds("I do not want noodles")).not.toContain("phrase-eat-noodles");
+});
+
+test("a phrase of function words alone has no keyword matches", async () => {
+  expect(await searchIds("you and I would")).toEqual([]);
+});
+
+test("the start of a topic finds its items", async () => {
+  expect(await searchIds("greeting")).toEqual(
+    expect.arrayContaining(["sentence-hello", "sentence-how-are-you"]),
+  );
+});
+
 test("ignores accents", async () => {
   expect(await searchIds("cafe")).toEqual(["dialogue-cafe"]);
 });
