@@ -73,8 +73,10 @@ function isInert(element): boolean {
 }
 
 /** The second tap of a double tap, which a DoubleTapGuard ignores. */
-export function pressControlImmediately(label: Label) {
-  return sendEvent(screen.getByLabelText(label), "press");
+export async function pressControlImmediately(label: Label) {
+  const control = screen.getByLabelText(label);
+  // fireEvent would pass a blocked press to the `onPress` prop of a component above the guard.
+  if (!isInert(control)) await sendEvent(control, "press");
 }
 
 /** Waits first if a DoubleTapGuard would ignore the press. */
