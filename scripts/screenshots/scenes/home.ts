@@ -1,6 +1,7 @@
 import assert from "node:assert";
 
 import type { Scene } from "@/scripts/screenshots/Scene";
+import { JYUTPING_UNIT_COUNT } from "@/src/domain/progress/learningPath";
 
 const MAX_MOUNTED_ROW_COUNT = 60;
 
@@ -27,7 +28,7 @@ export const HOME_SCENES: Scene[] = [
         await units.first().waitFor();
         for (const unit of await units.all()) {
           await unit.click();
-          await page.getByLabel(new RegExp(`^${++heardCount} of \\d+ sounds heard`)).waitFor();
+          await waitForText(`${++heardCount}/${JYUTPING_UNIT_COUNT}`);
         }
       }
       await returnToTabs();
