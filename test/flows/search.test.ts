@@ -34,6 +34,7 @@ test.each([
   ["I am allergic to peanuts", "花生敏感"],
   ["peanut allergy", "花生敏感"],
   ["I am vegetarian", "我食"],
+  ["too expensive", "太貴"],
   ["I need a doctor", "醫生"],
   ["where is the toilet?", "喺邊"],
   ["Where’s the bathroom", "喺邊"],
@@ -123,6 +124,14 @@ test("lexicon words are found while the dictionary is still being copied", async
   await searchFor("mgoi");
 
   expect(getWordRows()[0]).toHaveAccessibleName(/^唔該, /);
+});
+
+test("a sentence is found while the dictionary is still being copied", async () => {
+  stallDictionaryCopy(await openSearch());
+
+  await searchFor("allergic to peanuts");
+
+  expect(screen.getAllByTestId("item-row")[0]).toHaveTextContent(/花生敏感/);
 });
 
 test("a word outside the lexicon shows a spinner while the dictionary is being copied", async () => {

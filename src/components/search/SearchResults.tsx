@@ -40,8 +40,11 @@ export function SearchResults({ query, selectedKey, onOpenWord, onOpenItem }: Pr
   const words = wordsQuery.data;
   const items = itemsQuery.data;
   const counts = { words: words?.length, lessons: items?.length };
-  const hasOnlyLessons = dictionaryQuery.data?.length === 0 && Boolean(counts.lessons);
-  const kind = selectedKind ?? (hasOnlyLessons ? "lessons" : "words");
+  // For a phrase, a lesson's Cantonese is more useful than the dictionary's written Chinese.
+  const isPhraseOutsideLexicon =
+    /\S\s+\S/.test(query) && words?.every((word) => word.source === "dictionary");
+  const prefersLessons = isPhraseOutsideLexicon || dictionaryQuery.data?.length === 0;
+  const kind = selectedKind ?? (prefersLessons && counts.lessons ? "lessons" : "words");
   const otherKind = kind === "words" ? "lessons" : "words";
 
   useAnnouncement(
