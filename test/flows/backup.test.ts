@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
 import { createPickedFile } from "@/test/fakes/fakeFileTransfer";
 import {
+  advanceTime,
   launchApp,
   openDrawerScreen,
   pressControl,
@@ -81,6 +83,7 @@ test("restoring the same file again says that nothing is new", async () => {
   const platform = await openBackupScreen();
   await chooseFile(platform);
   await pressControl("Restore");
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressControl("Done");
 
   await chooseFile(platform);
