@@ -26,7 +26,7 @@ void runCommand(async () => {
 
   const origin = values.origin ?? (await servePreview());
   const browser = await launchChromium();
-  const queue = new PQueue({ concurrency: Math.ceil(availableParallelism() / 2) });
+  const queue = new PQueue({ concurrency: availableParallelism() });
 
   await queue.addAll(
     scenes.flatMap((scene) =>

@@ -11,7 +11,7 @@ import { findLayoutFaults } from "./findLayoutFaults";
 import type { Scene, SceneDriver } from "./Scene";
 
 export const SCREENSHOT_DIRECTORY = path.join(ARTIFACTS_DIRECTORY, "screenshots");
-const ACTION_TIMEOUT_MS = 30_000;
+const ACTION_TIMEOUT_MS = 60_000;
 const DOM_IDLE_MS = 150;
 const MAX_DOM_WAIT_MS = 1200;
 
