@@ -11,13 +11,13 @@ import { useJyutpingUnits } from "@/src/hooks/useJyutpingUnits";
 import { useColumnCount } from "@/src/hooks/useLayout";
 import { useHeardUnitIds } from "@/src/hooks/useProgress";
 import { useUnitSpeech } from "@/src/hooks/useUnitSpeech";
+import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { ToneRow } from "./ToneRow";
 import { UnitCard } from "./UnitCard";
 import { UnitCell } from "./UnitCell";
 import { UnitSheet } from "./UnitSheet";
 
-const MAX_GUIDE_WIDTH = 900;
 const MIN_CARD_WIDTHS: Record<JyutpingUnitKind, number> = { initial: 88, final: 88, tone: 380 };
 
 const INTRODUCTIONS: Record<JyutpingUnitKind, string> = {
@@ -31,7 +31,7 @@ export function GuideTab({ kind }: { kind: JyutpingUnitKind }): ReactNode {
   const unitsQuery = useJyutpingUnits();
   const heardUnitIds = useHeardUnitIds();
   const speakUnit = useUnitSpeech();
-  const columnCount = useColumnCount(MIN_CARD_WIDTHS[kind], MAX_GUIDE_WIDTH);
+  const columnCount = useColumnCount(MIN_CARD_WIDTHS[kind], MAX_READING_WIDTH);
   const [selectedUnitId, setSelectedUnitId] = useState<string | null>(null);
   const [sheetUnit, setSheetUnit] = useState<JyutpingUnit | null>(null);
 
@@ -39,7 +39,7 @@ export function GuideTab({ kind }: { kind: JyutpingUnitKind }): ReactNode {
   const units = unitsQuery.data.filter((unit) => unit.kind === kind);
 
   return (
-    <ScrollPage maxWidth={MAX_GUIDE_WIDTH}>
+    <ScrollPage>
       <Text variant="small" color="textMuted">
         {`${INTRODUCTIONS[kind]}\nTap to listen. Hold for more examples.`}
       </Text>

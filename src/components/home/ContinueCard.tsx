@@ -11,6 +11,7 @@ import { Text } from "@/src/components/ui/Text";
 import { formatCount } from "@/src/domain/formatCount";
 import { JYUTPING_UNIT_COUNT } from "@/src/domain/progress/learningPath";
 import { NUMBER_WORDS } from "@/src/domain/tone-practice/numberQuestions";
+import { useLayout } from "@/src/hooks/useLayout";
 import { useSettings } from "@/src/hooks/useSettings";
 import type { LearningProgress } from "@/src/services/progress/loadLearningProgress";
 
@@ -33,6 +34,7 @@ function CardLayout({
   levelText,
   onPress,
 }: CardLayoutProps): ReactNode {
+  const { isCompact } = useLayout();
   return (
     <TouchableCard
       label={`${overline}: ${title}. ${progressText}`}
@@ -44,7 +46,7 @@ function CardLayout({
           <Text variant="overline" color="primary">
             {overline}
           </Text>
-          <Text variant="title" numberOfLines={3}>
+          <Text variant={isCompact ? "heading" : "title"} numberOfLines={3}>
             {title}
           </Text>
           {subtitle ? (
@@ -53,7 +55,7 @@ function CardLayout({
             </Text>
           ) : null}
         </View>
-        <IconDisc icon="play" />
+        {!isCompact && <IconDisc icon="play" />}
       </View>
       <View style={styles.progress}>
         <ProgressBar fraction={fraction} />

@@ -80,6 +80,6 @@ const styles = StyleSheet.create({
     maxWidth: MAX_READING_WIDTH,
     paddingVertical: 10,
   },
-  side: { width: 88, alignItems: "center" },
+  side: { width: 80, alignItems: "center" },
   playButton: { borderRadius: PILL_RADIUS },
 });

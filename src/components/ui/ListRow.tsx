@@ -36,6 +36,7 @@ export function ListRow({ action, isSelected = false, ...touchableProps }: Props
           {children}
         </View>
       )}
+      {isSelected && <View style={[styles.selectionBar, { backgroundColor: colors.primary }]} />}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
@@ -53,4 +54,5 @@ const styles = StyleSheet.create({
   },
   withoutAction: { paddingRight: PAGE_MARGIN },
   action: { paddingRight: 4 },
+  selectionBar: { position: "absolute", top: 0, bottom: 0, left: 0, width: 4 },
 });
