@@ -9,9 +9,9 @@ import { type ReactNode, useEffect } from "react";
 
 import { SheetHost } from "@/src/components/ui/SheetHost";
 import { VoiceHelpSheet } from "@/src/components/voice/VoiceHelpSheet";
-import { useAudioLifecycle } from "@/src/hooks/useAudioLifecycle";
-import { useContentRefresh } from "@/src/hooks/useContentUpdate";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useAudioLifecycle } from "@/src/hooks/audio/useAudioLifecycle";
+import { useContentRefresh } from "@/src/hooks/content/useContentUpdate";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import type { Theme } from "@/src/theme/createTheme";
 
 import { RootNavigator } from "./RootNavigator";

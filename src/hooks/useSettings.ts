@@ -3,8 +3,8 @@ import pick from "lodash/pick";
 import type { Settings } from "@/src/domain/settings/settings";
 import { changeSettings } from "@/src/state/settingsSlice";
 
+import { useBatchMutation } from "./mutations/useBatchMutation";
 import { useAppSelector, useAppStore } from "./useAppStore";
-import { useBatchMutation } from "./useBatchMutation";
 import { useServices } from "./useServices";
 
 export function useSettings(): Settings {

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
-import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/ui/useDoubleTapFilter";
 import { createPickedFile } from "@/test/fakes/fakeFileTransfer";
 import {
   advanceTime,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/ui/useDoubleTapFilter";
 import { HISTORY_PAGE_SIZE } from "@/src/services/history/loadHistoryPage";
 import {
   advanceTime,

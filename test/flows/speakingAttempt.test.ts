@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, ScrollView, StyleSheet } from "react-native";
 
-import * as attemptRecorderModule from "@/src/hooks/useAttemptRecorder";
+import * as attemptRecorderModule from "@/src/hooks/recording/useAttemptRecorder";
 import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
 import {
   advanceTime,

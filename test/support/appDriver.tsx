@@ -3,7 +3,7 @@ import { AppState, type AppStateStatus, BackHandler, StyleSheet } from "react-na
 
 import { App } from "@/app/App";
 import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
-import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/useDoubleTapFilter";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/ui/useDoubleTapFilter";
 
 import { createTestPlatform, type TestPlatform } from "./createTestPlatform";
 

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { TextButton } from "@/src/components/ui/TextButton";
+import { useToast } from "@/src/hooks/ui/useToast";
 import { useServices } from "@/src/hooks/useServices";
-import { useToast } from "@/src/hooks/useToast";
 
 import { getLicenseUrl, LICENSE_NAMES, type LicenseId } from "./licenses";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Category } from "@/src/domain/content/types";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CATEGORY_PALETTES } from "@/src/theme/categoryPalettes";
 import { PILL_RADIUS } from "@/src/theme/metrics";
 

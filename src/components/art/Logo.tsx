@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import Svg, { G, Path } from "react-native-svg";
 
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
 /** A speech bubble shaped like 口, holding the contours of hoi1 and hau2. */

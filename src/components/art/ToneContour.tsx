@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 
 import { PITCH_LEVELS, type Tone, TONE_CONTOURS } from "@/src/domain/jyutping/tones";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
 const DOT_RADIUS = 4.5;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/components/ui/Button";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 import type { BackupMessage } from "./backupMessages";
 

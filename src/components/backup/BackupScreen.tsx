@@ -7,7 +7,7 @@ import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { Text } from "@/src/components/ui/Text";
-import { useBackup } from "@/src/hooks/useBackup";
+import { useBackup } from "@/src/hooks/records/useBackup";
 
 import { BackupSheet } from "./BackupSheet";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Sheet } from "@/src/components/ui/Sheet";
-import type { BackupControls } from "@/src/hooks/useBackup";
+import type { BackupControls } from "@/src/hooks/records/useBackup";
 
 import { describeMergeResult, FAILURE_MESSAGES } from "./backupMessages";
 import { BackupOutcome } from "./BackupOutcome";

@@ -10,8 +10,8 @@ import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Screen } from "@/src/components/ui/Screen";
 import { SplitView } from "@/src/components/ui/SplitView";
 import { getStepCategories } from "@/src/domain/progress/learningPath";
-import type { ListedItem } from "@/src/hooks/useItems";
-import { useLayout } from "@/src/hooks/useLayout";
+import type { ListedItem } from "@/src/hooks/content/useItems";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export function CategoryListScreen({
   route: { params },

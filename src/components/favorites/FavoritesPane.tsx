@@ -5,7 +5,7 @@ import { ChipGroup } from "@/src/components/ui/ChipGroup";
 import { CLEAR_ALL_BUTTON_WIDTH, ClearAllButton } from "@/src/components/ui/ClearAllButton";
 import { Divider } from "@/src/components/ui/Divider";
 import { Screen } from "@/src/components/ui/Screen";
-import { useClearSavedRecords } from "@/src/hooks/useClearSavedRecords";
+import { useClearSavedRecords } from "@/src/hooks/records/useClearSavedRecords";
 
 import { FavoritesEmptyState } from "./FavoritesEmptyState";
 import { ALL_RECORDS_FILTER, FAVORITES_FILTERS } from "./favoritesFilters";

@@ -7,9 +7,9 @@ import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
 import { SplitView } from "@/src/components/ui/SplitView";
 import type { ItemSummary } from "@/src/domain/content/types";
-import { useFavoriteList } from "@/src/hooks/useFavorites";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useNoteList } from "@/src/hooks/useNotes";
+import { useFavoriteList } from "@/src/hooks/records/useFavorites";
+import { useNoteList } from "@/src/hooks/records/useNotes";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { FavoritesEmptyState } from "./FavoritesEmptyState";
 import { ALL_RECORDS_FILTER } from "./favoritesFilters";

@@ -8,9 +8,9 @@ import { ListCaption } from "@/src/components/ui/ListCaption";
 import type { ItemSummary } from "@/src/domain/content/types";
 import { formatCount, formatNumber } from "@/src/domain/formatCount";
 import type { Favorite, Note } from "@/src/domain/records/types";
-import { useDeleteFavorite } from "@/src/hooks/useFavorites";
-import { useDeleteNote } from "@/src/hooks/useNotes";
-import { useStudiedItemIds } from "@/src/hooks/useProgress";
+import { useDeleteFavorite } from "@/src/hooks/records/useFavorites";
+import { useDeleteNote } from "@/src/hooks/records/useNotes";
+import { useStudiedItemIds } from "@/src/hooks/records/useProgress";
 import type { RecordWithItem } from "@/src/services/favorites/attachItems";
 
 import { NoteRow } from "./NoteRow";

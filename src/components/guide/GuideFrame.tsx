@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { JYUTPING_UNIT_COUNT } from "@/src/domain/progress/learningPath";
-import { useHeardUnitIds } from "@/src/hooks/useProgress";
+import { useHeardUnitIds } from "@/src/hooks/records/useProgress";
 
 /** The header that the guide's three tabs share. */
 export function GuideFrame({ children }: { children: ReactNode }): ReactNode {

@@ -7,10 +7,10 @@ import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { Text } from "@/src/components/ui/Text";
 import type { JyutpingUnit, JyutpingUnitKind } from "@/src/domain/content/types";
-import { useJyutpingUnits } from "@/src/hooks/useJyutpingUnits";
-import { useColumnCount } from "@/src/hooks/useLayout";
-import { useHeardUnitIds } from "@/src/hooks/useProgress";
-import { useUnitSpeech } from "@/src/hooks/useUnitSpeech";
+import { useUnitSpeech } from "@/src/hooks/audio/useUnitSpeech";
+import { useJyutpingUnits } from "@/src/hooks/content/useJyutpingUnits";
+import { useHeardUnitIds } from "@/src/hooks/records/useProgress";
+import { useColumnCount } from "@/src/hooks/ui/useLayout";
 import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { ToneRow } from "./ToneRow";

@@ -8,8 +8,8 @@ import { LetterDisc } from "@/src/components/ui/LetterDisc";
 import { Text } from "@/src/components/ui/Text";
 import type { Expression } from "@/src/domain/content/types";
 import { type Tone, TONE_CONTOURS, TONE_NAMES } from "@/src/domain/jyutping/tones";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 export function ToneRow({ tone, example }: { tone: Tone; example: Expression }): ReactNode {
   const { toneColors } = useTheme();

@@ -6,7 +6,7 @@ import { TouchableCard } from "@/src/components/ui/Card";
 import { Icon } from "@/src/components/ui/Icon";
 import type { JyutpingUnit } from "@/src/domain/content/types";
 import { TONE_NAMES } from "@/src/domain/jyutping/tones";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
 type Props = {

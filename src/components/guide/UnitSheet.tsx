@@ -7,8 +7,8 @@ import { Sheet } from "@/src/components/ui/Sheet";
 import { Text } from "@/src/components/ui/Text";
 import { SpeakerIcon } from "@/src/components/voice/SpeakerIcon";
 import type { JyutpingUnit } from "@/src/domain/content/types";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useUnitSpeech } from "@/src/hooks/useUnitSpeech";
+import { useUnitSpeech } from "@/src/hooks/audio/useUnitSpeech";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 type Props = { unit: JyutpingUnit; onClose(): void };
 

@@ -7,9 +7,9 @@ import { ListCaption } from "@/src/components/ui/ListCaption";
 import { TextButton } from "@/src/components/ui/TextButton";
 import { insertDayHeadings } from "@/src/domain/history/formatHistory";
 import type { HistoryEntry } from "@/src/domain/history/types";
-import { useDeleteHistoryEntry } from "@/src/hooks/useHistory";
-import { useTheme } from "@/src/hooks/useTheme";
-import { useToday } from "@/src/hooks/useToday";
+import { useToday } from "@/src/hooks/device/useToday";
+import { useDeleteHistoryEntry } from "@/src/hooks/records/useHistory";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { SpeakingRow } from "./SpeakingRow";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { DeleteButton } from "@/src/components/ui/DeleteButton";
 import { ListRow } from "@/src/components/ui/ListRow";
 import type { TouchableProps } from "@/src/components/ui/Touchable";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
 export const RESULT_SIZE = 46;

@@ -6,7 +6,7 @@ import { EmptyState } from "@/src/components/ui/EmptyState";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
-import { useClearHistory, useHistoryEntries } from "@/src/hooks/useHistory";
+import { useClearHistory, useHistoryEntries } from "@/src/hooks/records/useHistory";
 
 import { HistoryList } from "./HistoryList";
 

@@ -8,8 +8,8 @@ import { Text } from "@/src/components/ui/Text";
 import type { SessionAnswer } from "@/src/domain/history/types";
 import { TONE_NAMES } from "@/src/domain/jyutping/tones";
 import { isCorrectAnswer } from "@/src/domain/tone-practice/accuracy";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 import { RESULT_SIZE } from "./HistoryRow";

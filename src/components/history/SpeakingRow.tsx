@@ -9,7 +9,7 @@ import { parseSegmentId } from "@/src/domain/content/segmentId";
 import { formatTimeOfDay } from "@/src/domain/history/formatHistory";
 import type { SpeakingEntry } from "@/src/domain/history/types";
 import { getRating } from "@/src/domain/scoring/scoreAttempt";
-import { useRecordingPlayback } from "@/src/hooks/useRecordingPlayback";
+import { useRecordingPlayback } from "@/src/hooks/audio/useRecordingPlayback";
 
 import { HistoryRow } from "./HistoryRow";
 import { ResultRing } from "./ResultRing";

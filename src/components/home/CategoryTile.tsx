@@ -9,7 +9,7 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import type { Category } from "@/src/domain/content/types";
 import { formatCount } from "@/src/domain/formatCount";
 import { CATEGORY_STEPS } from "@/src/domain/progress/learningPath";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CATEGORY_PALETTES } from "@/src/theme/categoryPalettes";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 

@@ -11,7 +11,7 @@ import { Text } from "@/src/components/ui/Text";
 import { formatCount } from "@/src/domain/formatCount";
 import { JYUTPING_UNIT_COUNT } from "@/src/domain/progress/learningPath";
 import { NUMBER_WORDS } from "@/src/domain/tone-practice/numberQuestions";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useSettings } from "@/src/hooks/useSettings";
 import type { LearningProgress } from "@/src/services/progress/loadLearningProgress";
 

@@ -12,8 +12,8 @@ import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import { CATEGORIES } from "@/src/domain/content/types";
-import { useColumnCount, useLayout } from "@/src/hooks/useLayout";
-import { useLearningProgress } from "@/src/hooks/useProgress";
+import { useLearningProgress } from "@/src/hooks/records/useProgress";
+import { useColumnCount, useLayout } from "@/src/hooks/ui/useLayout";
 import type { LearningProgress } from "@/src/services/progress/loadLearningProgress";
 import { MAX_PAGE_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 

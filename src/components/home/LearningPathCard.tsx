@@ -14,7 +14,7 @@ import {
   type PathStep,
   type ProgressCounts,
 } from "@/src/domain/progress/learningPath";
-import { useColumnCount, useLayout } from "@/src/hooks/useLayout";
+import { useColumnCount, useLayout } from "@/src/hooks/ui/useLayout";
 import { CARD_RADIUS, MAX_PAGE_WIDTH } from "@/src/theme/metrics";
 
 const MIN_STEP_WIDTH = 96;

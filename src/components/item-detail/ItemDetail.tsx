@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
-import { useItem } from "@/src/hooks/useItems";
+import { useItem } from "@/src/hooks/content/useItems";
 
 import { ItemFallback } from "./ItemFallback";
 import { ItemReader, type ItemReaderProps } from "./ItemReader";

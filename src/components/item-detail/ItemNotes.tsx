@@ -5,7 +5,7 @@ import { v4 as createUuid } from "uuid";
 import { TouchableCard } from "@/src/components/ui/Card";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { Text } from "@/src/components/ui/Text";
-import { useItemNotes } from "@/src/hooks/useNotes";
+import { useItemNotes } from "@/src/hooks/records/useNotes";
 import type { NoteDraft } from "@/src/state/noteDraftsSlice";
 
 import { NoteSheet } from "./NoteSheet";

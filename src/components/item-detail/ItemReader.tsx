@@ -13,9 +13,9 @@ import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { type ContentItem, HEADWORD_CATEGORIES, type ItemFilter } from "@/src/domain/content/types";
-import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/useFavorites";
-import { useLinePlayer } from "@/src/hooks/useLinePlayer";
-import { useItemProgress } from "@/src/hooks/useProgress";
+import { useLinePlayer } from "@/src/hooks/audio/useLinePlayer";
+import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/records/useFavorites";
+import { useItemProgress } from "@/src/hooks/records/useProgress";
 import { useSettings } from "@/src/hooks/useSettings";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 

@@ -14,12 +14,12 @@ import { CharacterCounter } from "@/src/components/ui/CharacterCounter";
 import { Sheet } from "@/src/components/ui/Sheet";
 import { Text } from "@/src/components/ui/Text";
 import { MAX_NOTE_LENGTH } from "@/src/domain/records/types";
-import { useAppStateChange } from "@/src/hooks/useAppStateChange";
+import { useAppStateChange } from "@/src/hooks/device/useAppStateChange";
+import { useItemNotes } from "@/src/hooks/records/useNotes";
+import { useLimitedTextInput } from "@/src/hooks/ui/useLimitedTextInput";
+import { useTextInputAppearance } from "@/src/hooks/ui/useTextInputAppearance";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { useAppDispatch } from "@/src/hooks/useAppStore";
-import { useLimitedTextInput } from "@/src/hooks/useLimitedTextInput";
-import { useItemNotes } from "@/src/hooks/useNotes";
-import { useTextInputAppearance } from "@/src/hooks/useTextInputAppearance";
-import { useTheme } from "@/src/hooks/useTheme";
 import { type NoteDraft, storeNoteDraft } from "@/src/state/noteDraftsSlice";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 

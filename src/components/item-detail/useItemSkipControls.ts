@@ -1,7 +1,7 @@
 import { CATEGORY_LABELS } from "@/src/components/labels";
 import type { SkipControls } from "@/src/components/reader/PlaybackBar";
 import type { ItemFilter, ItemSummary } from "@/src/domain/content/types";
-import { useItemList } from "@/src/hooks/useItems";
+import { useItemList } from "@/src/hooks/content/useItems";
 
 /** Steps through the items that match `filter`, or through the whole category without one. */
 export function useItemSkipControls(

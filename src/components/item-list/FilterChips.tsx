@@ -10,7 +10,7 @@ import {
   LEVELS,
   REDUPLICATION_PATTERNS,
 } from "@/src/domain/content/types";
-import { useTopics } from "@/src/hooks/useItems";
+import { useTopics } from "@/src/hooks/content/useItems";
 
 export type CategoryFilter = ItemFilter & { category: Category };
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "@/src/components/ui/Divider";
 import { SearchField } from "@/src/components/ui/SearchField";
 import type { Category } from "@/src/domain/content/types";
-import type { ListedItem } from "@/src/hooks/useItems";
+import type { ListedItem } from "@/src/hooks/content/useItems";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 import { type CategoryFilter, FilterChips } from "./FilterChips";

@@ -11,10 +11,10 @@ import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Text } from "@/src/components/ui/Text";
 import { insertKeyCharHeadings } from "@/src/domain/content/insertKeyCharHeadings";
 import { formatNumber } from "@/src/domain/formatCount";
-import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/useFavorites";
-import { type ListedItem, useItemList } from "@/src/hooks/useItems";
-import { useStudiedItemIds } from "@/src/hooks/useProgress";
-import { useTheme } from "@/src/hooks/useTheme";
+import { type ListedItem, useItemList } from "@/src/hooks/content/useItems";
+import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/records/useFavorites";
+import { useStudiedItemIds } from "@/src/hooks/records/useProgress";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 import type { CategoryFilter } from "./FilterChips";

@@ -9,10 +9,10 @@ import { Badge } from "@/src/components/ui/Badge";
 import { Icon } from "@/src/components/ui/Icon";
 import { ListRow } from "@/src/components/ui/ListRow";
 import { Text } from "@/src/components/ui/Text";
-import type { ListedItem } from "@/src/hooks/useItems";
-import { useLayout } from "@/src/hooks/useLayout";
+import type { ListedItem } from "@/src/hooks/content/useItems";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { useSettings } from "@/src/hooks/useSettings";
-import { useTheme } from "@/src/hooks/useTheme";
 
 type Props = {
   item: ListedItem;

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { IconButton } from "@/src/components/ui/IconButton";
 import type { ItemSummary } from "@/src/domain/content/types";
-import type { FavoriteChange } from "@/src/hooks/useFavorites";
+import type { FavoriteChange } from "@/src/hooks/records/useFavorites";
 import { useSettings } from "@/src/hooks/useSettings";
 
 type Props = { item: ItemSummary; isFavorite?: boolean; onChange(change: FavoriteChange): void };

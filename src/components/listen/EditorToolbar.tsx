@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { CharacterCounter } from "@/src/components/ui/CharacterCounter";
 import { Chip } from "@/src/components/ui/Chip";
 import { MAX_FREE_TEXT_LENGTH } from "@/src/domain/listen/freeText";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import type { FreeTextEditor } from "./useFreeTextEditor";
 

@@ -7,9 +7,9 @@ import { Card } from "@/src/components/ui/Card";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { TextButton } from "@/src/components/ui/TextButton";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useTextInputAppearance } from "@/src/hooks/useTextInputAppearance";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useTextInputAppearance } from "@/src/hooks/ui/useTextInputAppearance";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 import { HANZI_FONT_FAMILY } from "@/src/theme/typography";
 

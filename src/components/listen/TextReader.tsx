@@ -7,8 +7,8 @@ import { PlaybackBar } from "@/src/components/reader/PlaybackBar";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { Text } from "@/src/components/ui/Text";
 import type { ReaderLine } from "@/src/domain/content/expressions";
-import { useLinePlayer } from "@/src/hooks/useLinePlayer";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { useLinePlayer } from "@/src/hooks/audio/useLinePlayer";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 
 type Props = {
   lines: ReaderLine[];

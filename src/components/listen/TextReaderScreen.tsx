@@ -4,7 +4,7 @@ import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
 import { DictionaryStatus } from "@/src/components/word-sheet/DictionaryStatus";
-import { useAnnotatedLines } from "@/src/hooks/useDictionary";
+import { useAnnotatedLines } from "@/src/hooks/content/useDictionary";
 
 import { TextReader } from "./TextReader";
 

@@ -3,7 +3,7 @@ import type { TextInputProps } from "react-native";
 
 import { formatNumber } from "@/src/domain/formatCount";
 import { appendPastedText, MAX_FREE_TEXT_LENGTH } from "@/src/domain/listen/freeText";
-import { useLimitedTextInput } from "@/src/hooks/useLimitedTextInput";
+import { useLimitedTextInput } from "@/src/hooks/ui/useLimitedTextInput";
 import { useServices } from "@/src/hooks/useServices";
 
 const TRUNCATION_MESSAGE = `Text cut to ${formatNumber(MAX_FREE_TEXT_LENGTH)} characters.`;

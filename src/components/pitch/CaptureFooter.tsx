@@ -5,7 +5,7 @@ import { PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { RecordControls, type RecordControlsProps } from "@/src/components/player/RecordControls";
 import { RecordingTimer } from "@/src/components/player/RecordingTimer";
 import { Text } from "@/src/components/ui/Text";
-import type { VoiceCapture } from "@/src/hooks/useVoiceCapture";
+import type { VoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
 type Props = Pick<RecordControlsProps, "stopVerb" | "offersPlayback" | "onStart" | "onListen"> & {

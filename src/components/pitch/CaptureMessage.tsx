@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import type { ColorName } from "@/src/theme/colors";
 
 export type CaptureMessageProps = {

@@ -4,7 +4,7 @@ import Svg, { Line, Polyline } from "react-native-svg";
 
 import { PITCH_LEVELS } from "@/src/domain/jyutping/tones";
 import type { ChartPoint } from "@/src/domain/tone-coach/positionTrace";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 export const CHART_CARD_PADDING = 16;

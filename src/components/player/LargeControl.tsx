@@ -3,8 +3,8 @@ import { StyleSheet } from "react-native";
 
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Touchable } from "@/src/components/ui/Touchable";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { PILL_RADIUS } from "@/src/theme/metrics";
 
 type Props = { icon: string; label: string; onPress(): void };

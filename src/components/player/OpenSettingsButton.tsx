@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/src/components/ui/Button";
-import { useOpenAppSettings } from "@/src/hooks/useOpenAppSettings";
+import { useOpenAppSettings } from "@/src/hooks/device/useOpenAppSettings";
 
 export function OpenSettingsButton(): ReactNode {
   const openSettings = useOpenAppSettings();

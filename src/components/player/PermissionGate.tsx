@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Button } from "@/src/components/ui/Button";
-import { usePermission } from "@/src/hooks/usePermission";
+import { usePermission } from "@/src/hooks/recording/usePermission";
 import { useServices } from "@/src/hooks/useServices";
 
 import { OpenSettingsButton } from "./OpenSettingsButton";

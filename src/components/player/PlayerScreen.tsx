@@ -7,8 +7,8 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { ScreenHeader, type ScreenHeaderProps } from "@/src/components/ui/ScreenHeader";
-import { useBottomInset } from "@/src/hooks/useBottomInset";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 type Props = Omit<ScreenHeaderProps, "color"> & {

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { IconDisc } from "@/src/components/ui/IconDisc";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { useServices } from "@/src/hooks/useServices";
-import { useTheme } from "@/src/hooks/useTheme";
 import { PILL_RADIUS, PRESSED_OPACITY } from "@/src/theme/metrics";
 
 type Props = {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
-import { useScreenReaderEnabled } from "@/src/hooks/useScreenReaderEnabled";
+import { useScreenReaderEnabled } from "@/src/hooks/device/useScreenReaderEnabled";
 
 import { ControlRow } from "./ControlRow";
 import { RecordButton } from "./RecordButton";

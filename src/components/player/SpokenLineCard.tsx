@@ -5,9 +5,9 @@ import { RubyText } from "@/src/components/text/RubyText";
 import { TouchableCard } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
 import type { ReaderLine } from "@/src/domain/content/expressions";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { useSettings } from "@/src/hooks/useSettings";
-import { useSpeech } from "@/src/hooks/useSpeech";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
 import { HANZI_FONT_SIZE } from "@/src/theme/typography";
 
 type Props = {

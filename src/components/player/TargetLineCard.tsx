@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
 import { SpokenLineCard } from "./SpokenLineCard";

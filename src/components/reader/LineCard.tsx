@@ -12,8 +12,8 @@ import { isSpeakable, type ReaderLine } from "@/src/domain/content/expressions";
 import type { Token } from "@/src/domain/content/types";
 import type { RomanizationMode } from "@/src/domain/settings/settings";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
 import { type LineAction, LineActions, type LineStatus, listActionButtons } from "./LineActions";

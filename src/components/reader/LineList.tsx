@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import { isPracticable, listTokenWords, type ReaderLine } from "@/src/domain/content/expressions";
 import type { Category, Token, WordReading } from "@/src/domain/content/types";
-import type { LinePlayer } from "@/src/hooks/useLinePlayer";
+import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
 import { useSettings } from "@/src/hooks/useSettings";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 

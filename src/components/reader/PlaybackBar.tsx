@@ -6,9 +6,9 @@ import { IconDisc } from "@/src/components/ui/IconDisc";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
-import { useBottomInset } from "@/src/hooks/useBottomInset";
-import type { LinePlayer } from "@/src/hooks/useLinePlayer";
-import { useTheme } from "@/src/hooks/useTheme";
+import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
+import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MAX_READING_WIDTH, PILL_RADIUS } from "@/src/theme/metrics";
 
 import { PlaybackOptions } from "./PlaybackOptions";

@@ -8,10 +8,10 @@ import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
-import { useBottomInset } from "@/src/hooks/useBottomInset";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 import { useServices } from "@/src/hooks/useServices";
 import { useSettings } from "@/src/hooks/useSettings";
-import { useSpeech } from "@/src/hooks/useSpeech";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 import { fitHanziFontSize, HANZI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
 

@@ -3,7 +3,7 @@ import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
-import type { LinePlayer } from "@/src/hooks/useLinePlayer";
+import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
 
 /** `viewPosition` leaves the end of the previous line in view. */
 const FULL_VIEWPORT = { heightFraction: 1, viewPosition: 0.25 };

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 
 import { RecordControls } from "@/src/components/player/RecordControls";
 import type { ReaderLine } from "@/src/domain/content/expressions";
-import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useRecordingPlayback } from "@/src/hooks/useRecordingPlayback";
-import { useSpeech } from "@/src/hooks/useSpeech";
+import { useRecordingPlayback } from "@/src/hooks/audio/useRecordingPlayback";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
 
 type Props = { line: ReaderLine; recorder: AttemptRecorder; onStart(): void };
 

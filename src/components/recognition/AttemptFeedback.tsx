@@ -7,7 +7,7 @@ import { Card } from "@/src/components/ui/Card";
 import { Divider } from "@/src/components/ui/Divider";
 import { Text } from "@/src/components/ui/Text";
 import { formatCount } from "@/src/domain/formatCount";
-import type { DisplayedOutcome, RetryableFailure } from "@/src/hooks/useAttemptRecorder";
+import type { DisplayedOutcome, RetryableFailure } from "@/src/hooks/recording/useAttemptRecorder";
 
 import { CharacterComparison } from "./CharacterComparison";
 import { ScoreHeader } from "./ScoreHeader";

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Text } from "@/src/components/ui/Text";
 import type { ComparedCharacter } from "@/src/domain/scoring/scoreAttempt";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 const LEGEND = [
   { kind: "missing", text: "Dashed characters weren’t heard." },

@@ -4,8 +4,8 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import { RecordingTimer } from "@/src/components/player/RecordingTimer";
 import { Hanzi } from "@/src/components/text/Hanzi";
-import { useColumnCount } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useColumnCount } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import type { LiveSpeechStore } from "@/src/services/speaking/liveSpeechStore";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN, PILL_RADIUS } from "@/src/theme/metrics";
 

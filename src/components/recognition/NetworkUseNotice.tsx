@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
-import type { OneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+import type { OneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 
 export function NetworkUseNotice({ isVisible, dismissNotice }: OneTimeNotice): ReactNode {
   if (!isVisible) return null;

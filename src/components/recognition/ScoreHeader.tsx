@@ -5,7 +5,7 @@ import { RATING_COLORS, RATING_LABELS } from "@/src/components/labels";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
 import { getRating } from "@/src/domain/scoring/scoreAttempt";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 export function ScoreHeader({ score, detail }: { score: number; detail: string }): ReactNode {
   const rating = getRating(score);

@@ -7,7 +7,7 @@ import { Text } from "@/src/components/ui/Text";
 import { getSyllableTone } from "@/src/domain/jyutping/syllable";
 import { TONE_NAMES } from "@/src/domain/jyutping/tones";
 import type { ToneHint } from "@/src/domain/scoring/scoreAttempt";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export function ToneHintRow({ hint }: { hint: ToneHint }): ReactNode {
   const { isCompact } = useLayout();

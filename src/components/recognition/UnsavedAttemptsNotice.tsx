@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
 import { formatCount } from "@/src/domain/formatCount";
-import type { AttemptSaving } from "@/src/hooks/useAttemptSaving";
+import type { AttemptSaving } from "@/src/hooks/recording/useAttemptSaving";
 
 export function UnsavedAttemptsNotice({ saving }: { saving: AttemptSaving }): ReactNode {
   if (saving.unsavedCount === 0) return null;

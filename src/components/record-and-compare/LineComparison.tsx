@@ -16,10 +16,10 @@ import type { ReaderLine } from "@/src/domain/content/expressions";
 import { traceLine, type TracePoint } from "@/src/domain/pitch/tracePitch";
 import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
 import { listLineTones } from "@/src/domain/tone-coach/listLineTones";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { type CaptureState, useVoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
 import { useSettings } from "@/src/hooks/useSettings";
-import { useSpeech } from "@/src/hooks/useSpeech";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
-import { type CaptureState, useVoiceCapture } from "@/src/hooks/useVoiceCapture";
 import type { CapturedAudio } from "@/src/services/audio/captureVoice";
 import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
 

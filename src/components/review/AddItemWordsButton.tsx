@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 
 import { RowButton } from "@/src/components/ui/RowButton";
 import { formatCount } from "@/src/domain/formatCount";
-import { useAddWords, useDeleteCards, useUnsavedItemWords } from "@/src/hooks/useReview";
-import { useToast } from "@/src/hooks/useToast";
+import { useAddWords, useDeleteCards, useUnsavedItemWords } from "@/src/hooks/practice/useReview";
+import { useToast } from "@/src/hooks/ui/useToast";
 
 export function AddItemWordsButton({ itemId }: { itemId: string }): ReactNode {
   const navigation = useNavigation();

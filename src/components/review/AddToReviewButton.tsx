@@ -4,7 +4,7 @@ import { AccessibilityInfo, type StyleProp, type ViewStyle } from "react-native"
 import { Button } from "@/src/components/ui/Button";
 import { createWordId } from "@/src/domain/content/expressions";
 import type { Expression, Word } from "@/src/domain/content/types";
-import { useAddWords, useRemoveWord, useReviewCard } from "@/src/hooks/useReview";
+import { useAddWords, useRemoveWord, useReviewCard } from "@/src/hooks/practice/useReview";
 
 type Props = {
   /** A Word when the lexicon lists it. */

@@ -10,7 +10,7 @@ import { createWordToken } from "@/src/domain/content/expressions";
 import type { Expression } from "@/src/domain/content/types";
 import type { ReviewStep } from "@/src/domain/review/session";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
 type SpokenCardProps = {

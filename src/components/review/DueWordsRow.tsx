@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { ShortcutRow } from "@/src/components/ui/ShortcutRow";
 import { formatCount } from "@/src/domain/formatCount";
-import { useReviewStatus } from "@/src/hooks/useReview";
+import { useReviewStatus } from "@/src/hooks/practice/useReview";
 
 export function DueWordsRow(): ReactNode {
   const navigation = useNavigation();

@@ -6,8 +6,8 @@ import type { Choice } from "@/src/components/ui/Choice";
 import { ChoiceSetting } from "@/src/components/ui/ChoiceSetting";
 import { Text } from "@/src/components/ui/Text";
 import type { Settings } from "@/src/domain/settings/settings";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { useSettings, useUpdateSettings } from "@/src/hooks/useSettings";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
 
 const PROMPT_CHOICES: Choice<Settings["reviewPrompt"]>[] = [
   { value: "sound", label: "Sound" },

@@ -8,7 +8,7 @@ import { TextButton } from "@/src/components/ui/TextButton";
 import type { Word } from "@/src/domain/content/types";
 import type { Prompt } from "@/src/domain/review/selectPrompt";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
 const QUESTIONS: Record<Prompt, string> = {

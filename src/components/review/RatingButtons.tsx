@@ -7,8 +7,8 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { formatInterval } from "@/src/domain/review/formatReview";
 import { computeIntervalDays } from "@/src/domain/review/scheduler";
 import { REVIEW_RATINGS, type ReviewCard, type ReviewRating } from "@/src/domain/review/types";
-import { useTheme } from "@/src/hooks/useTheme";
-import { useToday } from "@/src/hooks/useToday";
+import { useToday } from "@/src/hooks/device/useToday";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 
 type Props = { card: ReviewCard; onRate(rating: ReviewRating): void };

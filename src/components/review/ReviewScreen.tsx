@@ -12,9 +12,9 @@ import { Text } from "@/src/components/ui/Text";
 import { formatCount, formatNumber } from "@/src/domain/formatCount";
 import { describeReviewStatus } from "@/src/domain/review/formatReview";
 import type { ReviewStatus } from "@/src/domain/review/types";
-import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useAddWords, useReviewStatus, useSuggestedWords } from "@/src/hooks/useReview";
+import { useAddWords, useReviewStatus, useSuggestedWords } from "@/src/hooks/practice/useReview";
+import { useDoubleTapFilter } from "@/src/hooks/ui/useDoubleTapFilter";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { PromptChoiceCard } from "./PromptChoiceCard";
 

@@ -12,8 +12,8 @@ import {
   summarizeSession,
 } from "@/src/domain/review/session";
 import type { ReviewEntry } from "@/src/domain/review/types";
-import { useReviewSession, useSessionEntries } from "@/src/hooks/useReviewSession";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useReviewSession, useSessionEntries } from "@/src/hooks/practice/useReviewSession";
 
 import { ReviewStepView } from "./ReviewStepView";
 import { ReviewSummary } from "./ReviewSummary";

@@ -6,8 +6,8 @@ import { TouchableCard } from "@/src/components/ui/Card";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
 import { describeReviewStatus } from "@/src/domain/review/formatReview";
-import { useReviewStatus } from "@/src/hooks/useReview";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useReviewStatus } from "@/src/hooks/practice/useReview";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 /** Keeps the card's height while the status loads. The Review screen reports a failed load. */
 const PENDING_DESCRIPTION = { title: "Your words", detail: "Checking what’s due" };

@@ -7,8 +7,8 @@ import type { Expression } from "@/src/domain/content/types";
 import { selectPrompt } from "@/src/domain/review/selectPrompt";
 import type { ReviewStep } from "@/src/domain/review/session";
 import type { ReviewRating } from "@/src/domain/review/types";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import { useSettings } from "@/src/hooks/useSettings";
-import { useSpeech } from "@/src/hooks/useSpeech";
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 
 import { AnswerCards } from "./AnswerCards";

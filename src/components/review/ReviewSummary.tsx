@@ -13,9 +13,9 @@ import { SpeakerIcon } from "@/src/components/voice/SpeakerIcon";
 import { formatCount } from "@/src/domain/formatCount";
 import { describeReviewStatus } from "@/src/domain/review/formatReview";
 import type { SessionSummary } from "@/src/domain/review/session";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useReviewStatus } from "@/src/hooks/useReview";
-import { useSpeech } from "@/src/hooks/useSpeech";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import { useReviewStatus } from "@/src/hooks/practice/useReview";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): ReactNode {
   const navigation = useNavigation();

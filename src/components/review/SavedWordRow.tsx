@@ -11,7 +11,7 @@ import type { CalendarDate } from "@/src/domain/calendarDate";
 import type { Word } from "@/src/domain/content/types";
 import { formatDueDate } from "@/src/domain/review/formatReview";
 import type { ReviewCard, SavedWord } from "@/src/domain/review/types";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 type Props = SavedWord & {
   today: CalendarDate;

@@ -9,8 +9,8 @@ import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import type { Word } from "@/src/domain/content/types";
-import { useRemoveWord, useSavedWords } from "@/src/hooks/useReview";
-import { useToday } from "@/src/hooks/useToday";
+import { useToday } from "@/src/hooks/device/useToday";
+import { useRemoveWord, useSavedWords } from "@/src/hooks/practice/useReview";
 import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { SavedWordRow } from "./SavedWordRow";

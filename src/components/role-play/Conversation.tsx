@@ -7,8 +7,8 @@ import { LiveSpeech } from "@/src/components/recognition/LiveSpeech";
 import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import type { Segment } from "@/src/domain/content/types";
 import type { LineResult, RolePlaySession } from "@/src/domain/role-play/rolePlaySession";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
+import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 import { EnglishPromptBubble, LineBubble } from "./LineBubble";
 import { PartnerTurnControls } from "./PartnerTurnControls";

@@ -5,7 +5,7 @@ import { SpokenLineCard } from "@/src/components/player/SpokenLineCard";
 import { TouchableCard } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
 import type { Segment } from "@/src/domain/content/types";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 type Props = { line: Segment; caption: string; isLearner: boolean };
 

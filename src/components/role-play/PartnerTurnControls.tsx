@@ -6,8 +6,8 @@ import { useRecordButtonSize } from "@/src/components/player/RecordButton";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import type { Segment } from "@/src/domain/content/types";
-import { useAudioActivity } from "@/src/hooks/useAudioActivity";
-import { useIsVoiceMissing, useVoice } from "@/src/hooks/useVoice";
+import { useAudioActivity } from "@/src/hooks/audio/useAudioActivity";
+import { useIsVoiceMissing, useVoice } from "@/src/hooks/audio/useVoice";
 import { waitForDelay } from "@/src/services/audio/waitForDelay";
 
 import { DISC_STYLE, TurnButton } from "./TurnButton";

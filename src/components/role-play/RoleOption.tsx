@@ -6,7 +6,7 @@ import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { DialogueRole, Segment } from "@/src/domain/content/types";
 import { formatCount } from "@/src/domain/formatCount";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 
 type Props = { role: DialogueRole; lines: Segment[]; isSelected: boolean; onSelect(): void };

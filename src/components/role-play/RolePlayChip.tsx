@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/src/components/ui/Chip";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export function RolePlayChip({ itemId }: { itemId: string }): ReactNode {
   const navigation = useNavigation();

@@ -12,9 +12,9 @@ import {
   type RolePlaySession,
   startWeakLineRound,
 } from "@/src/domain/role-play/rolePlaySession";
-import { useAttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useItem } from "@/src/hooks/useItems";
-import { usePermission } from "@/src/hooks/usePermission";
+import { useItem } from "@/src/hooks/content/useItems";
+import { useAttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
+import { usePermission } from "@/src/hooks/recording/usePermission";
 import { useServices } from "@/src/hooks/useServices";
 
 import { Conversation } from "./Conversation";

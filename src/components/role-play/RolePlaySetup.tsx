@@ -14,8 +14,8 @@ import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import { type ContentItem, DIALOGUE_ROLES, type DialogueRole } from "@/src/domain/content/types";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 
 import { RoleOption } from "./RoleOption";
 

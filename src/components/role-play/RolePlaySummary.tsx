@@ -25,8 +25,8 @@ import {
   type RolePlaySession,
 } from "@/src/domain/role-play/rolePlaySession";
 import { getRating } from "@/src/domain/scoring/scoreAttempt";
-import type { AttemptSaving } from "@/src/hooks/useAttemptSaving";
-import { useSpeech } from "@/src/hooks/useSpeech";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import type { AttemptSaving } from "@/src/hooks/recording/useAttemptSaving";
 
 const BADGE_COLORS = { great: "success", close: "primary", tryAgain: "danger" } as const;
 

@@ -4,9 +4,9 @@ import { AdvanceButton } from "@/src/components/player/AdvanceButton";
 import { AttemptControls } from "@/src/components/recognition/AttemptControls";
 import type { Segment } from "@/src/domain/content/types";
 import type { LineResult } from "@/src/domain/role-play/rolePlaySession";
-import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useAudioActivity } from "@/src/hooks/useAudioActivity";
-import { useScreenReaderEnabled } from "@/src/hooks/useScreenReaderEnabled";
+import { useAudioActivity } from "@/src/hooks/audio/useAudioActivity";
+import { useScreenReaderEnabled } from "@/src/hooks/device/useScreenReaderEnabled";
+import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
 import { waitForDelay } from "@/src/services/audio/waitForDelay";
 
 const PERFECT_SCORE = 100;

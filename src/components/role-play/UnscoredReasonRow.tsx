@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CARD_RADIUS, MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
 import type { UnscoredReason } from "./useUnscoredReason";

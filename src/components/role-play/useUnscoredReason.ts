@@ -1,6 +1,6 @@
-import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useOpenAppSettings } from "@/src/hooks/useOpenAppSettings";
-import type { Permission } from "@/src/hooks/usePermission";
+import { useOpenAppSettings } from "@/src/hooks/device/useOpenAppSettings";
+import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
+import type { Permission } from "@/src/hooks/recording/usePermission";
 
 export type UnscoredReason = { message: string; action?: { label: string; onPress(): void } };
 

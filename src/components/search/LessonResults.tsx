@@ -5,8 +5,8 @@ import { describeResultCount } from "@/src/components/labels";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { List } from "@/src/components/ui/List";
 import { ListCaption } from "@/src/components/ui/ListCaption";
-import type { ListedItem } from "@/src/hooks/useItems";
-import { useStudiedItemIds } from "@/src/hooks/useProgress";
+import type { ListedItem } from "@/src/hooks/content/useItems";
+import { useStudiedItemIds } from "@/src/hooks/records/useProgress";
 
 type Props = {
   items: ListedItem[];

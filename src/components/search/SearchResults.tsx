@@ -10,9 +10,9 @@ import { DictionaryStatus } from "@/src/components/word-sheet/DictionaryStatus";
 import type { WordSummary } from "@/src/domain/dictionary/types";
 import { formatCount } from "@/src/domain/formatCount";
 import { SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useWordSearch } from "@/src/hooks/useDictionary";
-import { type ListedItem, useItemList } from "@/src/hooks/useItems";
+import { useWordSearch } from "@/src/hooks/content/useDictionary";
+import { type ListedItem, useItemList } from "@/src/hooks/content/useItems";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 import { LessonResults } from "./LessonResults";
 import { WordResults } from "./WordResults";

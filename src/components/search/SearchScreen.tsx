@@ -11,8 +11,8 @@ import { SplitView } from "@/src/components/ui/SplitView";
 import { WordPane } from "@/src/components/word-sheet/WordPane";
 import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import type { WordSummary } from "@/src/domain/dictionary/types";
-import type { ListedItem } from "@/src/hooks/useItems";
-import { useLayout } from "@/src/hooks/useLayout";
+import type { ListedItem } from "@/src/hooks/content/useItems";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 import { SearchResults } from "./SearchResults";

@@ -6,7 +6,7 @@ import { Chip } from "@/src/components/ui/Chip";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import { Text } from "@/src/components/ui/Text";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 const EXAMPLE_GROUPS = [
   { title: "In English", queries: ["thank you", "delicious", "where"] },

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
 import { formatCount } from "@/src/domain/formatCount";
-import { usePackInfo } from "@/src/hooks/useContentUpdate";
+import { usePackInfo } from "@/src/hooks/content/useContentUpdate";
 
 import { UpdateStatus } from "./UpdateStatus";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { SettingsRow } from "@/src/components/ui/SettingsRow";
-import { useOpenAppSettings } from "@/src/hooks/useOpenAppSettings";
-import { usePermission } from "@/src/hooks/usePermission";
+import { useOpenAppSettings } from "@/src/hooks/device/useOpenAppSettings";
+import { usePermission } from "@/src/hooks/recording/usePermission";
 import { useServices } from "@/src/hooks/useServices";
 
 const STATUSES = {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { CheckboxRow } from "@/src/components/ui/CheckboxRow";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import { SettingsRow } from "@/src/components/ui/SettingsRow";
-import { useResetProgress } from "@/src/hooks/useResetProgress";
+import { useResetProgress } from "@/src/hooks/records/useResetProgress";
 import type { ResetOptions } from "@/src/storage/resetRepository";
 
 export function ResetProgressRow(): ReactNode {

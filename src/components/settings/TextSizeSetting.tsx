@@ -7,7 +7,7 @@ import { RubyText } from "@/src/components/text/RubyText";
 import { Text } from "@/src/components/ui/Text";
 import { createWordToken } from "@/src/domain/content/expressions";
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from "@/src/domain/settings/settings";
-import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
+import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 
 import { SAMPLE_GREETING } from "./sampleGreeting";

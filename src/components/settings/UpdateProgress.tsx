@@ -5,10 +5,10 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
 import { TextButton } from "@/src/components/ui/TextButton";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { useServices } from "@/src/hooks/useServices";
-import { useTheme } from "@/src/hooks/useTheme";
 import type { DownloadProgress } from "@/src/platform/files/FileStore";
 
 type Props = { title: string; progress?: DownloadProgress };

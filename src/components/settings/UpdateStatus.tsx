@@ -6,8 +6,8 @@ import {
   describeUpdateFailure,
   type UpdateFailureReason,
 } from "@/src/domain/updates/updateFailure";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useUpdateState } from "@/src/hooks/useContentUpdate";
+import { useUpdateState } from "@/src/hooks/content/useContentUpdate";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useServices } from "@/src/hooks/useServices";
 
 import { UpdateProgress } from "./UpdateProgress";

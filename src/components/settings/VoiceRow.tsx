@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { SettingsRow } from "@/src/components/ui/SettingsRow";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import { useAppSelector } from "@/src/hooks/useAppStore";
-import { useSpeech } from "@/src/hooks/useSpeech";
 
 import { SAMPLE_GREETING } from "./sampleGreeting";
 

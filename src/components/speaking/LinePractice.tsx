@@ -12,10 +12,10 @@ import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttem
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import type { ReaderLine } from "@/src/domain/content/expressions";
-import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useLayout } from "@/src/hooks/useLayout";
-import type { OfflineModel } from "@/src/hooks/useOfflineModel";
-import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
+import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
+import type { OfflineModel } from "@/src/hooks/recording/useOfflineModel";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 
 import { OfflineModelNotice } from "./OfflineModelNotice";
 

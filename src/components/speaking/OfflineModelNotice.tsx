@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import type { OfflineModel, OfflineModelStatus } from "@/src/hooks/useOfflineModel";
+import type { OfflineModel, OfflineModelStatus } from "@/src/hooks/recording/useOfflineModel";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 const OFFLINE_MODEL_TEXTS: Record<
   OfflineModelStatus,

@@ -6,9 +6,9 @@ import { PlayerMessage, type PlayerMessageProps } from "@/src/components/player/
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import { Button } from "@/src/components/ui/Button";
-import type { AttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import type { OfflineModel } from "@/src/hooks/useOfflineModel";
-import type { BlockingFailure } from "@/src/hooks/useRecognizerStatus";
+import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
+import type { OfflineModel } from "@/src/hooks/recording/useOfflineModel";
+import type { BlockingFailure } from "@/src/hooks/recording/useRecognizerStatus";
 
 import { OfflineModelNotice } from "./OfflineModelNotice";
 

@@ -6,8 +6,8 @@ import { PermissionGate } from "@/src/components/player/PermissionGate";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { StepCounter } from "@/src/components/player/StepCounter";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
-import { useAttemptRecorder } from "@/src/hooks/useAttemptRecorder";
-import { useOfflineModel } from "@/src/hooks/useOfflineModel";
+import { useAttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
+import { useOfflineModel } from "@/src/hooks/recording/useOfflineModel";
 import { useServices } from "@/src/hooks/useServices";
 
 import { LinePractice } from "./LinePractice";

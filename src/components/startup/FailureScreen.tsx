@@ -4,7 +4,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 type Props = { title: string; message: string; onRetry(): void };
 

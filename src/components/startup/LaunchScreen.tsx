@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Logo } from "@/src/components/art/Logo";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 /** Matches the native splash screen, which is no longer showing when start-up is retried. */
 export function LaunchScreen(): ReactNode {

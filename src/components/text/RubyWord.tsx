@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, Text, View } from "react-native";
 
 import type { Token } from "@/src/domain/content/types";
 import { alignReading } from "@/src/domain/jyutping/alignReading";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { PRESSED_OPACITY } from "@/src/theme/metrics";
 import { LINE_HEIGHT_RATIO, scaleHanziFont } from "@/src/theme/typography";
 

@@ -3,7 +3,7 @@ import { Fragment, type ReactNode, useEffect } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { getSyllableTone } from "@/src/domain/jyutping/syllable";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 const logContentDefectOnce = memoize((syllable: string) => {
   console.warn(`Content defect: syllable "${syllable}" does not match ^[a-z]+[1-6]$.`);

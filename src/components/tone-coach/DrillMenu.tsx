@@ -8,8 +8,8 @@ import { TouchableCard } from "@/src/components/ui/Card";
 import { Grid } from "@/src/components/ui/Grid";
 import { Text } from "@/src/components/ui/Text";
 import { type Tone, TONE_NAMES, TONES } from "@/src/domain/jyutping/tones";
-import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useDoubleTapFilter } from "@/src/hooks/ui/useDoubleTapFilter";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { RepeatSetupButton } from "./RepeatSetupButton";
 

@@ -12,9 +12,9 @@ import type { PitchFrame } from "@/src/domain/pitch/createPitchTracker";
 import { extractSyllable } from "@/src/domain/pitch/extractSyllable";
 import { MAX_WORD_CAPTURE_MS } from "@/src/domain/tone-coach/assessTone";
 import { SETUP_WORDS } from "@/src/domain/tone-coach/setupWords";
-import { useAutoplayedSpeech } from "@/src/hooks/useAutoplayedSpeech";
+import { useAutoplayedSpeech } from "@/src/hooks/audio/useAutoplayedSpeech";
+import { useVoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
 import { useServices } from "@/src/hooks/useServices";
-import { useVoiceCapture } from "@/src/hooks/useVoiceCapture";
 
 import { WordChecklist } from "./WordChecklist";
 import { WordHeading } from "./WordHeading";

@@ -15,7 +15,7 @@ import { Text } from "@/src/components/ui/Text";
 import { PITCH_LEVELS, type Tone, TONE_CONTOURS } from "@/src/domain/jyutping/tones";
 import { interpolateValues } from "@/src/domain/pitch/pitchMath";
 import type { ChartPoint } from "@/src/domain/tone-coach/positionTrace";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
 const AXIS_WIDTH = 20;

@@ -6,8 +6,8 @@ import type { ToneSet, ToneWord } from "@/src/domain/content/types";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
 import { selectDrillWords } from "@/src/domain/tone-coach/selectDrillWords";
+import { useToneSets } from "@/src/hooks/content/useToneSets";
 import { useServices } from "@/src/hooks/useServices";
-import { useToneSets } from "@/src/hooks/useToneSets";
 
 import { CoachSession } from "./CoachSession";
 import { DrillSummary } from "./DrillSummary";

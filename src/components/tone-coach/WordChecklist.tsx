@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import type { ToneWord } from "@/src/domain/content/types";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 type Props = {
   words: ToneWord[];

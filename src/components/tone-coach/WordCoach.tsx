@@ -19,10 +19,10 @@ import {
   type ToneAssessment,
 } from "@/src/domain/tone-coach/assessTone";
 import { type ChartPoint, positionLiveSyllable } from "@/src/domain/tone-coach/positionTrace";
-import { useAutoplayedSpeech } from "@/src/hooks/useAutoplayedSpeech";
-import { useSaveToneVerdict } from "@/src/hooks/useSaveToneVerdict";
+import { useAutoplayedSpeech } from "@/src/hooks/audio/useAutoplayedSpeech";
+import { useSaveToneVerdict } from "@/src/hooks/practice/useSaveToneVerdict";
+import { type CaptureState, useVoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
 import { useServices } from "@/src/hooks/useServices";
-import { type CaptureState, useVoiceCapture } from "@/src/hooks/useVoiceCapture";
 
 import { describeCapture } from "./describeCapture";
 import { RepeatSetupButton } from "./RepeatSetupButton";

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Text } from "@/src/components/ui/Text";
 import type { Expression } from "@/src/domain/content/types";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 /** The word that the learner is asked to say. */
 export function WordHeading({ word }: { word: Expression }): ReactNode {

@@ -3,7 +3,7 @@ import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { type Tone, TONE_NAMES } from "@/src/domain/jyutping/tones";
 import type { ToneAdvice } from "@/src/domain/pitch/chooseAdvice";
 import type { ToneAssessment } from "@/src/domain/tone-coach/assessTone";
-import type { CaptureState } from "@/src/hooks/useVoiceCapture";
+import type { CaptureState } from "@/src/hooks/recording/useVoiceCapture";
 
 const ADVICE_TITLES: Record<ToneAdvice, string> = {
   startHigher: "Start higher",

@@ -5,7 +5,7 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import type { ToneWord } from "@/src/domain/content/types";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import type { ToneAttempt } from "@/src/domain/records/types";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CARD_RADIUS, PILL_RADIUS } from "@/src/theme/metrics";
 
 import { ResultIcon } from "./ResultIcon";

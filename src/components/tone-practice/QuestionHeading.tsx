@@ -5,8 +5,8 @@ import { Text } from "@/src/components/ui/Text";
 import { TONE_NAMES } from "@/src/domain/jyutping/tones";
 import type { ToneAttempt, ToneExercise } from "@/src/domain/records/types";
 import { describeToneContrast } from "@/src/domain/tone-practice/describeToneContrast";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { ResultIcon } from "./ResultIcon";
 

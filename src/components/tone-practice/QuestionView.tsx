@@ -5,7 +5,7 @@ import type { ToneWord } from "@/src/domain/content/types";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import type { ToneAttempt, ToneExercise } from "@/src/domain/records/types";
 import type { ToneQuestion } from "@/src/domain/tone-practice/session";
-import { useSpeech } from "@/src/hooks/useSpeech";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
 
 import { ChoiceGrid } from "./ChoiceGrid";
 import { QuestionHeading } from "./QuestionHeading";

@@ -8,8 +8,8 @@ import { Text } from "@/src/components/ui/Text";
 import type { ToneAttempt } from "@/src/domain/records/types";
 import { getRating, type Rating } from "@/src/domain/scoring/scoreAttempt";
 import { countCorrectAnswers } from "@/src/domain/tone-practice/accuracy";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 const RATING_MESSAGES: Record<Rating, string> = {
   great: "You’re hearing the tones well.",

@@ -8,7 +8,7 @@ import { Notice } from "@/src/components/ui/Notice";
 import { RowSection } from "@/src/components/ui/RowSection";
 import type { ToneAttempt } from "@/src/domain/records/types";
 import type { ToneQuestion } from "@/src/domain/tone-practice/session";
-import { useSpeech } from "@/src/hooks/useSpeech";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
 
 import { AnswerRow } from "./AnswerRow";
 import { ButtonPair } from "./ButtonPair";

@@ -8,8 +8,8 @@ import { IconButton } from "@/src/components/ui/IconButton";
 import { Text } from "@/src/components/ui/Text";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import type { ToneWord } from "@/src/domain/content/types";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { PILL_RADIUS } from "@/src/theme/metrics";
 
 type Props = {

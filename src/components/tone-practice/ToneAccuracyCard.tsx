@@ -5,8 +5,8 @@ import { Card } from "@/src/components/ui/Card";
 import { Notice } from "@/src/components/ui/Notice";
 import { Text } from "@/src/components/ui/Text";
 import type { ToneAccuracy } from "@/src/domain/tone-practice/accuracy";
-import { useTheme } from "@/src/hooks/useTheme";
-import { useToneAccuracies } from "@/src/hooks/useToneAccuracies";
+import { useToneAccuracies } from "@/src/hooks/practice/useToneAccuracies";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
 const MAX_BAR_HEIGHT = 64;

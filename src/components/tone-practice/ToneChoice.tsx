@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { ToneContour } from "@/src/components/art/ToneContour";
 import { Text } from "@/src/components/ui/Text";
 import { TONE_NAMES } from "@/src/domain/jyutping/tones";
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import { type ChoiceProps, ChoiceTile } from "./ChoiceTile";
 

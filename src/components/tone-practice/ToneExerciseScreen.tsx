@@ -5,7 +5,7 @@ import { TONE_EXERCISE_TITLES } from "@/src/components/labels";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { PlayerQueryFallback } from "@/src/components/player/PlayerQueryFallback";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
-import { useToneQuestions } from "@/src/hooks/useToneSession";
+import { useToneQuestions } from "@/src/hooks/practice/useToneSession";
 
 import { ToneSessionView } from "./ToneSessionView";
 

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from "react";
 
 import { TONE_EXERCISE_TITLES } from "@/src/components/labels";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
-import { type ToneSessionOptions, useToneSession } from "@/src/hooks/useToneSession";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { type ToneSessionOptions, useToneSession } from "@/src/hooks/practice/useToneSession";
 
 import { DiscardGuard } from "./DiscardGuard";
 import { QuestionView } from "./QuestionView";

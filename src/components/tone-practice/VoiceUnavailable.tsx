@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { PlayerMessage } from "@/src/components/player/PlayerMessage";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { Button } from "@/src/components/ui/Button";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { useAppDispatch } from "@/src/hooks/useAppStore";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
 import { openVoiceHelp } from "@/src/state/voiceSlice";
 
 import { ButtonPair } from "./ButtonPair";

@@ -5,7 +5,7 @@ import { ToneContour } from "@/src/components/art/ToneContour";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Jyutping } from "@/src/components/text/Jyutping";
 import { Text } from "@/src/components/ui/Text";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { type ChoiceProps, ChoiceTile } from "./ChoiceTile";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { Category } from "@/src/domain/content/types";
-import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
+import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
 import { createTheme } from "@/src/theme/createTheme";
 
 type Props = { category: Category | undefined; children: ReactNode };

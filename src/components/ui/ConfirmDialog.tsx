@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { Modal, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLayout } from "@/src/hooks/useLayout";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import { Button } from "./Button";
 import { Card } from "./Card";

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ArtDisc } from "@/src/components/art/ArtDisc";
 import type { Category } from "@/src/domain/content/types";
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { Button } from "./Button";
 import { Text } from "./Text";

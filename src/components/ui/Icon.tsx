@@ -1,7 +1,7 @@
 import FontAwesome5 from "@expo/vector-icons/FontAwesome5";
 import type { ReactNode } from "react";
 
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import type { ColorName } from "@/src/theme/colors";
 
 type Props = {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
 import type { ReactNode, RefAttributes } from "react";
 
-import { useBottomInset } from "@/src/hooks/useBottomInset";
+import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 
 import { Divider } from "./Divider";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { CircularProgress } from "react-native-circular-progress";
 
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import type { ColorName } from "@/src/theme/colors";
 
 type Props = { percentage: number; size: number; color?: ColorName; children: ReactNode };

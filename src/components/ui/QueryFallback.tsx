@@ -2,9 +2,9 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
-import { useHasElapsed } from "@/src/hooks/useHasElapsed";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useHasElapsed } from "@/src/hooks/ui/useHasElapsed";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import { EmptyState } from "./EmptyState";
 import { ScrollPage } from "./ScrollPage";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import { Divider } from "./Divider";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";

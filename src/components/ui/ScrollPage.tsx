@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { useBottomInset } from "@/src/hooks/useBottomInset";
+import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 type Props = { maxWidth?: number; children: ReactNode };

@@ -2,8 +2,8 @@ import debounce from "lodash/debounce";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { useTextInputAppearance } from "@/src/hooks/useTextInputAppearance";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTextInputAppearance } from "@/src/hooks/ui/useTextInputAppearance";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
 import { MAX_CONTROL_TEXT_SCALE } from "@/src/theme/typography";
 

@@ -3,9 +3,9 @@ import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLayout } from "@/src/hooks/useLayout";
+import { useLayout } from "@/src/hooks/ui/useLayout";
+import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
 import { useRequiredContext } from "@/src/hooks/useRequiredContext";
-import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
 import { MAX_PLAYER_WIDTH } from "@/src/theme/metrics";
 
 import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetChrome";

@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import type { ColorName } from "@/src/theme/colors";
 import {
   HANZI_FONT_FAMILY,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
 import type { Settings } from "@/src/domain/settings/settings";
-import { ThemeContext } from "@/src/hooks/useTheme";
+import { ThemeContext } from "@/src/hooks/ui/useTheme";
 import { createTheme } from "@/src/theme/createTheme";
 
 type Props = Pick<Settings, "theme" | "textScale"> & { children: ReactNode };

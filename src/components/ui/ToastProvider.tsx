@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useScreenReaderEnabled } from "@/src/hooks/useScreenReaderEnabled";
-import { ThemeContext, useTheme } from "@/src/hooks/useTheme";
-import { type Toast, ToastContext } from "@/src/hooks/useToast";
+import { useScreenReaderEnabled } from "@/src/hooks/device/useScreenReaderEnabled";
+import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
+import { type Toast, ToastContext } from "@/src/hooks/ui/useToast";
 import { createTheme } from "@/src/theme/createTheme";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 

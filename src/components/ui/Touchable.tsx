@@ -8,7 +8,7 @@ import {
 } from "react-native";
 
 import { containsHanzi } from "@/src/domain/text/hanzi";
-import { useTheme } from "@/src/hooks/useTheme";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY } from "@/src/theme/metrics";
 
 export type TouchableProps = Omit<PressableProps, "style" | "children" | "aria-label"> & {

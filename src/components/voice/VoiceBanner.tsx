@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 import { useAppDispatch } from "@/src/hooks/useAppStore";
-import { useOneTimeNotice } from "@/src/hooks/useOneTimeNotice";
-import { useIsVoiceMissing } from "@/src/hooks/useVoice";
 import { openVoiceHelp } from "@/src/state/voiceSlice";
 
 export function VoiceBanner({ isOnPlayer }: { isOnPlayer?: boolean }): ReactNode {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 const ERROR_TITLE = "The dictionary didn’t open";
 

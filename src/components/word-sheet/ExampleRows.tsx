@@ -8,7 +8,7 @@ import { RowSection } from "@/src/components/ui/RowSection";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { Segment } from "@/src/domain/content/types";
-import { useDoubleTapFilter } from "@/src/hooks/useDoubleTapFilter";
+import { useDoubleTapFilter } from "@/src/hooks/ui/useDoubleTapFilter";
 import { useSettings } from "@/src/hooks/useSettings";
 import type { LexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import type { Expression, WordReading } from "@/src/domain/content/types";
-import { useLexiconEntry, useWordDetails } from "@/src/hooks/useDictionary";
+import { useLexiconEntry, useWordDetails } from "@/src/hooks/content/useDictionary";
 
 import { DictionaryStatus } from "./DictionaryStatus";
 import { ExampleRows } from "./ExampleRows";

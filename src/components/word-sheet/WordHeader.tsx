@@ -8,7 +8,7 @@ import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps"
 import { createWordToken } from "@/src/domain/content/expressions";
 import type { Expression } from "@/src/domain/content/types";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
-import { useSpeech } from "@/src/hooks/useSpeech";
+import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import { PILL_RADIUS } from "@/src/theme/metrics";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 

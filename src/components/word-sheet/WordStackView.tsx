@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { TextButton } from "@/src/components/ui/TextButton";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 import type { WordStack } from "./useWordStack";
 import { WordEntry } from "./WordEntry";
