@@ -7,6 +7,7 @@ import {
   measureExport,
 } from "./exportBundle";
 
+/** Applies to the bytecode without debug information, which an Android release build ships. */
 const MAX_BUNDLE_BYTES = 5_400_000;
 const MAX_EXPORT_BYTES = 40_000_000;
 const ENTRY_MODULE_PATH = "/app/App.tsx";
@@ -41,6 +42,9 @@ export function checkBundle(platform: ExportPlatform): string[] {
     `${platform}: export ${prettyBytes(sizes.exportBytes)}, Hermes bundle ${prettyBytes(sizes.bundleBytes)}`,
     `(${prettyBytes(strippedBundle.bundleBytes)} without debug information)`,
   );
-  const faults = [...findSizeFaults(sizes), ...findModuleFaults(strippedBundle.modulePaths)];
+  const faults = [
+    ...findSizeFaults({ ...sizes, bundleBytes: strippedBundle.bundleBytes }),
+    ...findModuleFaults(strippedBundle.modulePaths),
+  ];
   return faults.map((fault) => `${platform}: ${fault}.`);
 }
