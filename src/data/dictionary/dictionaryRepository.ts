@@ -1,7 +1,6 @@
-import uniq from "lodash/uniq";
-
 import type { IndexedWord, SpellingMatch } from "@/src/domain/dictionary/types";
 import { getSpellingKey } from "@/src/domain/dictionary/wordKeys";
+import { queryBulkRows } from "@/src/platform/database/queryBulkRows";
 import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
 import {
@@ -72,10 +71,12 @@ export function createDictionaryRepository(database: SqlReader): DictionaryRepos
     },
 
     async getFoldedCharacters(text) {
-      const rows = await database.queryRows<{ character: string; folded: string }>(
+      const rows = await queryBulkRows<{ character: string; folded: string }>(
+        database,
+        ["character", "folded"],
         `SELECT character, folded FROM json_each(?) AS hanzi
          CROSS JOIN folded_character ON character = hanzi.value`,
-        [JSON.stringify(uniq(text.match(/\p{Script=Han}/gu)))],
+        [JSON.stringify([...new Set(text)])],
       );
       return new Map(rows.map((row) => [row.character, row.folded]));
     },

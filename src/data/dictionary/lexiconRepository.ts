@@ -27,9 +27,11 @@ export function createLexiconRepository(database: SqlReader): LexiconRepository 
 
     findContaining: (key, limit) =>
       database.queryRows<LexiconRow>(
-        `SELECT ${COLUMNS} FROM word_spelling CROSS JOIN word ON word.number = word_number
-         WHERE instr(key, ?) ORDER BY key = ? DESC, word_number LIMIT ?`,
-        [key, key, limit],
+        `SELECT ${COLUMNS} FROM (
+           SELECT word_number, key = ?1 AS isExact FROM word_spelling WHERE instr(key, ?1)
+           ORDER BY isExact DESC, word_number LIMIT ?2
+         ) CROSS JOIN word ON word.number = word_number ORDER BY isExact DESC, word_number`,
+        [key, limit],
       ),
 
     matchSpellings: (foldedTexts) => querySpellingMatches(database, foldedTexts, "lexicon"),

@@ -1,4 +1,4 @@
-import intersection from "lodash/intersection";
+import flatMap from "lodash/flatMap";
 import sortBy from "lodash/sortBy";
 
 import type { TermForms } from "@/src/domain/dictionary/englishTerms";
@@ -7,6 +7,7 @@ import type { SqlReader } from "@/src/platform/database/SqlDatabase";
 
 type KeyKind = "spelling" | "reading";
 type KeyMatch<Row> = Row & { isExact: 0 | 1 };
+type SpellingRow = [key: string, rank: number, hanzi: string, jyutping: string, isDefault: 0 | 1];
 
 /** Queries over the search tables that content.db and dictionary.db both have. */
 export type WordIndex<Row extends IndexedWord> = {
@@ -32,18 +33,38 @@ export async function querySpellingMatches(
 ): Promise<SpellingMatch[]> {
   // One JSON value crosses the SQLite binding faster than hundreds of rows.
   const [{ matches }] = await database.queryRows<{ matches: string }>(
-    `SELECT json_group_array(json_object(
-       'key', spelling.key, 'rank', number, 'hanzi', hanzi, 'jyutping', jyutping,
-       'isDefault', ${source === "lexicon" ? "is_default" : 1}, 'source', ?
+    `SELECT json_group_array(json_array(
+       spelling.key, number, hanzi, jyutping, ${source === "lexicon" ? "is_default" : 1}
      )) AS matches
      FROM json_each(?) AS text
      CROSS JOIN word_spelling AS spelling
        ON spelling.key BETWEEN substr(text.value, 1, 2) AND text.value
        AND instr(text.value, spelling.key) = 1
      CROSS JOIN word ON word.number = spelling.word_number`,
-    [source, JSON.stringify(foldedTexts)],
+    [JSON.stringify(foldedTexts)],
   );
-  return JSON.parse(matches);
+  const rows: SpellingRow[] = JSON.parse(matches);
+  return rows.map(([key, rank, hanzi, jyutping, isDefault]) => ({
+    key,
+    rank,
+    hanzi,
+    jyutping,
+    isDefault,
+    source,
+  }));
+}
+
+/**
+ * Keeps the order of the shortest list, because the rarest term says most about relevance. Unlike
+ * lodash's intersection, it builds no set of a long list: "of" has thousands of words.
+ */
+function intersectPostingLists(postingLists: number[][]): number[] {
+  const [shortestList = [], ...otherLists] = sortBy(postingLists, "length");
+  const candidates = new Set(shortestList);
+  const otherSets = otherLists.map(
+    (list) => new Set(list.filter((number) => candidates.has(number))),
+  );
+  return [...candidates].filter((number) => otherSets.every((set) => set.has(number)));
 }
 
 export function createWordIndex<Row extends IndexedWord>(
@@ -59,18 +80,21 @@ export function createWordIndex<Row extends IndexedWord>(
     const postingLists = new Map<string, number[]>(
       rows.map((row) => [row.term, JSON.parse(row.wordNumbers)]),
     );
-    const termMatches = query.map((forms) => forms.flatMap((form) => postingLists.get(form) ?? []));
-    // The result keeps the order of the first list, and the rarest term says most about relevance.
-    return intersection(...sortBy(termMatches, "length"));
+    return intersectPostingLists(
+      query.map((forms) => flatMap(forms, (form) => postingLists.get(form) ?? [])),
+    );
   }
 
   return {
     findByPrefix: (kind, key, limit) =>
       database.queryRows<KeyMatch<Row>>(
         `SELECT ${columns}, isExact FROM (
-           SELECT word_number, key = ?1 AS isExact FROM word_${kind} WHERE key >= ?1 AND key < ?2
-           ORDER BY isExact DESC, word_number
-           LIMIT ?3 + (SELECT count(*) FROM word_${kind} WHERE key = ?1)
+           SELECT word_number, 1 AS isExact FROM word_${kind} WHERE key = ?1
+           UNION ALL
+           SELECT word_number, 0 FROM (
+             SELECT word_number FROM word_${kind} WHERE key > ?1 AND key < ?2
+             ORDER BY word_number LIMIT ?3
+           )
          ) CROSS JOIN word ON word.number = word_number ORDER BY isExact DESC, word_number`,
         [key, key + LAST_CODE_POINT, limit],
       ),

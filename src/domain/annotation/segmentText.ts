@@ -1,5 +1,3 @@
-import memoize from "lodash/memoize";
-
 import type { Token } from "@/src/domain/content/types";
 import type { SpellingMatch } from "@/src/domain/dictionary/types";
 import { containsHanzi } from "@/src/domain/text/hanzi";
@@ -19,6 +17,15 @@ function groupMatches(matches: SpellingMatch[]): Map<string, SpellingMatch[]> {
   return matchesByKey;
 }
 
+/** Returns every text that a longer key starts with. */
+function collectKeyPrefixes(keys: Iterable<string>): Set<string> {
+  const prefixes = new Set<string>();
+  for (const key of keys) {
+    for (let length = 1; length < key.length; length++) prefixes.add(key.slice(0, length));
+  }
+  return prefixes;
+}
+
 /** Folding changes only traditional hanzi, and only simplified hanzi are not headwords. */
 function isOnlyTraditional(units: TextUnit[], matches: SpellingMatch[]): boolean {
   const headwords = new Set(matches.map((match) => match.hanzi));
@@ -32,22 +39,29 @@ function isOnlyTraditional(units: TextUnit[], matches: SpellingMatch[]): boolean
 export function segmentText(units: TextUnit[], matches: SpellingMatch[]): Token[] {
   const matchesByKey = groupMatches(matches);
   const isTraditionalText = isOnlyTraditional(units, matches);
-  const getWord = memoize(chooseWord);
+  const keyPrefixes = collectKeyPrefixes(matchesByKey.keys());
+  const wordsByText = new Map<string, WordChoice>();
+
+  function getWord(text: string, key: string, isTraditional: boolean): WordChoice {
+    const word =
+      wordsByText.get(text) ?? chooseWord(text, matchesByKey.get(key) ?? [], isTraditional);
+    wordsByText.set(text, word);
+    return word;
+  }
 
   /** The unit alone is always a candidate, so that unknown text is kept. */
   function listCandidates(startIndex: number): Candidate[] {
     const { phraseKey } = units[startIndex];
     let { text, key } = units[startIndex];
     // A character that folding changes is traditional even in mixed text.
-    const unitWord = getWord(text, matchesByKey.get(key) ?? [], isTraditionalText || key !== text);
+    const unitWord = getWord(text, key, isTraditionalText || key !== text);
     const candidates = [{ word: unitWord, unitCount: 1 }];
-    for (let unitCount = 2; key.length < phraseKey.length; unitCount++) {
+    for (let unitCount = 2; key !== phraseKey && keyPrefixes.has(key); unitCount++) {
       const lastUnit = units[startIndex + unitCount - 1];
       text += lastUnit.text;
       key += lastUnit.key;
-      const keyMatches = matchesByKey.get(key);
-      if (!keyMatches) continue;
-      candidates.push({ word: getWord(text, keyMatches, isTraditionalText), unitCount });
+      if (!matchesByKey.has(key)) continue;
+      candidates.push({ word: getWord(text, key, isTraditionalText), unitCount });
     }
     return candidates;
   }

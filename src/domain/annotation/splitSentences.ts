@@ -40,7 +40,8 @@ function splitAtSentenceEnds(tokens: Token[]): Token[][] {
   let textSinceWord = "";
   for (const token of tokens) {
     const isBoundary =
-      LINE_BREAK.test(textSinceWord) || (SENTENCE_END.test(textSinceWord) && startsPhrase(token));
+      textSinceWord !== "" &&
+      (LINE_BREAK.test(textSinceWord) || (SENTENCE_END.test(textSinceWord) && startsPhrase(token)));
     if (isBoundary && joinTokens(sentences[sentences.length - 1]).trim() !== "") sentences.push([]);
     if (isBoundary) textSinceWord = "";
     sentences[sentences.length - 1].push(token);
@@ -80,7 +81,10 @@ export function splitSentences(tokens: Token[]): AnnotatedSentence[] {
     .flatMap(splitLongSentence)
     .map((sentenceTokens) => ({
       hanzi: joinTokens(sentenceTokens).trim(),
-      jyutping: sentenceTokens.flatMap((token) => token.jyutping || []).join(" "),
+      jyutping: sentenceTokens
+        .map((token) => token.jyutping)
+        .filter(Boolean)
+        .join(" "),
       tokens: sentenceTokens,
     }))
     .filter((sentence) => sentence.hanzi !== "");
