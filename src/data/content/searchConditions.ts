@@ -32,6 +32,26 @@ function matchSubstring(column: string, text: string): SqlCondition {
   return { sql: `instr(entry.${column}, ?)`, parameters: [text] };
 }
 
+function getCommonPrefix(texts: string[]): string {
+  let prefix = texts[0];
+  for (const text of texts) {
+    while (!text.startsWith(prefix)) prefix = prefix.slice(0, -1);
+  }
+  return prefix;
+}
+
+/**
+ * Matches any of the substrings `patterns` in the English. One search for their common prefix
+ * rejects most entries first. It omits the leading space, because instr() compares at each
+ * occurrence of the first byte.
+ */
+function matchEnglishWord(patterns: string[]): SqlCondition {
+  return joinConditions("AND", [
+    matchSubstring("english", getCommonPrefix(patterns).trimStart()),
+    matchAny(...patterns.map((pattern) => matchSubstring("english", pattern))),
+  ]);
+}
+
 /** Matches `letters` from the start of a syllable, between the GLOB patterns `prefix` and `suffix`. */
 function matchSyllables(prefix: string, letters: string, suffix: string): SqlCondition {
   if (!/^[a-z]+$/.test(letters)) return NO_MATCH;
@@ -62,7 +82,7 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
     exactHanzi,
   );
   const wordMatch = matchAny(matchSubstring("english", ` ${spacedTerms} `), wholeSyllables);
-  const prefixMatch = matchAny(syllablePrefix, matchSubstring("english", ` ${spacedTerms}`));
+  const prefixMatch = matchAny(syllablePrefix, matchEnglishWord([` ${spacedTerms}`]));
   const infixMatch = matchAny(syllablePrefix, matchSubstring("english", spacedTerms));
 
   if (spacedTerms.length >= MIN_INFIX_LENGTH) {
@@ -85,21 +105,16 @@ export function createSearchConditions(query: SearchQuery): SearchConditions {
  * for a query without content words.
  */
 export function createKeywordConditions(query: SearchQuery): SearchConditions | null {
-  const keywordMatches = listKeywordPatterns(query).map((patterns) =>
-    patterns.map((pattern) => matchSubstring("english", pattern)),
-  );
-  if (keywordMatches.length === 0) return null;
+  const keywordPatterns = listKeywordPatterns(query);
+  if (keywordPatterns.length === 0) return null;
 
   const typedMatch = joinConditions(
     "AND",
-    keywordMatches.map((matches) => matches[0]),
+    keywordPatterns.map(([typedPattern]) => matchSubstring("english", typedPattern)),
   );
   const firstWordMatch = matchSubstring("english", ` ${query.spacedTerms.split(" ")[0]} `);
   return {
-    match: joinConditions(
-      "AND",
-      keywordMatches.map((matches) => matchAny(...matches)),
-    ),
+    match: joinConditions("AND", keywordPatterns.map(matchEnglishWord)),
     tiers: [joinConditions("AND", [typedMatch, firstWordMatch]), typedMatch],
   };
 }
