@@ -23,3 +23,6 @@ jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
     default: (key, message) => message.startsWith("InteractionManager") || warnOnce(key, message),
   };
 });
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

@@ -35,6 +35,8 @@ beforeEach(() => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  // The recorded calls of React Native's mocks would keep each test's whole app in memory.
+  jest.clearAllMocks();
 });
 
 /** Advances the fake clock by `durationMs`, then lets queries and renders finish. */

@@ -7,8 +7,8 @@ async function openWordInDialogue({ page, pressControl, waitForText }: SceneDriv
   await waitForText("In the lessons");
 }
 
-async function expandSheet({ page, holdControl }: SceneDriver): Promise<void> {
-  await holdControl("Bottom sheet handle");
+async function expandSheet({ page }: SceneDriver): Promise<void> {
+  await page.getByLabel("Bottom sheet handle").hover();
   await page.mouse.move(0, 0, { steps: 10 });
   await page.mouse.up();
 }
