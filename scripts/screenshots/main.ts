@@ -7,6 +7,7 @@ import { launchChromium } from "@/scripts/shared/launchChromium";
 import { runCommand } from "@/scripts/shared/runCommand";
 
 import { runScene, SCREENSHOT_DIRECTORY } from "./runScene";
+import type { Scene } from "./Scene";
 import { SCENES } from "./scenes";
 import { servePreview } from "./servePreview";
 
@@ -28,14 +29,22 @@ void runCommand(async () => {
   const browser = await launchChromium();
   const queue = new PQueue({ concurrency: availableParallelism() });
 
+  async function runAndReportScene(scene: Scene, sizeName: string): Promise<void> {
+    let faults = await runScene(browser, origin, scene, sizeName);
+    // On a busy machine, a toast or a recording can expire while it is being captured.
+    if (faults.length === 1 && faults[0].startsWith("TimeoutError")) {
+      console.log(`retrying ${scene.name} (${sizeName}) after ${faults[0]}`);
+      faults = await runScene(browser, origin, scene, sizeName);
+    }
+
+    console.log(`${faults.length === 0 ? "ok" : "FAILED"} ${scene.name} (${sizeName})`);
+    for (const fault of new Set(faults)) console.log(`  ${fault}`);
+    if (faults.length > 0) process.exitCode = 1;
+  }
+
   await queue.addAll(
     scenes.flatMap((scene) =>
-      values.size.map((sizeName) => async () => {
-        const faults = await runScene(browser, origin, scene, sizeName);
-        console.log(`${faults.length === 0 ? "ok" : "FAILED"} ${scene.name} (${sizeName})`);
-        for (const fault of new Set(faults)) console.log(`  ${fault}`);
-        if (faults.length > 0) process.exitCode = 1;
-      }),
+      values.size.map((sizeName) => () => runAndReportScene(scene, sizeName)),
     ),
   );
   await browser.close();
