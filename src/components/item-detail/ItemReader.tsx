@@ -114,5 +114,5 @@ export function ItemReader({
 
 const styles = StyleSheet.create({
   toggles: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  hint: { flexGrow: 1, flexBasis: 140 },
+  hint: { flexGrow: 1, flexBasis: 140, paddingVertical: 4 },
 });
