@@ -1,50 +1,24 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { screen } from "@testing-library/react-native";
 
-import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/ui/useDoubleTapFilter";
 import { HISTORY_PAGE_SIZE } from "@/src/services/history/loadHistoryPage";
-import {
-  advanceTime,
-  launchApp,
-  openDrawerScreen,
-  pressControl,
-  restartApp,
-  sendEvent,
-} from "@/test/support/appDriver";
+import { pressControl, sendEvent } from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
-import { setWritesFailing, type TestPlatform } from "@/test/support/createTestPlatform";
+import { type TestPlatform } from "@/test/support/createTestPlatform";
 import {
-  insertRow,
+  countEntryRows,
+  DELETE_LABEL,
+  insertEveryKind,
+  launchHistory,
+  PLAY_LABEL,
+  RECORDING_PATH,
+} from "@/test/support/historyDriver";
+import {
   insertSpeakingAttempt,
   insertToneCoachAttempt,
   insertToneSession,
 } from "@/test/support/insertRecords";
 
-const RECORDING_PATH = "recordings/attempt.wav";
-const RECORDING_BYTES = Uint8Array.of(1, 2, 3);
-const PLAY_LABEL = "Play your recording of 你好";
-const DELETE_LABEL = "Delete attempt at 你好";
-
-const countEntryRows = () => screen.queryAllByTestId("history-row").length;
 const toTimestamp = (localTime: string) => new Date(localTime).toISOString();
-
-async function launchHistory(configurePlatform?: (platform: TestPlatform) => unknown) {
-  const platform = await launchApp(configurePlatform);
-  await openDrawerScreen("History");
-  return platform;
-}
-
-async function insertRecordedAttempt({ userDatabase, files }: TestPlatform) {
-  await insertSpeakingAttempt(userDatabase, { audio_uri: RECORDING_PATH });
-  await files.writeBytes(RECORDING_PATH, RECORDING_BYTES);
-}
-
-async function insertEveryKind(platform: TestPlatform) {
-  await insertRecordedAttempt(platform);
-  await insertToneSession(platform.userDatabase);
-  await insertToneCoachAttempt(platform.userDatabase);
-  await insertRow(platform.userDatabase, "identified_number", { char: "三" });
-}
 
 async function insertTwoPages({ userDatabase }: TestPlatform) {
   for (let index = 0; index < HISTORY_PAGE_SIZE; index++) await insertSpeakingAttempt(userDatabase);
@@ -164,95 +138,6 @@ test.each([RECORDING_PATH, null])(
   },
 );
 
-test.each([DELETE_LABEL, "Delete Tone Practice session", "Delete Tone Coach attempt at 市"])(
-  "%s removes one entry, and Undo restores it",
-  async (label) => {
-    await launchHistory(insertEveryKind);
-
-    await pressControl(label);
-    expect(screen.queryByLabelText(label)).toBeNull();
-    expect(countEntryRows()).toBe(2);
-
-    await pressControl("Undo");
-    expect(countEntryRows()).toBe(3);
-  },
-);
-
-test.each([1, 2])(
-  "after %i taps on Delete the recording's file is gone, and Undo restores it",
-  async (tapCount) => {
-    const { files } = await launchHistory(insertRecordedAttempt);
-
-    if (tapCount === 2) fireEvent.press(screen.getByLabelText(DELETE_LABEL));
-    await pressControl(DELETE_LABEL);
-    expect(await files.getFileSize(RECORDING_PATH)).toBeNull();
-
-    await pressControl("Undo");
-    expect(await files.readBytes(RECORDING_PATH)).toEqual(RECORDING_BYTES);
-    expect(screen.getByLabelText(PLAY_LABEL)).toBeEnabled();
-  },
-);
-
-test("an attempt whose file is missing can be deleted", async () => {
-  await launchHistory(({ userDatabase }) =>
-    insertSpeakingAttempt(userDatabase, { audio_uri: RECORDING_PATH }),
-  );
-
-  await pressControl(DELETE_LABEL);
-
-  expect(screen.getByText("No history yet")).toBeOnTheScreen();
-});
-
-test("Clear all asks first, then deletes every entry and recording", async () => {
-  const { files } = await launchHistory(insertEveryKind);
-  await pressControl("Clear all");
-  await pressControl("Cancel");
-  expect(countEntryRows()).toBe(3);
-
-  await pressControl("Clear all");
-  await pressControl("Clear");
-
-  expect(screen.getByText("No history yet")).toBeOnTheScreen();
-  expect(await files.listFileNames("recordings")).toEqual([]);
-});
-
-test.each([
-  ["deleting a session", ["Delete Tone Practice session"]],
-  ["Clear all", ["Clear all", "Clear"]],
-])("%s leaves the Tones percentage unchanged", async (_description, labels) => {
-  const platform = await launchHistory(insertEveryKind);
-
-  for (const label of labels) await pressControl(label);
-  await restartApp(platform);
-
-  expect(screen.getByLabelText("Step 2, Tones, 8%")).toBeOnTheScreen();
-});
-
-test.each([
-  ["Couldn’t delete this entry.", [DELETE_LABEL]],
-  ["Couldn’t clear your history. Nothing was deleted.", ["Clear all", "Clear"]],
-])('a failed write shows "%s" and keeps the recording', async (expectedMessage, labels) => {
-  const platform = await launchHistory(insertRecordedAttempt);
-  await setWritesFailing(platform, true);
-
-  for (const label of labels) await pressControl(label);
-
-  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-  expect(await platform.files.readBytes(RECORDING_PATH)).toEqual(RECORDING_BYTES);
-});
-
-test("a failed Undo can be retried after the list has emptied", async () => {
-  const platform = await launchHistory(insertRecordedAttempt);
-  await pressControl(DELETE_LABEL);
-  await setWritesFailing(platform, true);
-  await pressControl("Undo");
-  await setWritesFailing(platform, false);
-
-  await pressControl("Retry");
-
-  expect(screen.getByLabelText(PLAY_LABEL)).toBeEnabled();
-});
-
 test("scrolling to the end loads the next page", async () => {
   await launchHistory(insertTwoPages);
   expect(countEntryRows()).toBeLessThan(HISTORY_PAGE_SIZE);
@@ -273,36 +158,4 @@ test("a page that fails to load can be retried", async () => {
   await scrollList(1840);
 
   expect(screen.getByText("1 May 2026")).toBeOnTheScreen();
-});
-
-async function pressFirstDeleteButtonTwice(intervalMs: number) {
-  await sendEvent(screen.getAllByLabelText(/^Delete /)[0], "press");
-  await advanceTime(intervalMs);
-  await sendEvent(screen.getAllByLabelText(/^Delete /)[0], "press");
-}
-
-test.each([
-  [0, 2],
-  [DOUBLE_TAP_INTERVAL_MS, 1],
-])(
-  "two taps on the top Delete button, %i ms apart, leave %i of 3 entries",
-  async (intervalMs, expectedCount) => {
-    await launchHistory(insertEveryKind);
-
-    await pressFirstDeleteButtonTwice(intervalMs);
-
-    expect(countEntryRows()).toBe(expectedCount);
-  },
-);
-
-test("each of two consecutive deletions is announced", async () => {
-  await launchHistory(insertEveryKind);
-  const announcementSpy = jest.spyOn(AccessibilityInfo, "announceForAccessibility").mockClear();
-
-  await pressFirstDeleteButtonTwice(DOUBLE_TAP_INTERVAL_MS);
-
-  expect(announcementSpy.mock.calls).toEqual([
-    ["Deleted from History."],
-    ["Deleted from History."],
-  ]);
 });
