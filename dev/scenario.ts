@@ -38,7 +38,9 @@ export const SCENARIO_OPTIONS = {
   screenReader: ["off", "on"],
   startup: ["normal", "failing", "largestText"],
   records: ["ownOnly", "sample"],
-  userDatabase: ["available", "failing"],
+  userDatabase: ["available", "stalled", "failing", "full"],
+  contentDatabase: ["available", "stalled", "failing"],
+  fileTransfer: ["available", "failing"],
   questionOrder: ["random", "seeded"],
 } as const;
 

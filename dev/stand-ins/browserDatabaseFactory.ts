@@ -5,14 +5,14 @@ import { createExpoConnection } from "@/src/platform/database/expoConnection";
 import type { DatabaseFactory } from "@/src/platform/database/SqlDatabase";
 import type { FileStore } from "@/src/platform/files/FileStore";
 
-import { applyUserDatabaseScenario } from "./userDatabaseScenario";
+import { applyDatabaseScenario } from "./databaseScenario";
 
 /** Uses expo-sqlite's WebAssembly build, which works in one tab at a time. */
 export function createBrowserDatabaseFactory(files: FileStore): DatabaseFactory {
   return {
     async openUserDatabase() {
       const connection = createExpoConnection(await openDatabaseAsync("user.db"));
-      return createSerialDatabase(applyUserDatabaseScenario(connection));
+      return createSerialDatabase(applyDatabaseScenario(connection, "userDatabase"));
     },
 
     async openReadOnlyDatabase(path) {
@@ -20,7 +20,8 @@ export function createBrowserDatabaseFactory(files: FileStore): DatabaseFactory 
         useNewConnection: true,
       });
       await database.execAsync("PRAGMA query_only = ON");
-      return createSerialDatabase(createExpoConnection(database));
+      const connection = createExpoConnection(database);
+      return createSerialDatabase(applyDatabaseScenario(connection, "contentDatabase"));
     },
   };
 }

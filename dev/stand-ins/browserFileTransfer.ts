@@ -1,5 +1,6 @@
 import noop from "lodash/noop";
 
+import { readScenario } from "@/dev/scenario";
 import type { FileTransfer } from "@/src/platform/files/FileTransfer";
 
 import { showSimulationLabel } from "./simulationLabel";
@@ -14,9 +15,16 @@ function chooseFile(): Promise<File | null> {
   });
 }
 
+async function checkAccess(): Promise<void> {
+  if (readScenario().fileTransfer === "failing") {
+    throw new Error('The fileTransfer scenario is "failing".');
+  }
+}
+
 export function createBrowserFileTransfer(): FileTransfer {
   return {
     async shareJsonFile(fileName, bytes) {
+      await checkAccess();
       const link = document.createElement("a");
       link.href = URL.createObjectURL(new Blob([bytes.slice()], { type: "application/json" }));
       link.download = fileName;
@@ -27,7 +35,12 @@ export function createBrowserFileTransfer(): FileTransfer {
 
     async pickJsonFile() {
       const file = await chooseFile();
-      return file && { sizeBytes: file.size, readText: () => file.text(), deleteCopy: noop };
+      if (!file) return null;
+      return {
+        sizeBytes: file.size,
+        readText: () => checkAccess().then(() => file.text()),
+        deleteCopy: noop,
+      };
     },
   };
 }

@@ -15,6 +15,8 @@ const SCENARIO_LABELS: Record<keyof Scenario, string> = {
   screenReader: "Screen reader",
   startup: "Start-up",
   userDatabase: "Learner’s database",
+  contentDatabase: "Lesson and dictionary queries",
+  fileTransfer: "Backup files",
   questionOrder: "Question order",
   records: "Favourites and History",
 };

@@ -10,6 +10,9 @@ export type SceneDriver = {
   holdControl(label: string | RegExp): Promise<void>;
   typeText(label: string | RegExp, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
+  /** Shrinks the window to the height that an open keyboard leaves. */
+  openKeyboard(): Promise<void>;
+  closeKeyboard(): Promise<void>;
   /** Scrolls every visible scroll view to its end. */
   scrollToEnd(): Promise<void>;
   /** Presses Back until the bottom tabs show. */

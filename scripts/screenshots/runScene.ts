@@ -14,6 +14,8 @@ export const SCREENSHOT_DIRECTORY = path.join(ARTIFACTS_DIRECTORY, "screenshots"
 const ACTION_TIMEOUT_MS = 60_000;
 const DOM_IDLE_MS = 150;
 const MAX_DOM_WAIT_MS = 1200;
+/** The height that a keyboard takes from the smallest phone, less the tab bar that it covers. */
+const KEYBOARD_OVERLAP = 220;
 
 /** Waits until the DOM stops changing, or gives up on a screen that keeps animating. */
 function waitForIdleDom(page: Page): Promise<void> {
@@ -33,6 +35,7 @@ function waitForIdleDom(page: Page): Promise<void> {
 }
 
 function createDriver(page: Page, sizeName: string, faults: string[]): SceneDriver {
+  const { width, height } = SCREEN_SIZES[sizeName];
   const exposedElements = page.locator(":visible:not([aria-hidden=true] *)");
   const findControl = (label: string | RegExp): Locator =>
     page.getByLabel(label, { exact: true }).and(exposedElements).last();
@@ -54,6 +57,8 @@ function createDriver(page: Page, sizeName: string, faults: string[]): SceneDriv
     },
     typeText: (label, text) => findControl(label).fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    openKeyboard: () => page.setViewportSize({ width, height: height - KEYBOARD_OVERLAP }),
+    closeKeyboard: () => page.setViewportSize({ width, height }),
     async scrollToEnd() {
       await page.locator("div:visible").evaluateAll((elements) => {
         for (const element of elements) {

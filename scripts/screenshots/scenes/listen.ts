@@ -6,13 +6,11 @@ const MIXED_TEXT = `听日3:30喺銀行等，OK？搭𨋢上嚟啦😀
 🎉🎉👨‍👩‍👧
 https://example.com/restaurants/menu-for-the-whole-family?language=zh-HK&table=12
 医护人员 say "thank you"`;
-/** The height that a keyboard takes from the smallest phone, less the tab bar that it covers. */
-const KEYBOARD_OVERLAP = 220;
 
 export const LISTEN_SCENES: Scene[] = [
   {
     name: "listen-editor",
-    async run({ page, pressControl, typeText, captureScreen }) {
+    async run({ pressControl, typeText, openKeyboard, captureScreen }) {
       await pressControl("Listen");
       await captureScreen("listen-empty");
       await pressControl("Example");
@@ -20,11 +18,7 @@ export const LISTEN_SCENES: Scene[] = [
       await pressControl("Clear");
       await pressControl("Read aloud");
       await captureScreen("listen-cleared");
-      const { width, height } = await page.evaluate(() => ({
-        width: innerWidth,
-        height: innerHeight,
-      }));
-      await page.setViewportSize({ width, height: height - KEYBOARD_OVERLAP });
+      await openKeyboard();
       await typeText(FIELD_LABEL, "今日天氣好好，我哋去行山啦。".repeat(80));
       await captureScreen("listen-truncated-above-keyboard");
     },
