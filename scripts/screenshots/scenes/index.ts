@@ -8,6 +8,7 @@ import { HISTORY_SCENES } from "./history";
 import { HOME_SCENES } from "./home";
 import { LESSON_SCENES } from "./lessons";
 import { LISTEN_SCENES } from "./listen";
+import { RECORD_AND_COMPARE_SCENES } from "./recordAndCompare";
 import { REVIEW_SCENES } from "./review";
 import { ROLE_PLAY_SCENES } from "./rolePlay";
 import { SEARCH_SCENES } from "./search";
@@ -26,6 +27,7 @@ export const SCENES: Scene[] = [
   ...LISTEN_SCENES,
   ...SEARCH_SCENES,
   ...TONE_COACH_SCENES,
+  ...RECORD_AND_COMPARE_SCENES,
   ...WORD_SHEET_SCENES,
   ...ROLE_PLAY_SCENES,
   ...SPEAKING_SCENES,

@@ -1,43 +1,11 @@
-import type { Scenario } from "@/dev/scenario";
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 
+import { captureResult, finishRecording, recordInput, startRecording } from "./recordingSteps";
 import { openDialogue } from "./speaking";
-
-const RECORD_BUTTON = /^Hold to /;
-
-async function startRecording(
-  driver: SceneDriver,
-  microphone: Scenario["microphone"],
-): Promise<void> {
-  await driver.changeScenario({ microphone });
-  await driver.holdControl(RECORD_BUTTON);
-  await driver.waitForText(microphone === "failing" ? "That didn’t record" : "Listening…");
-}
-
-async function finishRecording(driver: SceneDriver): Promise<void> {
-  await driver.page.mouse.up();
-  await driver.page.getByText("Listening…").waitFor({ state: "hidden" });
-}
-
-async function recordInput(driver: SceneDriver, microphone: Scenario["microphone"]): Promise<void> {
-  await startRecording(driver, microphone);
-  await finishRecording(driver);
-}
 
 async function recordTones(driver: SceneDriver, tones: readonly Tone[]): Promise<void> {
   for (const tone of tones) await recordInput(driver, `tone${tone}`);
-}
-
-async function captureResult(
-  driver: SceneDriver,
-  microphone: Scenario["microphone"],
-  expectedText: string,
-  screenshotName: string,
-): Promise<void> {
-  await recordInput(driver, microphone);
-  await driver.waitForText(expectedText);
-  await driver.captureScreen(screenshotName);
 }
 
 async function openToneCoach({ pressControl }: SceneDriver): Promise<void> {
@@ -49,11 +17,6 @@ async function completeSetup(driver: SceneDriver): Promise<void> {
   await driver.pressControl("Start");
   await recordTones(driver, TONES);
   await driver.pressControl("Start practising");
-}
-
-async function openRecordAndCompare(driver: SceneDriver): Promise<void> {
-  await driver.pressControl("Practise speaking");
-  await driver.pressControl("Record and compare");
 }
 
 export const TONE_COACH_SCENES: Scene[] = [
@@ -141,35 +104,6 @@ export const TONE_COACH_SCENES: Scene[] = [
       await driver.pressControl("Start");
       await driver.waitForText("Open Settings");
       await driver.captureScreen("coach-denied");
-    },
-  },
-  {
-    name: "compare-line",
-    scenario: { microphone: "sentence", recognizer: "unavailable" },
-    async run(driver) {
-      await openDialogue(driver);
-      await openRecordAndCompare(driver);
-      for (let lineIndex = 0; lineIndex < 3; lineIndex++) await driver.pressControl("Next line");
-      await driver.captureScreen("compare-ready");
-      await startRecording(driver, "sentence");
-      await driver.page.getByTestId("pitch-trace").nth(2).waitFor();
-      await driver.captureScreen("compare-recording");
-      await finishRecording(driver);
-      await driver.waitForText("Play both");
-      await driver.captureScreen("compare-result");
-      await captureResult(driver, "silence", "We didn’t hear a voice", "compare-no-voice");
-    },
-  },
-  {
-    name: "compare-long-line",
-    scenario: { microphone: "sentence", recognizer: "unavailable", voice: "missing" },
-    async run(driver) {
-      await driver.pressControl(/^Articles, /);
-      await driver.page.getByTestId("item-row").first().click();
-      await openRecordAndCompare(driver);
-      await driver.pressControl("Next line");
-      await driver.pressControl("Next line");
-      await captureResult(driver, "sentence", "Hold to try again", "compare-long-line");
     },
   },
 ];
