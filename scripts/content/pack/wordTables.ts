@@ -11,10 +11,10 @@ import {
   listMostUsedWords,
   listWordUses,
 } from "@/scripts/content/source/Course";
-import { listInformalSpellings } from "@/scripts/dictionary/informalSpellings";
 import type { Tables } from "@/scripts/shared/tables";
 import { createWordIndexTables } from "@/scripts/shared/wordIndex";
 import { parseGloss } from "@/src/domain/dictionary/englishTerms";
+import { listInformalSpellings } from "@/src/domain/text/informalSpellings";
 
 const SENTENCE_END = /[。？！…][」』]?$/;
 
