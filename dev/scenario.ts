@@ -4,19 +4,22 @@ import { UPDATE_SCENARIOS } from "./update-server/scenarios";
 
 /** The phone states that the stand-ins can simulate. The first option of each is the default. */
 export const SCENARIO_OPTIONS = {
-  voice: ["installed", "missing", "failing"],
-  permission: ["granted", "undetermined", "denied"],
+  voice: ["installed", "missing", "stalled", "failing"],
+  permission: ["granted", "undetermined", "dismissed", "denied"],
   recognizer: [
     "exactMatch",
     "toneMistake",
     "halfHeard",
+    "misheard",
     "nothingHeard",
     "noRecording",
+    "stalled",
     "interrupted",
     "offline",
     "unavailable",
     "failing",
   ],
+  modelDownload: ["pending", "installed", "failed", "stalled"],
   microphone: [
     "real",
     "tone1",
@@ -39,7 +42,7 @@ export const SCENARIO_OPTIONS = {
   startup: ["normal", "failing", "largestText"],
   records: ["ownOnly", "sample"],
   userDatabase: ["available", "stalled", "failing", "full"],
-  contentDatabase: ["available", "stalled", "failing"],
+  contentDatabase: ["available", "stalled", "failing", "empty"],
   fileTransfer: ["available", "failing"],
   questionOrder: ["random", "seeded"],
 } as const;
@@ -60,4 +63,14 @@ export function readScenario(): Scenario {
 
 export function writeScenario(scenario: Scenario): void {
   localStorage.setItem(SCENARIO_STORAGE_KEY, JSON.stringify(scenario));
+}
+
+/** Resolves with the value of `optionName` once it is not "stalled". */
+export async function waitWhileStalled<Name extends keyof Scenario>(
+  optionName: Name,
+): Promise<Exclude<Scenario[Name], "stalled">> {
+  while (readScenario()[optionName] === "stalled") {
+    await new Promise((resolve) => window.addEventListener("storage", resolve, { once: true }));
+  }
+  return readScenario()[optionName] as Exclude<Scenario[Name], "stalled">;
 }

@@ -1,11 +1,7 @@
-import { readScenario } from "@/dev/scenario";
+import { readScenario, waitWhileStalled } from "@/dev/scenario";
 import type { SqlConnection } from "@/src/platform/database/SqlDatabase";
 
 type DatabaseOptionName = "userDatabase" | "contentDatabase";
-
-function waitForScenarioChange(): Promise<unknown> {
-  return new Promise((resolve) => window.addEventListener("storage", resolve, { once: true }));
-}
 
 /** Stalls or rejects the statements of `connection`, as the scenario's `optionName` says. */
 export function applyDatabaseScenario(
@@ -13,9 +9,7 @@ export function applyDatabaseScenario(
   optionName: DatabaseOptionName,
 ): SqlConnection {
   async function checkAccess(failingStates: string[]): Promise<void> {
-    while (readScenario()[optionName] === "stalled") await waitForScenarioChange();
-
-    const state = readScenario()[optionName];
+    const state = await waitWhileStalled(optionName);
     if (failingStates.includes(state)) throw new Error(`The ${optionName} scenario is "${state}".`);
   }
 
@@ -23,11 +17,16 @@ export function applyDatabaseScenario(
     ...connection,
     async queryRows(sql, parameters) {
       await checkAccess(["failing"]);
+      if (readScenario()[optionName] === "empty") return [];
       return connection.queryRows(sql, parameters);
     },
     async runStatement(sql, parameters) {
       await checkAccess(["failing", "full"]);
       return connection.runStatement(sql, parameters);
+    },
+    async runScript(sql) {
+      await checkAccess(["failing", "full"]);
+      return connection.runScript(sql);
     },
   };
 }

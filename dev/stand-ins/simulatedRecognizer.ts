@@ -1,4 +1,4 @@
-import { readScenario, type Scenario } from "@/dev/scenario";
+import { readScenario, type Scenario, waitWhileStalled } from "@/dev/scenario";
 import { encodeWav } from "@/src/domain/audio/encodeWav";
 import type { FileStore } from "@/src/platform/files/FileStore";
 import type {
@@ -42,6 +42,7 @@ function createTranscript(targetText: string, scenario: Scenario["recognizer"]):
   const characters: string[] = targetText.match(/\p{Letter}/gu) ?? [];
   if (scenario === "nothingHeard") return [];
   if (scenario === "halfHeard") return characters.slice(0, Math.ceil(characters.length / 2));
+  if (scenario === "misheard") return ["咦", ...characters.slice(0, 2), ..."唔知"];
   if (scenario !== "toneMistake") return characters;
 
   const mistakeIndex = characters.findLastIndex((character) => character in TONE_MISTAKES);
@@ -77,7 +78,7 @@ export function createSimulatedRecognizer(files: FileStore): Recognizer {
     ...simulatedPermission,
     isAvailable: async () => readScenario().recognizer !== "unavailable",
     canDownloadOfflineModel: async () => readScenario().recognizer === "offline",
-    downloadOfflineModel: async () => "pending",
+    downloadOfflineModel: () => waitWhileStalled("modelDownload"),
 
     async recognizeSpeech(options) {
       showSimulationLabel("Simulated recogniser: it does not hear you");
@@ -87,6 +88,7 @@ export function createSimulatedRecognizer(files: FileStore): Recognizer {
 
       const characters = createTranscript(options.targetText, scenario);
       await reportUntilStopped(characters, options);
+      if (!options.signal.aborted) await waitWhileStalled("recognizer");
       if (options.signal.aborted) return { status: "cancelled" };
       if (characters.length === 0) return { status: "noSpeech" };
 

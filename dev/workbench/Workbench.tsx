@@ -9,6 +9,7 @@ const SCENARIO_LABELS: Record<keyof Scenario, string> = {
   voice: "Cantonese voice",
   permission: "Microphone permission",
   recognizer: "Recogniser (simulated)",
+  modelDownload: "Speech model download",
   microphone: "Microphone input",
   update: "Content update",
   dictionary: "Dictionary",
