@@ -1,13 +1,21 @@
-import { type DrawerContentComponentProps, useDrawerStatus } from "@react-navigation/drawer";
+import { getDrawerStatusFromState } from "@react-navigation/drawer";
+import {
+  DrawerActions,
+  type DrawerNavigationState,
+  type NavigationHelpers,
+  type ParamListBase,
+} from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Brand } from "@/src/components/art/Brand";
 import { Divider } from "@/src/components/ui/Divider";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
+
+export const DRAWER_WIDTH = 272;
 
 const ENTRIES = [
   { label: "Home", icon: "home", route: "Tabs", params: { screen: "Home" } },
@@ -16,10 +24,18 @@ const ENTRIES = [
   { label: "About", icon: "info-circle", route: "About" },
 ];
 
-export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNode {
-  const isClosed = useDrawerStatus() === "closed";
+export type DrawerMenuProps = {
+  state: DrawerNavigationState<ParamListBase>;
+  navigation: Pick<NavigationHelpers<ParamListBase>, "dispatch" | "navigate">;
+};
+
+export function DrawerMenu({ state, navigation }: DrawerMenuProps): ReactNode {
+  const { top, bottom, left } = useSafeAreaInsets();
   return (
-    <SafeAreaView aria-hidden={isClosed} edges={["top", "bottom", "left"]} style={styles.menu}>
+    <View
+      aria-hidden={getDrawerStatusFromState(state) === "closed"}
+      style={[styles.menu, { paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
+    >
       <ScrollView>
         <View style={styles.brand}>
           <Brand />
@@ -33,7 +49,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNo
               label={label}
               style={styles.entry}
               onPress={() => {
-                navigation.closeDrawer();
+                navigation.dispatch(DrawerActions.closeDrawer());
                 navigation.navigate(route, params);
               }}
             >
@@ -45,7 +61,7 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps): ReactNo
           ))}
         </View>
       </ScrollView>
-    </SafeAreaView>
+    </View>
   );
 }
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayout } from "@/src/hooks/ui/useLayout";
-import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import { Button } from "./Button";
 import { Card } from "./Card";
+import { FadingModal } from "./FadingModal";
 import { Text } from "./Text";
 
 type Props = {
@@ -30,54 +30,34 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   const { isCompact } = useLayout();
   const insets = useSafeAreaInsets();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onCancel}
-    >
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <Card
-          role="alertdialog"
-          aria-modal
-          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
-        >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <Text color="textMuted">{message}</Text>
-            {children}
-          </ScrollView>
-          <View style={[styles.buttons, !isCompact && styles.buttonRow]}>
-            <Button
-              variant="neutral"
-              label={cancelLabel}
-              style={styles.button}
-              onPress={onCancel}
-            />
-            <Button
-              variant="danger"
-              label={confirmLabel}
-              style={styles.button}
-              onPress={onConfirm}
-            />
-          </View>
-        </Card>
-      </View>
-    </Modal>
+    <FadingModal style={styles.backdrop} onClose={onCancel}>
+      <Card
+        role="alertdialog"
+        aria-modal
+        style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.body}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+          {children}
+        </ScrollView>
+        <View style={[styles.buttons, !isCompact && styles.buttonRow]}>
+          <Button variant="neutral" label={cancelLabel} style={styles.button} onPress={onCancel} />
+          <Button variant="danger" label={confirmLabel} style={styles.button} onPress={onConfirm} />
+        </View>
+      </Card>
+    </FadingModal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: "center", justifyContent: "center", padding: 20 },
+  backdrop: { alignItems: "center", justifyContent: "center", padding: 20 },
   dialog: { flexShrink: 1, width: "100%", maxWidth: 400, gap: 20, padding: 20, borderRadius: 20 },
   body: { gap: 8 },
   buttons: { gap: 8 },
