@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import type { ReactNode, Ref } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -9,6 +9,7 @@ import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { ScreenHeader, type ScreenHeaderProps } from "@/src/components/ui/ScreenHeader";
 import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 import { useTheme } from "@/src/hooks/ui/useTheme";
+import { useToastClearance } from "@/src/hooks/ui/useToast";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 type Props = Omit<ScreenHeaderProps, "color"> & {
@@ -50,8 +51,14 @@ export function PlayerBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): 
 
 /** Controls that stay at the bottom of a PlayerScreen, clear of the home bar. */
 export function PlayerFooter({ children }: { children?: ReactNode }): ReactNode {
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
+
   return (
-    <View style={[styles.column, styles.footer, { marginBottom: useBottomInset() }]}>
+    <View
+      style={[styles.column, styles.footer, { marginBottom: useBottomInset() }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {children}
     </View>
   );
@@ -76,5 +83,5 @@ const styles = StyleSheet.create({
   },
   progress: { paddingBottom: 8 },
   body: { flexGrow: 1, gap: 12, paddingVertical: 8 },
-  footer: { gap: 8, paddingTop: 4, paddingBottom: PAGE_MARGIN },
+  footer: { gap: 8, paddingTop: 8, paddingBottom: PAGE_MARGIN },
 });

@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useScreenReaderEnabled } from "@/src/hooks/device/useScreenReaderEnabled";
 import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
-import { type Toast, ToastContext } from "@/src/hooks/ui/useToast";
+import { type Toast, ToastClearanceContext, ToastContext } from "@/src/hooks/ui/useToast";
 import { createTheme } from "@/src/theme/createTheme";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
@@ -15,32 +15,30 @@ import { TextButton } from "./TextButton";
 const DURATION_MS = 6000;
 const SCREEN_READER_DURATION_MS = 20_000;
 /** Clears the tab bar and the reader's playback bar. */
-const BOTTOM_OFFSET = 92;
+const MIN_CLEARANCE = 92;
 
-type ToastBarProps = { toast: Toast; onHide(): void };
+type ToastBarProps = { toast: Toast; clearance: number; onHide(): void };
 
-function ToastBar({ toast: { message, action }, onHide }: ToastBarProps): ReactNode {
+function ToastBar({ toast: { message, action }, clearance, onHide }: ToastBarProps): ReactNode {
   const { scheme, textScale } = useTheme();
-  const insets = useSafeAreaInsets();
+  const marginBottom = useSafeAreaInsets().bottom + Math.max(clearance, MIN_CLEARANCE);
 
   return (
     <ThemeContext value={createTheme(scheme === "light" ? "dark" : "light", textScale)}>
-      <View style={[styles.overlay, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-        <Card role="alert" style={styles.toast}>
-          <Text variant="small" style={styles.message}>
-            {message}
-          </Text>
-          {action && (
-            <TextButton
-              label={action.label}
-              onPress={() => {
-                onHide();
-                action.onPress();
-              }}
-            />
-          )}
-        </Card>
-      </View>
+      <Card role="alert" testID="toast" style={[styles.toast, { marginBottom }]}>
+        <Text variant="small" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Card>
     </ThemeContext>
   );
 }
@@ -48,6 +46,7 @@ function ToastBar({ toast: { message, action }, onHide }: ToastBarProps): ReactN
 /** Shows one toast at a time, in the opposite colour scheme so that it stands out. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [clearance, setClearance] = useState(0);
   const durationMs = useScreenReaderEnabled() ? SCREEN_READER_DURATION_MS : DURATION_MS;
 
   useEffect(() => {
@@ -60,18 +59,21 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastBar toast={toast} onHide={() => setToast(null)} />}
+      <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
+      {/* Always mounted: it learns of the keyboard only when the keyboard opens. */}
+      <KeyboardAvoidingView behavior="padding" testID="toast-overlay" style={styles.overlay}>
+        {toast && <ToastBar toast={toast} clearance={clearance} onHide={() => setToast(null)} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: {
-    position: "absolute",
-    left: PAGE_MARGIN,
-    right: PAGE_MARGIN,
+    ...StyleSheet.absoluteFill,
     alignItems: "center",
+    justifyContent: "flex-end",
+    paddingHorizontal: PAGE_MARGIN,
     pointerEvents: "box-none",
   },
   toast: {
