@@ -20,12 +20,21 @@ type Props = {
 export function EmptyState({ art, title, message, action }: Props): ReactNode {
   const { isCompact } = useLayout();
   return (
-    <View style={styles.container}>
-      <ArtDisc category={art} size={isCompact ? 112 : 176} />
-      <Text role="heading" variant="title" isCentered style={styles.title}>
+    <View style={[styles.container, !isCompact && styles.padded]}>
+      {!isCompact && (
+        <View style={styles.art}>
+          <ArtDisc category={art} size={176} />
+        </View>
+      )}
+      <Text role="heading" variant={isCompact ? "heading" : "title"} isCentered>
         {title}
       </Text>
-      <Text color="textMuted" isCentered style={styles.message}>
+      <Text
+        variant={isCompact ? "small" : "body"}
+        color="textMuted"
+        isCentered
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && <Button label={action.label} style={styles.action} onPress={action.onPress} />}
@@ -39,10 +48,10 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 8,
-    paddingHorizontal: 16,
-    paddingVertical: 24,
+    padding: 8,
   },
-  title: { marginTop: 12 },
-  message: { maxWidth: 340 },
+  padded: { paddingHorizontal: 16, paddingVertical: 24 },
+  art: { marginBottom: 12 },
+  message: { maxWidth: 300 },
   action: { marginTop: 12, minWidth: 160 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 
@@ -20,6 +21,8 @@ type Props = {
   onDismiss?(): void;
 };
 
+const ICON_COLUMN_WIDTH = 30;
+
 /** A tinted message inside a page. */
 export function Notice({
   icon,
@@ -31,18 +34,30 @@ export function Notice({
   onDismiss,
 }: Props): ReactNode {
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  const backgroundColor = colors[isOnPlayer ? "surface" : (`${color}Soft` as const)];
+
   return (
-    <View
-      style={[
-        styles.notice,
-        { backgroundColor: colors[isOnPlayer ? "surface" : (`${color}Soft` as const)] },
-      ]}
-    >
-      <View style={styles.icon}>
-        <Icon name={icon} size={16} color={color} />
+    <View style={[styles.notice, { backgroundColor, padding: isCompact ? 12 : 16 }]}>
+      <View style={styles.header}>
+        <View style={styles.icon}>
+          <Icon name={icon} size={16} color={color} />
+        </View>
+        <Text variant={isCompact ? "smallStrong" : "bodyStrong"} style={styles.title}>
+          {title}
+        </Text>
+        {onDismiss && (
+          <IconButton
+            icon="times"
+            label="Dismiss"
+            size={16}
+            color="textMuted"
+            style={styles.dismiss}
+            onPress={onDismiss}
+          />
+        )}
       </View>
-      <View style={styles.body}>
-        <Text variant="bodyStrong">{title}</Text>
+      <View style={!isCompact && styles.indentedBody}>
         <Text variant="small">{message}</Text>
         {action && (
           <TextButton
@@ -53,24 +68,16 @@ export function Notice({
           />
         )}
       </View>
-      {onDismiss && (
-        <IconButton
-          icon="times"
-          label="Dismiss"
-          size={16}
-          color="textMuted"
-          style={styles.dismiss}
-          onPress={onDismiss}
-        />
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: "row", gap: 12, padding: 16, borderRadius: CARD_RADIUS },
-  icon: { paddingTop: 3 },
-  body: { flex: 1, gap: 2 },
-  action: { alignSelf: "flex-start", marginLeft: -8, marginBottom: -12 },
-  dismiss: { alignSelf: "flex-start", margin: -12 },
+  notice: { gap: 2, borderRadius: CARD_RADIUS },
+  header: { flexDirection: "row", alignItems: "center" },
+  icon: { width: ICON_COLUMN_WIDTH },
+  title: { flex: 1 },
+  dismiss: { alignSelf: "flex-start", marginVertical: -10, marginRight: -12 },
+  indentedBody: { paddingLeft: ICON_COLUMN_WIDTH },
+  action: { alignSelf: "flex-start", marginLeft: -8, marginBottom: -8 },
 });

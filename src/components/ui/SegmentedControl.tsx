@@ -54,7 +54,10 @@ export function SegmentedControl<Value>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", padding: 2, borderRadius: 11 },
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "28%",
+    paddingHorizontal: 6,
     justifyContent: "center",
     borderRadius: 9,
     borderWidth: 1,
