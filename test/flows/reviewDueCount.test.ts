@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { advanceTime, changeAppState, pressControl } from "@/test/support/appDriver";
-import { launchWithCards, openReview } from "@/test/support/reviewDriver";
+import { launchWithCards, openReview, startSessionFromHome } from "@/test/support/reviewDriver";
 import { mockTimeZone } from "@/test/support/timeZone";
 
 const MINUTE_MS = 60_000;
@@ -53,6 +53,17 @@ test("the count refreshes when the app returns to the foreground on a later day"
   await changeAppState("active");
 
   expect(screen.getByText("2 words to review")).toBeVisible();
+});
+
+test("a session that starts from a stale count has no words, and Done closes it", async () => {
+  await launchWithCardsDueOn("2027-01-08");
+  jest.setSystemTime(new Date("2027-01-07T12:00"));
+  await startSessionFromHome();
+  expect(screen.getByText("No words are due right now.")).toBeVisible();
+
+  await pressControl("Done");
+
+  expect(screen.queryByText("No words are due right now.")).toBeNull();
 });
 
 test("the count follows the local date after a change of time zone", async () => {

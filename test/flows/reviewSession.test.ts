@@ -116,7 +116,7 @@ test("a word rated Again returns in the session and is listed in the summary", a
 
   await answerQuestion("Good");
 
-  expect(screen.getByText("1 of 2 remembered first time")).toBeVisible();
+  expect(screen.getByText("1 remembered first time")).toBeVisible();
   expect(screen.getByLabelText(`${word.hanzi}, ${word.jyutping}, ${word.english}`)).toBeVisible();
 });
 

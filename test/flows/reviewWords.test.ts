@@ -68,7 +68,7 @@ test("Add its words saves a lesson's other words, and Undo removes only those", 
   await pressControl("Add its words");
 
   expect(await listStoredCards(platform)).toHaveLength(itemWords.length);
-  expect(screen.getByText("Every word in this lesson is saved")).toBeVisible();
+  expect(screen.getByText("All its words are saved")).toBeVisible();
 
   await pressControl("Undo");
 

@@ -29,7 +29,7 @@ export function AddItemWordsButton({ itemId }: { itemId: string }): ReactNode {
   ) : (
     <RowButton
       title="Go to review"
-      subtitle="Every word in this lesson is saved"
+      subtitle="All its words are saved"
       icon="layer-group"
       onPress={() => navigation.navigate("Review")}
     />

@@ -11,6 +11,7 @@ import type { Expression } from "@/src/domain/content/types";
 import type { ReviewStep } from "@/src/domain/review/session";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
 type SpokenCardProps = {
@@ -47,9 +48,14 @@ function SpokenCard({
   );
 }
 
+/** Keeps the meaning and the note above the footer of a short screen. */
+const MAX_SHORT_LAYOUT_HANZI_SIZE = 46;
+
 type Props = { step: ReviewStep; onListen(expression: Expression): void };
 
 export function AnswerCards({ step: { kind, word, example }, onListen }: Props): ReactNode {
+  const { isShort } = useLayout();
+  const hanziSize = getHeadwordFontSize(countCodePoints(word.hanzi));
   const title = kind === "introduction" ? "New word" : "Answer";
   useAnnouncement(`${title}: ${word.jyutping}, ${word.english}`);
 
@@ -63,7 +69,7 @@ export function AnswerCards({ step: { kind, word, example }, onListen }: Props):
       >
         <RubyText
           tokens={[createWordToken(word)]}
-          hanziSize={getHeadwordFontSize(countCodePoints(word.hanzi))}
+          hanziSize={isShort ? Math.min(hanziSize, MAX_SHORT_LAYOUT_HANZI_SIZE) : hanziSize}
           isCentered
         />
         <View style={styles.meaning}>
@@ -103,5 +109,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     marginBottom: 4,
   },
-  meaning: { alignItems: "center", gap: 6 },
+  meaning: { alignSelf: "center", alignItems: "center", gap: 6, maxWidth: 400 },
 });

@@ -36,7 +36,7 @@ export function PromptChoiceCard(): ReactNode {
       />
       <Text variant="small" color="textMuted">
         {reviewPrompt === "sound" && isVoiceMissing
-          ? "This phone has no Cantonese voice, so you’ll see each word with its Jyutping instead."
+          ? "With no Cantonese voice, you’ll read each word."
           : DESCRIPTIONS[reviewPrompt]}
       </Text>
     </Card>

@@ -9,6 +9,8 @@ import type { Word } from "@/src/domain/content/types";
 import type { Prompt } from "@/src/domain/review/selectPrompt";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useTheme } from "@/src/hooks/ui/useTheme";
+import { PILL_RADIUS } from "@/src/theme/metrics";
 import { getHeadwordFontSize } from "@/src/theme/typography";
 
 const QUESTIONS: Record<Prompt, string> = {
@@ -25,6 +27,7 @@ const MAX_DISPLAY_GLOSS_LENGTH = 24;
 type Props = { word: Word; prompt: Prompt; onListen(): void; onShowText(): void };
 
 export function QuestionPrompt({ word, prompt, onListen, onShowText }: Props): ReactNode {
+  const { colors } = useTheme();
   const { hanzi, jyutping, english } = word;
   const hanziSize = HANZI_SCALE * getHeadwordFontSize(countCodePoints(hanzi));
   // An announcement would be spoken over a sound prompt.
@@ -38,7 +41,13 @@ export function QuestionPrompt({ word, prompt, onListen, onShowText }: Props): R
       {prompt === "sound" && (
         <>
           <LargeControl icon="volume-up" label="Play again" onPress={onListen} />
-          <TextButton label="Show it in writing" color="onPlayer" onPress={onShowText} />
+          <TextButton
+            icon="eye"
+            label="Show it in writing"
+            color="onPlayer"
+            style={[styles.showTextButton, { backgroundColor: colors.playerShade }]}
+            onPress={onShowText}
+          />
         </>
       )}
       {(prompt === "characters" || prompt === "jyutping") && (
@@ -68,4 +77,5 @@ export function QuestionPrompt({ word, prompt, onListen, onShowText }: Props): R
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 8 },
   question: { marginBottom: 12 },
+  showTextButton: { marginTop: 16, paddingHorizontal: 18, borderRadius: PILL_RADIUS },
 });

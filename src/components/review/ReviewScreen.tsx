@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ArtDisc } from "@/src/components/art/ArtDisc";
+import { CategoryArt } from "@/src/components/art/CategoryArt";
 import { LargeControl } from "@/src/components/player/LargeControl";
 import { PlayerQueryFallback } from "@/src/components/player/PlayerQueryFallback";
 import { PlayerBody, PlayerFooter, PlayerScreen } from "@/src/components/player/PlayerScreen";
@@ -15,6 +15,7 @@ import type { ReviewStatus } from "@/src/domain/review/types";
 import { useAddWords, useReviewStatus, useSuggestedWords } from "@/src/hooks/practice/useReview";
 import { useDoubleTapFilter } from "@/src/hooks/ui/useDoubleTapFilter";
 import { useLayout } from "@/src/hooks/ui/useLayout";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import { PromptChoiceCard } from "./PromptChoiceCard";
 
@@ -23,13 +24,16 @@ const EMPTY_MESSAGE =
 
 function StatusSummary({ status }: { status: ReviewStatus }): ReactNode {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const { isCompact } = useLayout();
   const { title, detail } = describeReviewStatus(status);
   const isEmpty = status.savedCount === 0;
 
   return (
-    <View style={styles.summary}>
-      {isEmpty && !isCompact && <ArtDisc category="mostUsed" size={148} />}
+    <View style={[styles.summary, { gap: isCompact ? 6 : 16 }]}>
+      {isEmpty && !isCompact && (
+        <CategoryArt category="mostUsed" width={176} color={colors.onPlayer} />
+      )}
       {!isEmpty && status.dueCount === 0 && (
         <IconDisc
           icon="check"
@@ -46,10 +50,10 @@ function StatusSummary({ status }: { status: ReviewStatus }): ReactNode {
         />
       )}
       <View style={styles.text}>
-        <Text role="heading" variant="title" color="onPlayer" isCentered>
+        <Text role="heading" variant={isCompact ? "heading" : "title"} color="onPlayer" isCentered>
           {title}
         </Text>
-        <Text color="onPlayer" isCentered>
+        <Text variant={isCompact ? "small" : "body"} color="onPlayer" isCentered>
           {isEmpty ? EMPTY_MESSAGE : detail}
         </Text>
       </View>
@@ -103,6 +107,6 @@ export function ReviewScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: 16 },
-  text: { gap: 4, maxWidth: 340, paddingBottom: 8 },
+  summary: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  text: { gap: 2, maxWidth: 320 },
 });

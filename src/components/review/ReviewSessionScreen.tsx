@@ -3,7 +3,8 @@ import { type ReactNode, useState } from "react";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { PlayerMessage } from "@/src/components/player/PlayerMessage";
 import { PlayerQueryFallback } from "@/src/components/player/PlayerQueryFallback";
-import { PlayerBody, PlayerScreen } from "@/src/components/player/PlayerScreen";
+import { PlayerBody, PlayerFooter, PlayerScreen } from "@/src/components/player/PlayerScreen";
+import { Button } from "@/src/components/ui/Button";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { formatCount } from "@/src/domain/formatCount";
 import {
@@ -54,16 +55,28 @@ function ActiveSession({ entries }: { entries: ReviewEntry[] }): ReactNode {
   );
 }
 
-export function ReviewSessionScreen({ route }: RootScreenProps<"ReviewSession">): ReactNode {
+export function ReviewSessionScreen({
+  navigation,
+  route,
+}: RootScreenProps<"ReviewSession">): ReactNode {
   const query = useSessionEntries(route.params?.wordIds);
   if (query.data?.length) return <ActiveSession entries={query.data} />;
 
   return (
-    <PlayerScreen title="" navigationButton="close">
+    <PlayerScreen title="Review" navigationButton="close">
       {query.data ? (
-        <PlayerBody>
-          <PlayerMessage icon="check" title="All caught up" message="No words are due right now." />
-        </PlayerBody>
+        <>
+          <PlayerBody>
+            <PlayerMessage
+              icon="check"
+              title="All caught up"
+              message="No words are due right now."
+            />
+          </PlayerBody>
+          <PlayerFooter>
+            <Button variant="playerPrimary" label="Done" onPress={() => navigation.goBack()} />
+          </PlayerFooter>
+        </>
       ) : (
         <PlayerQueryFallback query={query} />
       )}

@@ -7,18 +7,20 @@ import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
 import { describeReviewStatus } from "@/src/domain/review/formatReview";
 import { useReviewStatus } from "@/src/hooks/practice/useReview";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 
-/** Keeps the card's height while the status loads. The Review screen reports a failed load. */
-const PENDING_DESCRIPTION = { title: "Your words", detail: "Checking what’s due" };
+/** Shown while the status is loading or has failed. The Review screen reports the failure. */
+const FALLBACK_DESCRIPTION = { title: "Your words", detail: "See what’s due" };
 
 /** The first card of the Practice tab. */
 export function ReviewStatusCard(): ReactNode {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const { data: status } = useReviewStatus();
-  const { title, detail } = status ? describeReviewStatus(status) : PENDING_DESCRIPTION;
-  const isCaughtUp = status?.dueCount === 0 && status.savedCount > 0;
+  const { title, detail } = status ? describeReviewStatus(status) : FALLBACK_DESCRIPTION;
+  const isComplete = status?.dueCount === 0 && status.savedCount > 0;
 
   return (
     <TouchableCard
@@ -30,14 +32,19 @@ export function ReviewStatusCard(): ReactNode {
         <Text variant="overline" color="onPlayer">
           Review
         </Text>
-        <Text variant="title" color="onPlayer">
+        <Text variant={isCompact ? "heading" : "title"} color="onPlayer">
           {title}
         </Text>
         <Text variant="small" color="onPlayer">
           {detail}
         </Text>
       </View>
-      <IconDisc icon={isCaughtUp ? "check" : "play"} background="onPlayer" color="player" />
+      <IconDisc
+        icon={isComplete ? "check" : "play"}
+        size={isCompact ? 40 : 52}
+        background="onPlayer"
+        color="player"
+      />
     </TouchableCard>
   );
 }

@@ -16,28 +16,35 @@ import type { SessionSummary } from "@/src/domain/review/session";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import { useReviewStatus } from "@/src/hooks/practice/useReview";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): ReactNode {
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const { startSpeech } = useSpeech();
   const { data: status } = useReviewStatus();
   const description = status && describeReviewStatus(status);
   const hasDueWords = status !== undefined && status.dueCount > 0;
   const rememberedCount = wordCount - forgottenWords.length;
   const title = `${formatCount(wordCount, "word")} reviewed`;
-  const result = `${rememberedCount} of ${wordCount} remembered first time`;
+  const result = `${rememberedCount} remembered first time`;
   useAnnouncement(`${title}. ${result}`);
 
   return (
     <>
       <PlayerBody>
         <View style={styles.cards}>
-          <Card style={styles.result}>
+          <Card style={[styles.result, { paddingVertical: isCompact ? 12 : 24 }]}>
             <FractionRing correctCount={rememberedCount} totalCount={wordCount} />
-            <Text role="heading" variant="title" isCentered style={styles.title}>
+            <Text
+              role="heading"
+              variant={isCompact ? "heading" : "title"}
+              isCentered
+              style={styles.title}
+            >
               {title}
             </Text>
-            <Text color="textMuted" isCentered>
+            <Text variant={isCompact ? "small" : "body"} color="textMuted" isCentered>
               {result}
             </Text>
           </Card>
@@ -78,7 +85,7 @@ export function ReviewSummary({ wordCount, forgottenWords }: SessionSummary): Re
 
 const styles = StyleSheet.create({
   cards: { flexGrow: 1, justifyContent: "center", gap: 12 },
-  result: { alignItems: "center", gap: 2, paddingHorizontal: 16, paddingVertical: 24 },
+  result: { alignItems: "center", gap: 2, paddingHorizontal: 16 },
   title: { marginTop: 12 },
   words: { paddingHorizontal: 16, paddingVertical: 8 },
 });

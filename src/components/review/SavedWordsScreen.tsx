@@ -11,12 +11,14 @@ import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import type { Word } from "@/src/domain/content/types";
 import { useToday } from "@/src/hooks/device/useToday";
 import { useRemoveWord, useSavedWords } from "@/src/hooks/practice/useReview";
+import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { SavedWordRow } from "./SavedWordRow";
 
 function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactNode {
   const navigation = useNavigation();
+  const { colors } = useTheme();
   const query = useSavedWords();
   const removeWord = useRemoveWord();
   const today = useToday();
@@ -28,7 +30,7 @@ function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactN
         <EmptyState
           art="mostUsed"
           title="No saved words"
-          message="Tap any word in a lesson and choose “Add to review”, or start with the most-used words."
+          message="Tap any word in a lesson and choose “Add to review”."
           action={{ label: "Back to review", onPress: () => navigation.goBack() }}
         />
       </ScrollPage>
@@ -36,25 +38,25 @@ function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactN
   }
 
   return (
-    <List
-      testID="saved-word-list"
-      data={query.data}
-      keyExtractor={({ card }) => card.wordId}
-      renderItem={({ item }) => (
-        <SavedWordRow {...item} today={today} onOpen={onOpenWord} onRemove={removeWord} />
-      )}
-      onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
-    />
+    <View style={[styles.column, { backgroundColor: colors.surface }]}>
+      <List
+        testID="saved-word-list"
+        data={query.data}
+        keyExtractor={({ card }) => card.wordId}
+        renderItem={({ item }) => (
+          <SavedWordRow {...item} today={today} onOpen={onOpenWord} onRemove={removeWord} />
+        )}
+        onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+      />
+    </View>
   );
 }
 
 export function SavedWordsScreen(): ReactNode {
   const [openedWord, setOpenedWord] = useState<Word | null>(null);
   return (
-    <Screen title="Saved words" background="surface">
-      <View style={styles.column}>
-        <SavedWordList onOpenWord={setOpenedWord} />
-      </View>
+    <Screen title="Saved words">
+      <SavedWordList onOpenWord={setOpenedWord} />
       {openedWord && <WordSheet words={[openedWord]} onClose={() => setOpenedWord(null)} />}
     </Screen>
   );
