@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import mapValues from "lodash/mapValues";
 
 import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
 import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/ui/useDoubleTapFilter";
@@ -59,6 +60,8 @@ test("choosing a backup shows what it holds, and Cancel changes nothing", async 
     "2 favourites",
     "1 note",
     "4 saved words",
+    "15 practice results",
+    "Your progress",
   ]) {
     expect(screen.getByText(text)).toBeVisible();
   }
@@ -77,6 +80,17 @@ test("restored settings and records show without a restart", async () => {
   await pressControl("Back");
   expect(screen.getByText("4 words to review")).toBeVisible();
   expect(screen.getByText(/^Line 3 of /)).toBeVisible();
+});
+
+test("a backup whose only new records are heard sounds is reported as progress", async () => {
+  const fixture = JSON.parse(BACKUP_FIXTURE);
+  const records = mapValues(fixture.records, (rows, name) => (name === "heardUnits" ? rows : []));
+  const file = createPickedFile(JSON.stringify({ ...fixture, records, settings: {} }));
+  await chooseFile(await openBackupScreen(), file);
+
+  await pressControl("Restore");
+
+  expect(screen.getByText("Your progress restored.")).toBeVisible();
 });
 
 test("restoring the same file again says that nothing is new", async () => {

@@ -1,4 +1,5 @@
 import mapValues from "lodash/mapValues";
+import upperFirst from "lodash/upperFirst";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,45 +9,50 @@ import { Text } from "@/src/components/ui/Text";
 import type { Backup } from "@/src/domain/backup/backupFile";
 import { formatCalendarDate, toCalendarDate } from "@/src/domain/calendarDate";
 
-import { describeCounts } from "./backupMessages";
+import { describeContents } from "./backupMessages";
 
 type Props = { backup: Backup; isRestoring: boolean; onRestore(): void; onClose(): void };
 
 export function BackupPreview({ backup, isRestoring, onRestore, onClose }: Props): ReactNode {
-  const contents = [
-    ...describeCounts(mapValues(backup.records, (records) => records.length)),
-    { text: "Your settings", icon: "cog" },
-  ];
+  const counts = mapValues(backup.records, (records) => records.length);
+  const date = formatCalendarDate(toCalendarDate(new Date(backup.createdAt)));
 
   return (
     <>
       <Text role="heading" variant="heading">
-        {`Backup from ${formatCalendarDate(toCalendarDate(new Date(backup.createdAt)))}`}
+        {/* The no-break space keeps the day with its month. */}
+        {`Backup from ${date.replace(" ", "\u00A0")}`}
       </Text>
       <View style={styles.contents}>
-        {contents.map(({ text, icon }) => (
+        {describeContents(counts, true).map(({ text, icon }) => (
           <View key={icon} style={styles.row}>
             <IconDisc icon={icon} size={32} background="primarySoft" color="primary" />
-            <Text style={styles.text}>{text}</Text>
+            <Text style={styles.text}>{upperFirst(text)}</Text>
           </View>
         ))}
       </View>
       <Text variant="small" color="textMuted">
-        These are added to what’s on this phone, and nothing is deleted. The backup’s settings
-        replace the current ones.
+        Nothing on this phone is deleted, but your settings are replaced.
       </Text>
-      <Button
-        label={isRestoring ? "Restoring…" : "Restore"}
-        disabled={isRestoring}
-        onPress={onRestore}
-      />
-      <Button variant="neutral" label="Cancel" disabled={isRestoring} onPress={onClose} />
+      <View style={styles.buttons}>
+        {!isRestoring && (
+          <Button variant="neutral" label="Cancel" style={styles.button} onPress={onClose} />
+        )}
+        <Button
+          label={isRestoring ? "Restoring…" : "Restore"}
+          disabled={isRestoring}
+          style={styles.button}
+          onPress={onRestore}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  contents: { gap: 8 },
+  contents: { gap: 6 },
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1 },
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { flexGrow: 1 },
 });

@@ -22,9 +22,9 @@ export function BackupScreen(): ReactNode {
           <Text role="heading" variant="heading">
             Back up
           </Text>
-          <Text color="textMuted">
+          <Text variant="small" color="textMuted">
             One file holds your progress, favourites, notes, saved words, History and settings. Keep
-            it somewhere other than this phone, such as a cloud drive or your email.
+            it off this phone, in a cloud drive or your email.
           </Text>
           <Button
             icon="file-export"
@@ -38,7 +38,7 @@ export function BackupScreen(): ReactNode {
           <Text role="heading" variant="heading">
             Restore
           </Text>
-          <Text color="textMuted">
+          <Text variant="small" color="textMuted">
             Add a backup to what’s on this phone. You’ll see what it holds before anything changes.
           </Text>
           <Button

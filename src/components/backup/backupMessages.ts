@@ -3,11 +3,7 @@ import upperFirst from "lodash/upperFirst";
 import prettyBytes from "pretty-bytes";
 
 import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
-import {
-  COLLECTION_NAMES,
-  type CollectionName,
-  type RecordCounts,
-} from "@/src/domain/backup/backupRecords";
+import type { RecordCounts } from "@/src/domain/backup/backupRecords";
 import { formatCount } from "@/src/domain/formatCount";
 import type { PickFailure, ShareFailure } from "@/src/services/backup/backupTransfer";
 import type { MergeResult } from "@/src/storage/backupRepository";
@@ -56,25 +52,35 @@ export const FAILURE_MESSAGES: Record<PickFailure | ShareFailure, BackupMessage>
   },
 };
 
-const COLLECTION_LABELS: Record<CollectionName, { noun: string; icon: string }> = {
-  favorites: { noun: "favourite", icon: "star" },
-  notes: { noun: "note", icon: "sticky-note" },
-  reviewCards: { noun: "saved word", icon: "layer-group" },
-  progress: { noun: "opened lesson", icon: "book-open" },
-  playedSegments: { noun: "played line", icon: "play" },
-  heardUnits: { noun: "Jyutping sound", icon: "font" },
-  identifiedNumbers: { noun: "number tone", icon: "hashtag" },
-  speakingAttempts: { noun: "speaking attempt", icon: "microphone" },
-  toneAttempts: { noun: "tone answer", icon: "assistive-listening-systems" },
-  toneCoachAttempts: { noun: "Tone Coach attempt", icon: "chart-line" },
-};
+type ContentPart = { icon: string; text: string };
 
-/** Leaves out the collections whose count is 0. */
-export function describeCounts(counts: RecordCounts): { text: string; icon: string }[] {
-  return COLLECTION_NAMES.filter((name) => counts[name] > 0).map((name) => {
-    const { noun, icon } = COLLECTION_LABELS[name];
-    return { text: formatCount(counts[name], noun), icon };
-  });
+function describeCount(count: number, noun: string, icon: string): ContentPart | false {
+  return count > 0 && { icon, text: formatCount(count, noun) };
+}
+
+/** Groups the collections as the learner knows them, and omits the empty groups. */
+export function describeContents(counts: RecordCounts, hasSettings: boolean): ContentPart[] {
+  const {
+    favorites,
+    notes,
+    reviewCards,
+    speakingAttempts,
+    toneAttempts,
+    toneCoachAttempts,
+    ...progressCounts
+  } = counts;
+  return [
+    describeCount(favorites, "favourite", "star"),
+    describeCount(notes, "note", "sticky-note"),
+    describeCount(reviewCards, "saved word", "layer-group"),
+    describeCount(
+      speakingAttempts + toneAttempts + toneCoachAttempts,
+      "practice result",
+      "history",
+    ),
+    Object.values(progressCounts).some(Boolean) && { icon: "book-open", text: "your progress" },
+    hasSettings && { icon: "cog", text: "your settings" },
+  ].filter((part) => part !== false);
 }
 
 function formatList(parts: string[]): string {
@@ -82,9 +88,7 @@ function formatList(parts: string[]): string {
 }
 
 export function describeMergeResult({ changeCounts, changedSettings }: MergeResult): BackupMessage {
-  const parts = describeCounts(changeCounts).map(({ text }) => text);
-  if (!isEmpty(changedSettings)) parts.push("your settings");
-
+  const parts = describeContents(changeCounts, !isEmpty(changedSettings)).map(({ text }) => text);
   if (parts.length === 0) {
     return { title: "Nothing new", message: "Everything in this backup is already on this phone." };
   }
