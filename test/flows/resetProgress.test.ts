@@ -37,7 +37,9 @@ test("by default a reset deletes recordings and keeps favourites and notes", asy
   const { files } = await launchWithRecords();
   await pressControl("Favourites");
   await openResetDialog();
-  expect(screen.getByText(/progress, attempts, recordings and review schedules/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/progress, attempts, recordings, saved words and review schedules/),
+  ).toBeOnTheScreen();
 
   await pressControl("Reset");
   await pressControl("Back");

@@ -21,7 +21,7 @@ export function ResetProgressRow(): ReactNode {
       {pendingReset && (
         <ConfirmDialog
           title="Reset progress?"
-          message="This deletes your progress, attempts, recordings and review schedules. It can’t be undone. Settings and lessons stay."
+          message="This deletes your progress, attempts, recordings, saved words and review schedules. It can’t be undone."
           confirmLabel="Reset"
           onConfirm={() => {
             setPendingReset(null);
