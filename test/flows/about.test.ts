@@ -25,13 +25,13 @@ test("a credit links to its licence", async () => {
   expect(device.openUrl).toHaveBeenCalledWith("https://spdx.org/licenses/CC-BY-SA-4.0.html");
 });
 
-test("a phone without a browser shows the licence's address", async () => {
+test("a phone without a browser shows where to find the licence", async () => {
   const { device } = await launchAbout();
   jest.mocked(device.openUrl).mockRejectedValue(new Error("No activity handles the intent."));
 
   await pressControl("CC BY-SA 4.0");
 
-  expect(screen.getByText(/^Couldn’t open a browser.*CC-BY-SA-4\.0/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Couldn’t open a browser.*spdx\.org/)).toBeOnTheScreen();
 });
 
 test("the list of libraries expands", async () => {

@@ -154,7 +154,7 @@ test("a page that fails to load can be retried", async () => {
   await scrollList(1700);
   await userDatabase.runScript("ALTER TABLE unreadable_attempt RENAME TO tone_attempt");
 
-  await pressControl(/^Older entries didn’t load/);
+  await pressControl("Retry");
   await scrollList(1840);
 
   expect(screen.getByText("1 May 2026")).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export function LibraryList(): ReactNode {
         <View key={licenseId} style={styles.group}>
           <LicenseLink licenseId={licenseId} />
           <Text variant="small" color="textMuted">
-            {packageNames.join("\n")}
+            {packageNames.join(", ")}
           </Text>
         </View>
       ))}

@@ -10,10 +10,13 @@ import { getLicenseUrl, LICENSE_NAMES, type LicenseId } from "./licenses";
 export function LicenseLink({ licenseId }: { licenseId: LicenseId }): ReactNode {
   const { device } = useServices().platform;
   const showToast = useToast();
-  const url = getLicenseUrl(licenseId);
 
   function openLicense(): void {
-    device.openUrl(url).catch(() => showToast({ message: `Couldn’t open a browser. See ${url}` }));
+    device
+      .openUrl(getLicenseUrl(licenseId))
+      .catch(() =>
+        showToast({ message: "Couldn’t open a browser. The licence is at spdx.org/licenses." }),
+      );
   }
 
   return (

@@ -57,7 +57,7 @@ export function FavoritesScreen(): ReactNode {
     <EmptyState
       art="story"
       title="Your saved lessons"
-      message="Choose one from the list to read and hear it here."
+      message="Choose one to read and hear it here."
     />
   );
 

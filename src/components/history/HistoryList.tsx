@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { List } from "@/src/components/ui/List";
 import { ListCaption } from "@/src/components/ui/ListCaption";
-import { TextButton } from "@/src/components/ui/TextButton";
+import { Notice } from "@/src/components/ui/Notice";
 import { insertDayHeadings } from "@/src/domain/history/formatHistory";
 import type { HistoryEntry } from "@/src/domain/history/types";
 import { useToday } from "@/src/hooks/device/useToday";
 import { useDeleteHistoryEntry } from "@/src/hooks/records/useHistory";
 import { useTheme } from "@/src/hooks/ui/useTheme";
-import { MAX_READING_WIDTH } from "@/src/theme/metrics";
+import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 import { SpeakingRow } from "./SpeakingRow";
 import { ToneCoachRow } from "./ToneCoachRow";
@@ -53,7 +53,15 @@ export function HistoryList({ entries, hasNextPageFailed, onLoadNextPage }: Prop
         renderItem={({ item: row }) => renderRow(row)}
         ListFooterComponent={
           hasNextPageFailed ? (
-            <TextButton label="Older entries didn’t load. Retry" onPress={onLoadNextPage} />
+            <View style={styles.footer}>
+              <Notice
+                icon="exclamation-circle"
+                color="danger"
+                title="Older entries didn’t load"
+                message="Nothing has been lost."
+                action={{ label: "Retry", onPress: onLoadNextPage }}
+              />
+            </View>
           ) : null
         }
         onEndReachedThreshold={1}
@@ -65,4 +73,5 @@ export function HistoryList({ entries, hasNextPageFailed, onLoadNextPage }: Prop
 
 const styles = StyleSheet.create({
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: MAX_READING_WIDTH },
+  footer: { padding: PAGE_MARGIN },
 });

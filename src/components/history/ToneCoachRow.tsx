@@ -28,7 +28,7 @@ function describeVerdict({ targetTone, heardTone, secondHeardTone }: ToneCoachEn
   }
   const tones = [heardTone, secondHeardTone].sort();
   const outcome = tones.includes(targetTone) ? "between" : "miss";
-  return { outcome, text: `Between tones ${tones.join(" and ")}` };
+  return { outcome, text: `Between tones ${tones.join("\u00A0and\u00A0")}` };
 }
 
 export function ToneCoachRow({ entry, onDelete }: Props): ReactNode {

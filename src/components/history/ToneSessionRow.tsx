@@ -6,6 +6,7 @@ import { Text } from "@/src/components/ui/Text";
 import { formatTimeOfDay } from "@/src/domain/history/formatHistory";
 import type { ToneSessionEntry } from "@/src/domain/history/types";
 import { countCorrectAnswers } from "@/src/domain/tone-practice/accuracy";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { HistoryRow } from "./HistoryRow";
 import { ResultRing } from "./ResultRing";
@@ -20,6 +21,7 @@ type Props = {
 
 export function ToneSessionRow({ entry, isExpanded, onToggle, onDelete }: Props): ReactNode {
   const { answers } = entry;
+  const separator = useLayout().isCompact ? "\n" : " · ";
   const title = TONE_EXERCISE_TITLES[entry.exercise];
   const correctCount = countCorrectAnswers(answers);
   const summary = `${correctCount} of ${answers.length} correct`;
@@ -40,7 +42,7 @@ export function ToneSessionRow({ entry, isExpanded, onToggle, onDelete }: Props)
       >
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="small" color="textMuted">
-          {`${summary} · ${time}`}
+          {`${summary}${separator}${time}`}
         </Text>
       </HistoryRow>
       {isExpanded && answers.map((answer, index) => <SessionAnswerRow key={index} {...answer} />)}
