@@ -4,6 +4,7 @@ import type { Speaker, SpeechOptions } from "@/src/platform/speech/Speaker";
 import { waitForDelay } from "@/src/services/audio/waitForDelay";
 
 const SILENT_CHARACTER_DURATION_MS = 220;
+const STALL_MS = 3_600_000;
 
 function findBrowserVoice(): SpeechSynthesisVoice | undefined {
   return speechSynthesis
@@ -48,6 +49,7 @@ export function createBrowserSpeaker(): Speaker {
   return {
     detectVoice: async () => (readScenario().voice === "missing" ? "missing" : "available"),
     async speakText(text, options) {
+      if (readScenario().voice === "stalled") await waitForDelay(STALL_MS, options.signal);
       if (options.signal.aborted) return "cancelled";
       if (readScenario().voice !== "installed") return "failed";
       const voice = findBrowserVoice();
