@@ -3,8 +3,13 @@ import type { ReactNode } from "react";
 
 import { GuideFrame } from "@/src/components/guide/GuideFrame";
 import { GuideTab } from "@/src/components/guide/GuideTab";
-import { createTabOptions, useTabNavigatorOptions } from "@/src/components/navigation/tabOptions";
+import {
+  createTabOptions,
+  TAB_BAR_HEIGHT,
+  useTabNavigatorOptions,
+} from "@/src/components/navigation/tabOptions";
 import type { JyutpingUnitKind } from "@/src/domain/content/types";
+import { useToastClearance } from "@/src/hooks/ui/useToast";
 
 const Tab = createBottomTabNavigator<Record<JyutpingUnitKind, undefined>>();
 
@@ -15,6 +20,7 @@ const TABS = [
 ] as const;
 
 export function GuideNavigator(): ReactNode {
+  useToastClearance(TAB_BAR_HEIGHT);
   return (
     <Tab.Navigator backBehavior="none" screenOptions={useTabNavigatorOptions()}>
       {TABS.map(({ kind, title, icon }) => (

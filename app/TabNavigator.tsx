@@ -5,13 +5,19 @@ import { FavoritesScreen } from "@/src/components/favorites/FavoritesScreen";
 import { HomeScreen } from "@/src/components/home/HomeScreen";
 import { ListenScreen } from "@/src/components/listen/ListenScreen";
 import type { TabParamList } from "@/src/components/navigation/routes";
-import { createTabOptions, useTabNavigatorOptions } from "@/src/components/navigation/tabOptions";
+import {
+  createTabOptions,
+  TAB_BAR_HEIGHT,
+  useTabNavigatorOptions,
+} from "@/src/components/navigation/tabOptions";
 import { PracticeScreen } from "@/src/components/practice/PracticeScreen";
 import { SearchScreen } from "@/src/components/search/SearchScreen";
+import { useToastClearance } from "@/src/hooks/ui/useToast";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useToastClearance(TAB_BAR_HEIGHT);
   return (
     <Tab.Navigator screenOptions={useTabNavigatorOptions()}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions("Home", "home")} />

@@ -1,10 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
+import { TAB_BAR_HEIGHT } from "@/src/components/navigation/tabOptions";
 import { advanceTime, launchApp, pressControl, sendEvent } from "@/test/support/appDriver";
 import { practiseDialogue, RECORD_BUTTON } from "@/test/support/speakingDriver";
 
 const FOOTER_HEIGHT = 180;
+const TOAST_MARGIN = 12;
 const WINDOW_HEIGHT = 844;
 const KEYBOARD_HEIGHT = 300;
 
@@ -25,15 +27,15 @@ async function showToastInSpeakingPractice() {
 test("a toast stays above the record controls", async () => {
   await showToastInSpeakingPractice();
 
-  expect(screen.getByTestId("toast")).toHaveStyle({ marginBottom: FOOTER_HEIGHT });
+  expect(screen.getByTestId("toast")).toHaveStyle({ marginBottom: FOOTER_HEIGHT + TOAST_MARGIN });
 });
 
-test("a toast moves down when the record controls leave", async () => {
+test("a toast moves down to the tab bar when the record controls leave", async () => {
   await showToastInSpeakingPractice();
 
-  await pressControl("Back");
+  while (screen.queryByLabelText("Back")) await pressControl("Back");
 
-  expect(screen.getByTestId("toast")).not.toHaveStyle({ marginBottom: FOOTER_HEIGHT });
+  expect(screen.getByTestId("toast")).toHaveStyle({ marginBottom: TAB_BAR_HEIGHT + TOAST_MARGIN });
 });
 
 test("a toast stays above the keyboard", async () => {

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/src/components/ui/Icon";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 
-const TAB_BAR_HEIGHT = 56;
+export const TAB_BAR_HEIGHT = 56;
 
 export function useTabNavigatorOptions(): BottomTabNavigationOptions {
   const { colors } = useTheme();

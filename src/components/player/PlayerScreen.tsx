@@ -1,15 +1,15 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, type Ref, useState } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
+import { BottomControls } from "@/src/components/ui/BottomControls";
 import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { ScreenHeader, type ScreenHeaderProps } from "@/src/components/ui/ScreenHeader";
 import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 import { useTheme } from "@/src/hooks/ui/useTheme";
-import { useToastClearance } from "@/src/hooks/ui/useToast";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 
 type Props = Omit<ScreenHeaderProps, "color"> & {
@@ -51,16 +51,10 @@ export function PlayerBody(props: ScrollViewProps & { ref?: Ref<ScrollView> }): 
 
 /** Controls that stay at the bottom of a PlayerScreen, clear of the home bar. */
 export function PlayerFooter({ children }: { children?: ReactNode }): ReactNode {
-  const [height, setHeight] = useState(0);
-  useToastClearance(height);
-
   return (
-    <View
-      style={[styles.column, styles.footer, { marginBottom: useBottomInset() }]}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <BottomControls style={[styles.column, styles.footer, { marginBottom: useBottomInset() }]}>
       {children}
-    </View>
+    </BottomControls>
   );
 }
 

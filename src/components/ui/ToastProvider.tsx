@@ -14,14 +14,13 @@ import { TextButton } from "./TextButton";
 
 const DURATION_MS = 6000;
 const SCREEN_READER_DURATION_MS = 20_000;
-/** Clears the tab bar and the reader's playback bar. */
-const MIN_CLEARANCE = 92;
+const BOTTOM_MARGIN = 12;
 
 type ToastBarProps = { toast: Toast; clearance: number; onHide(): void };
 
 function ToastBar({ toast: { message, action }, clearance, onHide }: ToastBarProps): ReactNode {
   const { scheme, textScale } = useTheme();
-  const marginBottom = useSafeAreaInsets().bottom + Math.max(clearance, MIN_CLEARANCE);
+  const marginBottom = useSafeAreaInsets().bottom + clearance + BOTTOM_MARGIN;
 
   return (
     <ThemeContext value={createTheme(scheme === "light" ? "dark" : "light", textScale)}>
@@ -80,7 +79,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     width: "100%",
-    maxWidth: MAX_PLAYER_WIDTH,
+    maxWidth: MAX_PLAYER_WIDTH - 2 * PAGE_MARGIN,
     minHeight: 52,
     paddingHorizontal: 8,
   },
