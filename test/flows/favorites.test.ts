@@ -172,4 +172,14 @@ describe("on a tablet", () => {
     expect(screen.getByText("Nothing saved yet")).toBeOnTheScreen();
     expect(screen.getByRole("heading", { name: story.english })).toBeOnTheScreen();
   });
+
+  test("an empty filter hides the invitation to choose a lesson", async () => {
+    await launchFavorites();
+    await pressControl("Notes");
+    expect(screen.getByText("Your saved lessons")).toBeOnTheScreen();
+
+    await pressControl(/^Delete note on /);
+
+    expect(screen.queryByText("Your saved lessons")).toBeNull();
+  });
 });

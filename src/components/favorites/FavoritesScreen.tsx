@@ -2,10 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
 import { ItemDetail } from "@/src/components/item-detail/ItemDetail";
-import { EmptyState } from "@/src/components/ui/EmptyState";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
-import { SplitView } from "@/src/components/ui/SplitView";
 import type { ItemSummary } from "@/src/domain/content/types";
 import { useFavoriteList } from "@/src/hooks/records/useFavorites";
 import { useNoteList } from "@/src/hooks/records/useNotes";
@@ -13,7 +11,7 @@ import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { FavoritesEmptyState } from "./FavoritesEmptyState";
 import { ALL_RECORDS_FILTER } from "./favoritesFilters";
-import { FavoritesPane } from "./FavoritesPane";
+import { FavoritesSplitView } from "./FavoritesSplitView";
 
 export function FavoritesScreen(): ReactNode {
   const navigation = useNavigation();
@@ -51,24 +49,17 @@ export function FavoritesScreen(): ReactNode {
     else navigation.navigate("ItemDetail", { itemId: item.id });
   }
 
-  const detail = openItemId ? (
-    <ItemDetail itemId={openItemId} navigationButton="none" onOpenItem={setSelectedItemId} />
-  ) : (
-    <EmptyState
-      art="story"
-      title="Your saved lessons"
-      message="Choose one to read and hear it here."
-    />
-  );
-
   return (
-    <SplitView detail={detail}>
-      <FavoritesPane
-        favorites={favorites}
-        notes={notes}
-        selectedItemId={openItemId}
-        onOpenItem={openItem}
-      />
-    </SplitView>
+    <FavoritesSplitView
+      favorites={favorites}
+      notes={notes}
+      selectedItemId={openItemId}
+      detail={
+        openItemId ? (
+          <ItemDetail itemId={openItemId} navigationButton="none" onOpenItem={setSelectedItemId} />
+        ) : null
+      }
+      onOpenItem={openItem}
+    />
   );
 }
