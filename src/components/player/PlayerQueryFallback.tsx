@@ -2,14 +2,14 @@ import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
 import { Button } from "@/src/components/ui/Button";
-import { LOAD_FAILURE_MESSAGE } from "@/src/components/ui/QueryFallback";
+import { DelayedSpinner, LOAD_FAILURE_MESSAGE } from "@/src/components/ui/QueryFallback";
 
 import { PlayerMessage } from "./PlayerMessage";
 import { PlayerBody, PlayerFooter } from "./PlayerScreen";
 
-/** QueryFallback for a PlayerScreen, which shows only its colour while a local read is pending. */
+/** QueryFallback for a PlayerScreen. */
 export function PlayerQueryFallback({ query }: { query: UseQueryResult }): ReactNode {
-  if (!query.isError) return null;
+  if (!query.isError) return <DelayedSpinner color="onPlayer" />;
   return (
     <>
       <PlayerBody>

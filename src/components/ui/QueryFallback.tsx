@@ -5,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useHasElapsed } from "@/src/hooks/ui/useHasElapsed";
 import { useTheme } from "@/src/hooks/ui/useTheme";
+import type { ColorName } from "@/src/theme/colors";
 
 import { EmptyState } from "./EmptyState";
 import { ScrollPage } from "./ScrollPage";
@@ -19,7 +20,7 @@ export const LOAD_FAILURE_MESSAGE = {
 
 type Props = { query: Pick<UseQueryResult, "isError"> & { refetch(): unknown } };
 
-function DelayedSpinner(): ReactNode {
+export function DelayedSpinner({ color }: { color: ColorName }): ReactNode {
   const { colors } = useTheme();
   const isVisible = useHasElapsed(SPINNER_DELAY_MS);
 
@@ -27,7 +28,7 @@ function DelayedSpinner(): ReactNode {
     <View style={styles.spinner}>
       {isVisible && (
         <View accessible aria-label="Loading">
-          <ActivityIndicator size="large" color={colors.primary} />
+          <ActivityIndicator size="large" color={colors[color]} />
         </View>
       )}
     </View>
@@ -37,7 +38,7 @@ function DelayedSpinner(): ReactNode {
 /** The loading or error state of a query that has no data. */
 export function QueryFallback({ query }: Props): ReactNode {
   useAnnouncement(query.isError ? LOAD_FAILURE_MESSAGE.title : null);
-  if (!query.isError) return <DelayedSpinner />;
+  if (!query.isError) return <DelayedSpinner color="primary" />;
   return (
     <ScrollPage>
       <EmptyState
