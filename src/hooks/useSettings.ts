@@ -1,5 +1,3 @@
-import pick from "lodash/pick";
-
 import type { Settings } from "@/src/domain/settings/settings";
 import { changeSettings } from "@/src/state/settingsSlice";
 
@@ -17,8 +15,11 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const store = useAppStore();
   const { writeBatch } = useBatchMutation({
     // Reads the current values, because a setting can change again before Retry.
-    write: (names: string[]) =>
-      storage.settings.saveSettings(pick(store.getState().settings, names)),
+    write(names: string[]) {
+      const { settings } = store.getState();
+      const changedEntries = Object.entries(settings).filter(([name]) => names.includes(name));
+      return storage.settings.saveSettings(Object.fromEntries(changedEntries));
+    },
     scopes: [],
     errorMessage: "Couldn’t save this setting.",
   });

@@ -1,6 +1,5 @@
 import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
-import omitBy from "lodash/omitBy";
 import snakeCase from "lodash/snakeCase";
 
 import type { UserData } from "@/src/domain/backup/backupFile";
@@ -57,7 +56,9 @@ async function mergeSettings(
 ): Promise<Partial<Settings>> {
   const repository = createSettingsRepository(transaction);
   const storedSettings: Record<string, unknown> = await repository.loadSettings();
-  const changes = omitBy(settings, (value, name) => isEqual(value, storedSettings[name]));
+  const changes = Object.fromEntries(
+    Object.entries(settings).filter(([name, value]) => !isEqual(value, storedSettings[name])),
+  );
   await repository.saveSettings(changes);
   return changes;
 }

@@ -1,5 +1,5 @@
 import groupBy from "lodash/groupBy";
-import orderBy from "lodash/orderBy";
+import sortBy from "lodash/sortBy";
 
 import type {
   HistoryCursor,
@@ -79,7 +79,7 @@ export function createHistoryRepository(database: SqlDatabase): HistoryRepositor
       ]);
       const sessionEntries = Object.values(groupBy(answerRows, "id")).map(createSessionEntry);
       const entries = [...speakingEntries, ...toneCoachEntries, ...sessionEntries];
-      return orderBy(entries, ["createdAt", "id"], ["desc", "desc"]).slice(0, limit);
+      return sortBy(entries, "createdAt", "id").reverse().slice(0, limit);
     },
 
     deleteEntry: ({ kind, id }) =>

@@ -1,4 +1,3 @@
-import findLastIndex from "lodash/findLastIndex";
 import minBy from "lodash/minBy";
 import range from "lodash/range";
 import sumBy from "lodash/sumBy";
@@ -56,7 +55,7 @@ function splitLongSentence(tokens: Token[]): Token[][] {
 
   const boundaries = range(
     tokens.findIndex(isSpoken) + 1,
-    findLastIndex(tokens, isSpoken) + 1,
+    tokens.findLastIndex(isSpoken) + 1,
   ).filter((index) => startsPhrase(tokens[index]) && !OPENING_MARK.test(tokens[index - 1].text));
   const preferredBoundaries = [ENDS_CLAUSE, /\s$/]
     .map((pattern) =>

@@ -1,6 +1,5 @@
 import isEqual from "lodash/isEqual";
 import mapValues from "lodash/mapValues";
-import pickBy from "lodash/pickBy";
 import { z } from "zod";
 
 import { type Settings, settingsSchema } from "@/src/domain/settings/settings";
@@ -26,10 +25,10 @@ type ParseResult = { backup: Backup } | { failure: ParseFailure };
 
 /** Leaves out a missing, null or invalid setting, which must not reset the device's own value. */
 function pickValidSettings(values: Record<string, unknown>): Partial<Settings> {
-  return pickBy(
-    settingsSchema.parse(values),
-    (value, name) => value !== null && isEqual(value, values[name]),
+  const validEntries = Object.entries(settingsSchema.parse(values)).filter(
+    ([name, value]) => value !== null && isEqual(value, values[name]),
   );
+  return Object.fromEntries(validEntries);
 }
 
 const headerSchema = z.object({

@@ -3,7 +3,6 @@ import meanBy from "lodash/meanBy";
 import minBy from "lodash/minBy";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
-import uniqWith from "lodash/uniqWith";
 
 import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 
@@ -65,7 +64,9 @@ function hasRepeatedTone(shapes: ToneShape[], scale: number): boolean {
     SHAPE_POINTS.every(
       (point) => Math.abs(first[point] - second[point]) < MIN_TONE_DISTANCE * scale,
     );
-  return uniqWith(shapes, isSameTone).length < shapes.length;
+  return shapes.some((shape, index) =>
+    shapes.slice(0, index).some((earlierShape) => isSameTone(shape, earlierShape)),
+  );
 }
 
 /** Picks one match from each utterance's candidates, no tone twice, at the lowest total cost. */

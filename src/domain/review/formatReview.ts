@@ -1,4 +1,3 @@
-import round from "lodash/round";
 import upperFirst from "lodash/upperFirst";
 import { State } from "ts-fsrs";
 
@@ -17,8 +16,8 @@ const INTRODUCTION_SECONDS = 12;
 export function formatInterval(dayCount: number): string {
   if (dayCount === 0) return "Soon";
   if (dayCount < MIN_MONTH_LABEL_DAYS) return formatCount(dayCount, "day");
-  if (dayCount < DAYS_PER_YEAR) return formatCount(round(dayCount / DAYS_PER_MONTH), "month");
-  return formatCount(round(dayCount / DAYS_PER_YEAR, 1), "year");
+  if (dayCount < DAYS_PER_YEAR) return formatCount(Math.round(dayCount / DAYS_PER_MONTH), "month");
+  return formatCount(Number((dayCount / DAYS_PER_YEAR).toFixed(1)), "year");
 }
 
 function formatFutureDay(dayCount: number): string {

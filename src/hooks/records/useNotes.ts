@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import unionBy from "lodash/unionBy";
 
 import type { Note } from "@/src/domain/records/types";
 import { useStorageMutation } from "@/src/hooks/mutations/useStorageMutation";
@@ -72,7 +71,8 @@ export function useItemNotes(itemId: string): ItemNotes {
   }
 
   const itemDrafts = Object.values(drafts).filter((draft) => draft.itemId === itemId);
-  return { notes: unionBy(itemDrafts, savedNotes, "id"), commitDraft };
+  const uneditedNotes = savedNotes.filter((note) => !drafts[note.id]);
+  return { notes: [...itemDrafts, ...uneditedNotes], commitDraft };
 }
 
 export function useNoteList(): UseQueryResult<RecordWithItem<Note>[]> {

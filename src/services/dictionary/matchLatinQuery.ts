@@ -1,7 +1,6 @@
 import compact from "lodash/compact";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
-import zip from "lodash/zip";
 
 import type { DictionaryRepository } from "@/src/data/dictionary/dictionaryRepository";
 import type { WordIndex } from "@/src/data/dictionary/wordIndex";
@@ -78,6 +77,9 @@ export async function matchLatinQuery<Row extends IndexedWord>(
   if (toneOffsets.length > 0) return [...exactReadings, ...partialReadings, ...translations];
 
   // "man" and "sing" are both Jyutping and English, so the two kinds of match alternate.
-  const pairs = zip(exactReadings, translations).map((pair) => sortBy(compact(pair), "rank"));
+  const pairCount = Math.max(exactReadings.length, translations.length);
+  const pairs = Array.from({ length: pairCount }, (_, pairIndex) =>
+    sortBy(compact([exactReadings.at(pairIndex), translations.at(pairIndex)]), "rank"),
+  );
   return [...pairs.flat(), ...partialReadings];
 }
