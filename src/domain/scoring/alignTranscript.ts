@@ -9,10 +9,11 @@ export type AlignmentStep =
   | { kind: "extra"; heard: HeardCharacter };
 
 /**
- * One column of the Levenshtein matrix: `costs[n]` is the least cost of aligning the first n target
- * characters with the transcript so far. It has several arcs where lattice edges rejoin.
+ * One column of the Levenshtein matrix: row n is the least cost of aligning the first n target
+ * characters with the transcript so far. `costs` starts at `firstRow`. A column has several arcs
+ * where lattice edges rejoin.
  */
-type Column = { costs: Float64Array; arcs: Arc[] };
+type Column = { firstRow: number; costs: number[]; arcs: Arc[] };
 type Arc = { previous: Column; heard: HeardCharacter; pairCosts: number[] };
 
 // Each edit costs EDIT_COST, so the cheapest alignment has the Levenshtein distance. The small
@@ -21,6 +22,8 @@ const EDIT_COST = 1_000_000;
 const EXTRA_COST = EDIT_COST;
 const TONE_MISS_COST = EDIT_COST + 1;
 const MISS_COST = EDIT_COST + 2;
+const INITIAL_COST_LIMIT = 16 * EDIT_COST;
+const COST_LIMIT_FACTOR = 16;
 
 /** Returns the reading of `heard` that equals the target's syllable when tones are ignored. */
 export function findSimilarSyllable(
@@ -38,27 +41,52 @@ function getPairCost(target: TargetCharacter, heard: HeardCharacter): number {
   return findSimilarSyllable(target, heard) ? TONE_MISS_COST : MISS_COST;
 }
 
-function computeColumn(arcs: Arc[]): Column {
-  const rowCount = arcs[0].previous.costs.length;
-  const costs = new Float64Array(rowCount).fill(Infinity);
-  for (const { previous, pairCosts } of arcs) {
-    const previousCosts = previous.costs;
-    let cost = Math.min(costs[0], previousCosts[0] + EXTRA_COST);
-    costs[0] = cost;
-    // Hermes does not inline Math.min, and this loop runs once per matrix cell.
-    for (let row = 1; row < rowCount; row++) {
-      const pairedCost = previousCosts[row - 1] + pairCosts[row - 1];
-      const extraCost = previousCosts[row] + EXTRA_COST;
-      cost += MISS_COST;
-      if (pairedCost < cost) cost = pairedCost;
-      if (extraCost < cost) cost = extraCost;
-      if (cost < costs[row]) costs[row] = cost;
-    }
-  }
-  return { costs, arcs };
+function getCost({ firstRow, costs }: Column, row: number): number {
+  return costs[row - firstRow] ?? Infinity;
 }
 
-function computeLastColumn(targets: TargetCharacter[], lattice: TranscriptLattice): Column {
+/** Omits the rows at each end whose cost reaches `costLimit`. */
+function computeColumn(arcs: Arc[], costLimit: number): Column {
+  let firstRow = Infinity;
+  let lastRow = 0;
+  for (const { previous } of arcs) {
+    firstRow = Math.min(firstRow, previous.firstRow);
+    lastRow = Math.max(lastRow, previous.firstRow + previous.costs.length);
+  }
+  lastRow = Math.min(lastRow, arcs[0].pairCosts.length);
+
+  // Hermes does not inline Math.min, and these loops run once per matrix cell.
+  const costs = new Array<number>(lastRow - firstRow + 1).fill(costLimit);
+  for (const { previous, pairCosts } of arcs) {
+    for (let previousIndex = 0; previousIndex < previous.costs.length; previousIndex++) {
+      const row = previous.firstRow + previousIndex;
+      const index = row - firstRow;
+      const extraCost = previous.costs[previousIndex] + EXTRA_COST;
+      if (extraCost < costs[index]) costs[index] = extraCost;
+      if (row === lastRow) break;
+      const pairedCost = previous.costs[previousIndex] + pairCosts[row];
+      if (pairedCost < costs[index + 1]) costs[index + 1] = pairedCost;
+    }
+  }
+  for (let index = 1; index < costs.length; index++) {
+    const missedCost = costs[index - 1] + MISS_COST;
+    if (missedCost < costs[index]) costs[index] = missedCost;
+  }
+
+  const startIndex = Math.max(
+    costs.findIndex((cost) => cost < costLimit),
+    0,
+  );
+  const endIndex = costs.findLastIndex((cost) => cost < costLimit) + 1;
+  return { firstRow: firstRow + startIndex, costs: costs.slice(startIndex, endIndex), arcs };
+}
+
+/** Ukkonen's cut-off: computes only the cells below `costLimit`, and raises it until it suffices. */
+function computeLastColumn(
+  targets: TargetCharacter[],
+  lattice: TranscriptLattice,
+  costLimit: number,
+): Column {
   const getPairCosts = memoize((heard: HeardCharacter) =>
     targets.map((target) => getPairCost(target, heard)),
   );
@@ -68,18 +96,21 @@ function computeLastColumn(targets: TargetCharacter[], lattice: TranscriptLattic
     pairCosts: getPairCosts(heard),
   });
 
-  const firstCosts = Float64Array.from({ length: targets.length + 1 }, (_, row) => row * MISS_COST);
-  const columns: Column[] = [{ costs: firstCosts, arcs: [] }];
+  const firstCosts = Array.from({ length: targets.length + 1 }, (_, row) => row * MISS_COST);
+  const columns: Column[] = [{ firstRow: 0, costs: firstCosts, arcs: [] }];
   for (const edges of lattice) {
     const arcs = edges.map(({ startIndex, characters: [firstCharacter, ...otherCharacters] }) =>
       otherCharacters.reduce(
-        (arc, character) => createArc(computeColumn([arc]), character),
+        (arc, character) => createArc(computeColumn([arc], costLimit), character),
         createArc(columns[startIndex], firstCharacter),
       ),
     );
-    columns.push(computeColumn(arcs));
+    columns.push(computeColumn(arcs, costLimit));
   }
-  return columns[lattice.length];
+  const lastColumn = columns[lattice.length];
+  return getCost(lastColumn, targets.length) < costLimit
+    ? lastColumn
+    : computeLastColumn(targets, lattice, costLimit * COST_LIMIT_FACTOR);
 }
 
 /** Finds the last step of the cheapest alignment that ends at `row` of `column`. */
@@ -88,14 +119,14 @@ function traceStep(
   column: Column,
   row: number,
 ): { step: AlignmentStep; previous: Column } {
-  const cost = column.costs[row];
+  const cost = getCost(column, row);
   const target = targets[row - 1];
   for (const { previous, heard, pairCosts } of column.arcs) {
-    if (previous.costs[row] + EXTRA_COST === cost) {
+    if (getCost(previous, row) + EXTRA_COST === cost) {
       return { step: { kind: "extra", heard }, previous };
     }
-    if (row === 0 || column.costs[row - 1] + MISS_COST === cost) continue;
-    if (previous.costs[row - 1] + pairCosts[row - 1] === cost) {
+    if (row === 0 || getCost(column, row - 1) + MISS_COST === cost) continue;
+    if (getCost(previous, row - 1) + pairCosts[row - 1] === cost) {
       const kind = pairCosts[row - 1] === 0 ? "match" : "substitution";
       return { step: { kind, target, heard }, previous };
     }
@@ -112,7 +143,7 @@ export function alignTranscript(
   lattice: TranscriptLattice,
 ): AlignmentStep[] {
   const steps: AlignmentStep[] = [];
-  let column = computeLastColumn(targets, lattice);
+  let column = computeLastColumn(targets, lattice, INITIAL_COST_LIMIT);
   let row = targets.length;
   while (row > 0 || column.arcs.length > 0) {
     const { step, previous } = traceStep(targets, column, row);

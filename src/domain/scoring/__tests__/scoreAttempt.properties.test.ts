@@ -5,11 +5,13 @@ import { spellInteger } from "@/src/domain/scoring/spellNumber";
 
 const RUN_OPTIONS = { seed: 20240, numRuns: 300 };
 
-function createTextArbitrary(alphabet) {
-  return fc.string({ unit: fc.constantFrom(...alphabet), maxLength: 16, size: "max" });
+function createTextArbitrary(alphabet, maxLength = 16) {
+  return fc.string({ unit: fc.constantFrom(...alphabet), maxLength, size: "max" });
 }
 
 const plainText = createTextArbitrary("我你買個蛋撻𨋢ab");
+/** Long enough for the edit distance to exceed the aligner's initial cost limit. */
+const longPlainText = createTextArbitrary("我你買個蛋撻𨋢ab", 48);
 const mixedText = createTextArbitrary("我個个𨋢一二兩三十廿卅百點半蚊0123455$%:.,/，℃ HK");
 
 function scoreTranscript(hanzi, transcript) {
@@ -30,7 +32,7 @@ function computeLevenshteinDistance(first, second) {
 }
 
 test("equals the specification's formula on text without numbers or homophones", () => {
-  const property = fc.property(plainText, plainText, (hanzi, transcript) => {
+  const property = fc.property(longPlainText, longPlainText, (hanzi, transcript) => {
     const length = Math.max([...hanzi].length, 1);
     const distance = computeLevenshteinDistance([...hanzi], [...transcript]);
     const expected = Math.max(0, Math.round((100 * (length - distance)) / length));
