@@ -1,3 +1,5 @@
+import memoize from "lodash/memoize";
+
 import { alignReading } from "@/src/domain/jyutping/alignReading";
 import { removeTones } from "@/src/domain/jyutping/syllable";
 import { foldText } from "@/src/domain/text/foldText";
@@ -33,9 +35,9 @@ export function listSpokenOffsets(text: string): number[] {
   return Array.from(text.matchAll(SPOKEN_CHARACTER), (match) => match.index);
 }
 
-export function getComparisonKey(character: string): string {
-  return character === "〇" ? "零" : foldText(character);
-}
+export const getComparisonKey = memoize((character: string): string =>
+  character === "〇" ? "零" : foldText(character),
+);
 
 /** `spellings` are the characters that `character` matches. */
 export function createHeardCharacter(

@@ -1,3 +1,4 @@
+import groupBy from "lodash/groupBy";
 import uniq from "lodash/uniq";
 
 import {
@@ -9,8 +10,8 @@ import {
 } from "./spellNumber";
 
 type WrittenNumber = {
-  /** The UTF-16 offset of `text` in the searched string. */
-  offset: number;
+  /** The UTF-16 offset of each occurrence of `text` in the searched string. */
+  offsets: number[];
   text: string;
   /** The ways to say it, written out, the most usual first. */
   spellings: string[];
@@ -99,7 +100,37 @@ function spellCounting(digits: string): string[] {
   });
 }
 
+/** A symbol precedes any symbol that is its prefix. NFKC turns m² into m2. */
+const UNIT_SPELLINGS: Record<string, string[]> = {
+  "km/h": ["公里", "公里每小時"],
+  km2: ["平方公里"],
+  km: ["公里", "千米"],
+  cm: ["厘米", "公分"],
+  mm: ["毫米"],
+  m2: ["平方米"],
+  m: ["米", "公尺"],
+  "sq ft": ["平方呎", "呎"],
+  ft2: ["平方呎", "呎"],
+  ft: ["呎", "英尺"],
+  in: ["吋", "英寸"],
+  ha: ["公頃"],
+  kg: ["公斤", "千克"],
+  mg: ["毫克"],
+  g: ["克"],
+  lbs: ["磅"],
+  lb: ["磅"],
+  oz: ["安士"],
+  ml: ["毫升"],
+  l: ["公升", "升"],
+  hr: ["小時", "個鐘"],
+  h: ["小時", "個鐘"],
+  min: ["分鐘"],
+  s: ["秒"],
+};
+
 const DECIMAL = String.raw`((?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?)`;
+const NUMERAL = String.raw`[\d一二兩两三四五六七八九十廿卅百千萬万半幾几]`;
+const UNIT_SYMBOL = Object.keys(UNIT_SPELLINGS).join("|");
 
 /** Matches may overlap: "3:30" is a time, and also the numbers 3 and 30, and also three digits. */
 const NOTATIONS: Notation[] = [
@@ -110,6 +141,10 @@ const NOTATIONS: Notation[] = [
   {
     pattern: new RegExp(`${DECIMAL} ?°C?`, "gi"),
     listSpellings: (degrees) => combineParts(["", "攝氏"], spellDecimal(degrees), ["度"]),
+  },
+  {
+    pattern: new RegExp(`(?<=${NUMERAL} ?)(${UNIT_SYMBOL})(?![a-z])`, "gi"),
+    listSpellings: (symbol) => UNIT_SPELLINGS[symbol.toLowerCase()],
   },
   {
     pattern: /(\d+)[/⁄](\d+)/g,
@@ -129,13 +164,15 @@ const NOTATIONS: Notation[] = [
   { pattern: /([廿卅卌])/g, listSpellings: (contraction) => [TENS_CONTRACTIONS[contraction]] },
 ];
 
-/** Finds every part of `text`, which must be in NFKC, that abbreviates a spoken number. */
+/** Finds every part of `text`, which must be in NFKC, that abbreviates a number or its unit. */
 export function findWrittenNumbers(text: string): WrittenNumber[] {
   return NOTATIONS.flatMap(({ pattern, listSpellings }) =>
-    Array.from(text.matchAll(pattern), (match) => ({
-      offset: match.index,
-      text: match[0],
-      spellings: listSpellings(...match.slice(1)),
-    })),
+    Object.values(groupBy([...text.matchAll(pattern)], ([matchText]) => matchText)).map(
+      (matches) => ({
+        offsets: matches.map((match) => match.index),
+        text: matches[0][0],
+        spellings: listSpellings(...matches[0].slice(1)),
+      }),
+    ),
   );
 }

@@ -85,6 +85,7 @@ export function scoreAttempt(
   const lattice = buildTranscriptLattice(
     transcript.normalize("NFKC"),
     targetText,
+    targets,
     characterReadings,
   );
   const steps = alignTranscript(targets, lattice);

@@ -1,7 +1,6 @@
 import memoize from "lodash/memoize";
 import range from "lodash/range";
 import sortedIndex from "lodash/sortedIndex";
-import uniqBy from "lodash/uniqBy";
 
 import {
   createHeardCharacter,
@@ -9,8 +8,10 @@ import {
   type HeardCharacter,
   listSpokenCharacters,
   listSpokenOffsets,
+  type TargetCharacter,
 } from "./characters";
 import { findWrittenNumbers } from "./numberNotations";
+import { findWordVariants, type SpellingVariants } from "./wordVariants";
 
 /** One way to write the transcript's spoken characters from `startIndex` on. */
 type LatticeEdge = { startIndex: number; characters: HeardCharacter[] };
@@ -48,26 +49,26 @@ function listSpelledCharacters(spelling: string): HeardCharacter[] {
   return listSpokenCharacters(spelling).map(getSpelledCharacter);
 }
 
-/** Replaces `length` spoken characters of the transcript, from `startIndex`, with `text`. */
-type Respelling = { startIndex: number; length: number; text: string };
+/** Replaces `length` spoken characters of the transcript, from each of `startIndexes`, with `text`. */
+type Respelling = { startIndexes: number[]; length: number; text: string };
 
 /**
  * Spells out the transcript's numbers: 30 may be 三十 or 三零. A less usual spelling counts only if
  * the target has its distinctive characters, so that a wrong 40 is not shown as 卌.
  */
-function listExpansions(transcript: string, targetText: string): Respelling[] {
-  const targetKeys = new Set(listSpokenCharacters(targetText).map(getComparisonKey));
+function listExpansions(transcript: string, targets: TargetCharacter[]): Respelling[] {
+  const targetKeys = new Set(targets.map(({ key }) => key));
   const spokenOffsets = listSpokenOffsets(transcript);
-  return findWrittenNumbers(transcript).flatMap(({ offset, text, spellings }) => {
-    const startIndex = sortedIndex(spokenOffsets, offset);
+  return findWrittenNumbers(transcript).flatMap(({ offsets, text, spellings }) => {
+    const startIndexes = offsets.map((offset) => sortedIndex(spokenOffsets, offset));
     const length = listSpokenCharacters(text).length;
     const isPlausible = (character: string): boolean =>
       character in NUMERAL_SYLLABLES ||
       spellings[0].includes(character) ||
-      targetKeys.has(getSpelledCharacter(character).keys[0]);
+      targetKeys.has(getComparisonKey(character));
     return spellings
       .filter((spelling) => Array.from(spelling).every(isPlausible))
-      .map((spelling) => ({ startIndex, length, text: spelling }));
+      .map((spelling) => ({ startIndexes, length, text: spelling }));
   });
 }
 
@@ -80,19 +81,17 @@ function findStartIndexes(heardCharacters: HeardCharacter[], spelling: string): 
   );
 }
 
-/** Restores the target's own notation: when the target has 30, 三十 may be 30. */
-function listAbbreviations(heardCharacters: HeardCharacter[], targetText: string): Respelling[] {
-  const targetNumbers = uniqBy(findWrittenNumbers(targetText), ({ text, spellings }) =>
-    [text, ...spellings].join(" "),
-  );
-  return targetNumbers.flatMap(({ text, spellings }) =>
-    spellings.flatMap((spelling) =>
-      findStartIndexes(heardCharacters, spelling).map((startIndex) => ({
-        startIndex,
-        length: spelling.length,
-        text,
-      })),
-    ),
+/** Restores the target's own `text` for each of its `spellings`: 三十 may be 30, and 依家 而家. */
+function listTargetRespellings(
+  heardCharacters: HeardCharacter[],
+  targetVariants: SpellingVariants[],
+): Respelling[] {
+  return targetVariants.flatMap(({ text, spellings }) =>
+    spellings.map((spelling) => ({
+      startIndexes: findStartIndexes(heardCharacters, spelling),
+      length: listSpokenCharacters(spelling).length,
+      text,
+    })),
   );
 }
 
@@ -103,6 +102,7 @@ function listAbbreviations(heardCharacters: HeardCharacter[], targetText: string
 export function buildTranscriptLattice(
   transcript: string,
   targetText: string,
+  targets: TargetCharacter[],
   characterReadings: Map<string, string[]>,
 ): TranscriptLattice {
   // Equal characters share one object, so that the aligner compares each with the target once.
@@ -111,13 +111,17 @@ export function buildTranscriptLattice(
   );
   const heardCharacters = listSpokenCharacters(transcript).map(getHeardCharacter);
   const respellings = [
-    ...listExpansions(transcript, targetText),
-    ...listAbbreviations(heardCharacters, targetText),
+    ...listExpansions(transcript, targets),
+    ...listTargetRespellings(heardCharacters, findWrittenNumbers(targetText)),
+    ...listTargetRespellings(heardCharacters, findWordVariants(targets)),
   ];
 
   const lattice: TranscriptLattice = heardCharacters.map(() => []);
-  for (const { startIndex, length, text } of respellings) {
-    lattice[startIndex + length - 1].push({ startIndex, characters: listSpelledCharacters(text) });
+  for (const { startIndexes, length, text } of respellings) {
+    const characters = listSpelledCharacters(text);
+    for (const startIndex of startIndexes) {
+      lattice[startIndex + length - 1].push({ startIndex, characters });
+    }
   }
   heardCharacters.forEach((character, startIndex) => {
     lattice[startIndex].push({ startIndex, characters: [character] });

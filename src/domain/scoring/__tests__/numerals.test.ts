@@ -25,6 +25,9 @@ const EQUIVALENT_PAIRS = {
     百五蚊=$150 一千蚊=$1,000 三個半=$3.50 個半=$1.5 五毫子=$0.5 十二個八=$12.8`,
   "other notations": `三點一四=3.14 零點五=0.5 個半鐘=1.5鐘 百分之五十=50% 五成=50%
     百分之百=100% 十個percent=10% 百分之二點五=2.5% 三分之一=1/3 三十二度=32°C 三十二度=32℃`,
+  units: `五公里=5km 五公里=5KM 五公里=五km 五公里=5㎞ 一點四公里=1.4km 時速二十公里=時速20km/h
+    兩公斤=2kg 五百克=500g 一百米=100m 三十厘米=30cm 十毫米=10mm 八平方米=8m² 四百呎=400ft
+    兩磅=2lbs 十分鐘=10min 兩個鐘=2h 5km=五公里`,
   "targets with digits": `30蚊=三十蚊 30蚊=30蚊 25蚊=$25 $25=廿五蚊 2個=兩個 3點半=3:30
     3:30=三點半 1997年=一九九七年 A1出口=a一出口`,
 };
@@ -37,9 +40,13 @@ describe.each(Object.entries(EQUIVALENT_PAIRS))("%s", (_name, pairs) => {
 
 test.each(
   parsePairs(`十四=40 四十=14 三十=310 九十=910 一百五=105 一百零五=150 七=007 三點半=3:15
-    五成=5% 兩個=二個 第二=第兩 30蚊=十三蚊`),
+    五成=5% 兩個=二個 第二=第兩 30蚊=十三蚊 五公里=5kg 五公里=6km 五米=5min 公里=km`),
 )("deducts points for target %s transcribed as %s", (hanzi, transcript) => {
   expect(scoreTranscript(hanzi, transcript).score).toBeLessThan(100);
+});
+
+test("reads a unit symbol after a space", () => {
+  expect(scoreTranscript("四百平方呎", "400 sq ft").score).toBe(100);
 });
 
 test("gives partial credit for a number with one wrong digit", () => {
