@@ -183,7 +183,7 @@ if (Platform.OS === "android") {
 
     await pressControl("Download");
 
-    expect(screen.getByText("Your phone couldn’t download Cantonese")).toBeOnTheScreen();
+    expect(screen.getByText("Cantonese didn’t download")).toBeOnTheScreen();
     await recordNativeTranscript("你好");
     expect(screen.getByText("Great")).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { decodeWav } from "@/scripts/eval/tones/decodeWav";
 import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
@@ -35,6 +36,25 @@ test("the pitch of each syllable is drawn live, without a voice set-up", async (
   await startCapture(await openRecordAndCompare(), THREE_SYLLABLES);
 
   expect(screen.getAllByTestId("pitch-trace")).toHaveLength(3);
+});
+
+describe("on a short screen", () => {
+  const defaultWindow = Dimensions.get("window");
+  beforeEach(() => Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test("the live pitch replaces the chart while recording", async () => {
+    await startCapture(await openRecordAndCompare(), THREE_SYLLABLES);
+
+    expect(screen.getAllByTestId("pitch-trace")).toHaveLength(3);
+    expect(screen.queryByText("The tones")).toBeNull();
+  });
+
+  test("the chart returns after the recording", async () => {
+    await recordSignal(await openRecordAndCompare(), THREE_SYLLABLES);
+
+    expect(screen.getByText("The tones")).toBeOnTheScreen();
+  });
 });
 
 test("the recording plays after the model voice, and again with Play both", async () => {

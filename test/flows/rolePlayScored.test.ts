@@ -60,7 +60,7 @@ test("the app speaks the other side, and each of the learner's lines is saved", 
   expect(await listSavedAttempts(platform)).toMatchObject(
     listLines("B").map(({ id }) => ({ segmentId: id, score: 100 })),
   );
-  expect(screen.getByLabelText(/^Great\. Score 100\. Average/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Great\. Score 100\. Your average/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/weak line/)).toBeNull();
 });
 
@@ -74,7 +74,7 @@ test("a weak line is offered again after its cue, and its new score replaces the
   await pressControl("Continue");
 
   expect(listSpokenTexts(platform).at(-1)).toBe(getSpeechText(lines[2]));
-  expect(screen.getByLabelText(/^Great\. Score 100\. Average/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Great\. Score 100\. Your average/)).toBeOnTheScreen();
 });
 
 test("Play again returns to the set-up", async () => {

@@ -1,7 +1,7 @@
 import type { Scenario } from "@/dev/scenario";
 import type { SceneDriver } from "@/scripts/screenshots/Scene";
 
-const RECORD_BUTTON = /^Hold to /;
+export const RECORD_BUTTON = /^Hold to /;
 
 export async function startRecording(
   driver: SceneDriver,

@@ -1,8 +1,7 @@
-import type { Scenario } from "@/dev/scenario";
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 
-const RECORD_BUTTON = /^Hold to /;
-const ELAPSED_TIME = /^0:(0[1-9]|1\d) \//;
+import { captureStartFailure, holdRecordButton, releaseAndCapture } from "./recognitionSteps";
+import { RECORD_BUTTON } from "./recordingSteps";
 
 export async function openDialogue({ pressControl }: SceneDriver): Promise<void> {
   await pressControl(/^Dialogues, /);
@@ -18,58 +17,15 @@ export async function openAdvancedDialogue({ page, pressControl }: SceneDriver):
     .click();
 }
 
-/** Holds the record button for long enough that its release is not taken for a tap. */
-export async function holdRecordButton(
-  driver: SceneDriver,
-  recognizer: Scenario["recognizer"],
-): Promise<void> {
-  await driver.changeScenario({ recognizer });
-  await driver.holdControl(RECORD_BUTTON);
-  await driver.waitForText(ELAPSED_TIME);
-}
-
-export async function releaseAndCapture(
-  driver: SceneDriver,
-  expectedText: string | RegExp,
-  screenshotName: string,
-): Promise<void> {
-  await driver.page.mouse.up();
-  await driver.waitForText(expectedText);
-  await driver.captureScreen(screenshotName);
-}
-
-/** For the scenarios in which the recogniser fails as soon as it starts. */
-export async function captureStartFailure(
-  driver: SceneDriver,
-  recognizer: Scenario["recognizer"],
-  expectedText: string,
-  screenshotName: string,
-): Promise<void> {
-  await driver.changeScenario({ recognizer });
-  await driver.holdControl(RECORD_BUTTON);
-  await driver.waitForText(expectedText);
-  await releaseAndCapture(driver, expectedText, screenshotName);
+export async function openWordPractice(driver: SceneDriver): Promise<void> {
+  await openDialogue(driver);
+  await driver.page.getByTestId("word-早晨").first().click();
+  await driver.pressControl("Say it");
 }
 
 async function openSpeakingPractice(driver: SceneDriver): Promise<void> {
   await openDialogue(driver);
   await driver.pressControl("Practise speaking");
-}
-
-function createOpeningScene(
-  name: string,
-  scenario: Partial<Scenario>,
-  expectedText: string,
-): Scene {
-  return {
-    name,
-    scenario,
-    async run(driver) {
-      await openSpeakingPractice(driver);
-      await driver.waitForText(expectedText);
-      await driver.captureScreen(name);
-    },
-  };
 }
 
 export const SPEAKING_SCENES: Scene[] = [
@@ -86,11 +42,17 @@ export const SPEAKING_SCENES: Scene[] = [
       await holdRecordButton(driver, "toneMistake");
       await driver.captureScreen("speaking-recording");
       await releaseAndCapture(driver, "We heard", "speaking-result");
+      await holdRecordButton(driver, "misheard");
+      await driver.changeScenario({ recognizer: "stalled" });
+      await releaseAndCapture(driver, "Checking…", "speaking-checking");
+      await driver.changeScenario({ recognizer: "misheard" });
+      await driver.waitForText("Crossed-out characters");
+      await driver.captureScreen("speaking-misheard");
       await holdRecordButton(driver, "halfHeard");
       await releaseAndCapture(driver, "Dashed characters", "speaking-half-heard");
       await holdRecordButton(driver, "noRecording");
       await releaseAndCapture(driver, "no recording to play", "speaking-no-recording");
-      await driver.changeScenario({ userDatabase: "failing" });
+      await driver.changeScenario({ userDatabase: "full" });
       await holdRecordButton(driver, "exactMatch");
       await releaseAndCapture(driver, "1 attempt not saved", "speaking-save-failed");
     },
@@ -103,11 +65,13 @@ export const SPEAKING_SCENES: Scene[] = [
       await holdRecordButton(driver, "toneMistake");
       await driver.captureScreen("speaking-long-recording");
       await releaseAndCapture(driver, "We heard", "speaking-long-result");
+      await driver.scrollToEnd();
+      await driver.captureScreen("speaking-long-result-end");
     },
   },
   {
     name: "speaking-failures",
-    scenario: { recognizer: "offline" },
+    scenario: { recognizer: "offline", modelDownload: "stalled" },
     async run(driver) {
       await openSpeakingPractice(driver);
       await driver.pressControl("Dismiss");
@@ -123,11 +87,49 @@ export const SPEAKING_SCENES: Scene[] = [
       await captureStartFailure(driver, "failing", "That didn’t record", "speaking-failed");
       await captureStartFailure(driver, "offline", "You’re offline", "speaking-offline");
       await driver.pressControl("Download");
+      await driver.captureScreen("speaking-model-downloading");
+      await driver.changeScenario({ modelDownload: "failed" });
+      await driver.waitForText("Retry download");
+      await driver.captureScreen("speaking-model-failed");
+      await driver.changeScenario({ modelDownload: "installed" });
+      await driver.pressControl("Retry download");
+      await driver.captureScreen("speaking-model-installed");
+      await driver.changeScenario({ modelDownload: "pending" });
+      await driver.pressControl("Back");
+      await driver.pressControl("Practise speaking");
+      await driver.pressControl("Download");
       await driver.captureScreen("speaking-model-requested");
     },
   },
-  createOpeningScene("speaking-not-asked", { permission: "undetermined" }, "Let Hoi Hau hear you"),
-  createOpeningScene("speaking-denied", { permission: "denied" }, "Open Settings"),
-  createOpeningScene("speaking-unavailable", { recognizer: "unavailable" }, "Record and compare"),
-  createOpeningScene("speaking-no-voice", { voice: "missing" }, "Hold to record"),
+  {
+    name: "speaking-permission",
+    scenario: { permission: "undetermined" },
+    async run(driver) {
+      await openSpeakingPractice(driver);
+      await driver.waitForText("Let Hoi Hau hear you");
+      await driver.captureScreen("speaking-not-asked");
+      await driver.changeScenario({ permission: "denied" });
+      await driver.waitForText("Open Settings");
+      await driver.captureScreen("speaking-denied");
+      await driver.changeScenario({ recognizer: "unavailable" });
+      await driver.waitForText("Record and compare");
+      await driver.captureScreen("speaking-unavailable");
+    },
+  },
+  {
+    name: "speaking-word",
+    scenario: { voice: "missing" },
+    async run(driver) {
+      await openWordPractice(driver);
+      await driver.waitForText("This may use the internet");
+      await holdRecordButton(driver, "exactMatch");
+      await driver.captureScreen("speaking-word-recording");
+      await releaseAndCapture(driver, "We heard", "speaking-word-result");
+      await driver.pressControl("Done");
+      await driver.changeScenario({ screenReader: "on" });
+      await driver.pressControl("Practise speaking");
+      await driver.waitForText("Tap to record");
+      await driver.captureScreen("speaking-no-voice-screen-reader");
+    },
+  },
 ];

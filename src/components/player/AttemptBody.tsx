@@ -24,6 +24,8 @@ type Props = {
   /** With `lineText`, scrolls through the current line as the transcript grows. */
   liveSpeech?: LiveSpeechStore | null;
   lineText?: string;
+  /** From 0 to 1. Scrolls through the current line when there is no transcript. */
+  spokenFraction?: number;
 };
 
 /** A PlayerBody that keeps one section in view, until the learner scrolls elsewhere. */
@@ -35,6 +37,7 @@ export function AttemptBody({
   visibleSection,
   liveSpeech,
   lineText,
+  spokenFraction = 0,
 }: Props): ReactNode {
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -61,6 +64,16 @@ export function AttemptBody({
   useEffect(() => resumeScrolling(), [lineIndex, visibleSection]);
 
   // The learner cannot scroll while holding the record button, so a long line follows their speech.
+  const scrollThroughLine = useEffectEvent((fraction: number) => {
+    const spokenHeight = lineHeightRef.current * fraction;
+    const y = offsetsRef.current.line + Math.max(-SCROLL_MARGIN, spokenHeight - READING_MARGIN);
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  });
+
+  useEffect(() => {
+    if (spokenFraction > 0) scrollThroughLine(spokenFraction);
+  }, [spokenFraction]);
+
   useEffect(() => {
     if (!liveSpeech || !lineText) return;
     let heardCount = 0;
@@ -68,11 +81,9 @@ export function AttemptBody({
       const newHeardCount = countCodePoints(liveSpeech.getTranscript());
       if (newHeardCount <= heardCount) return;
       heardCount = newHeardCount;
-      const spokenHeight = (lineHeightRef.current * heardCount) / countCodePoints(lineText);
-      const y = offsetsRef.current.line + Math.max(-SCROLL_MARGIN, spokenHeight - READING_MARGIN);
-      scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+      scrollThroughLine(heardCount / countCodePoints(lineText));
     });
-  }, [liveSpeech, lineText, isMotionReduced]);
+  }, [liveSpeech, lineText]);
 
   return (
     <PlayerBody

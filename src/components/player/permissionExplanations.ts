@@ -12,12 +12,12 @@ const MICROPHONE_EXPLANATIONS: Explanations = {
     icon: "microphone",
     title: "Let Hoi Hau hear you",
     message:
-      "To check how you sound, Hoi Hau needs your microphone. It only listens while you record.",
+      "To check how you sound, Hoi\u00A0Hau needs your microphone. It only listens while you record.",
   },
   denied: {
     icon: "microphone-slash",
     title: "Hoi Hau can’t hear you",
-    message: "To check how you sound, allow the microphone for Hoi Hau in Settings.",
+    message: "To check how you sound, Hoi\u00A0Hau needs your microphone. Allow it in Settings.",
   },
 };
 
@@ -25,12 +25,12 @@ const IOS_RECOGNIZER_EXPLANATIONS: Explanations = {
   undetermined: {
     ...MICROPHONE_EXPLANATIONS.undetermined,
     message:
-      "To check how you sound, Hoi Hau needs speech recognition and your microphone, so you’ll be asked twice. It only listens while you record.",
+      "To check how you sound, Hoi\u00A0Hau needs speech recognition and your microphone, so you’ll be asked twice. It only listens while you record.",
   },
   denied: {
     ...MICROPHONE_EXPLANATIONS.denied,
     message:
-      "To check how you sound, allow both the microphone and speech recognition for Hoi Hau in Settings.",
+      "To check how you sound, allow both the microphone and speech recognition for Hoi\u00A0Hau in Settings.",
   },
 };
 

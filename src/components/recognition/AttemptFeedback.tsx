@@ -8,6 +8,7 @@ import { Divider } from "@/src/components/ui/Divider";
 import { Text } from "@/src/components/ui/Text";
 import { formatCount } from "@/src/domain/formatCount";
 import type { DisplayedOutcome, RetryableFailure } from "@/src/hooks/recording/useAttemptRecorder";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 import { CharacterComparison } from "./CharacterComparison";
 import { ScoreHeader } from "./ScoreHeader";
@@ -23,11 +24,12 @@ const FAILURE_MESSAGES: Record<RetryableFailure, PlayerMessageProps> = {
 };
 
 export function AttemptFeedback({ outcome }: { outcome: DisplayedOutcome }): ReactNode {
+  const { isCompact } = useLayout();
   if (outcome.status !== "scored") return <PlayerMessage {...FAILURE_MESSAGES[outcome.status]} />;
 
   const { score, matchedCount, targetCount, comparison, toneHints } = outcome.result;
   return (
-    <Card style={styles.card}>
+    <Card style={isCompact ? styles.compactCard : styles.card}>
       <ScoreHeader
         score={score}
         detail={`${matchedCount} of ${formatCount(targetCount, "character")} matched`}
@@ -48,4 +50,5 @@ export function AttemptFeedback({ outcome }: { outcome: DisplayedOutcome }): Rea
 
 const styles = StyleSheet.create({
   card: { gap: 14, padding: 16 },
+  compactCard: { gap: 8, padding: 12 },
 });

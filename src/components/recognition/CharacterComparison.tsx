@@ -33,7 +33,10 @@ function CharacterTile({ kind, character }: ComparedCharacter): ReactNode {
       : { backgroundColor: colors[`${color}Soft`] };
 
   return (
-    <View testID={`character-${kind}`} style={[styles.tile, kindStyle]}>
+    <View
+      testID={`character-${kind}`}
+      style={[styles.tile, isCompact && styles.compactTile, kindStyle]}
+    >
       <Hanzi size={isCompact ? 19 : 26} color={color} style={kind === "extra" && styles.extra}>
         {character}
       </Hanzi>
@@ -58,7 +61,7 @@ export function CharacterComparison({
       accessibilityLanguage="zh-HK"
       style={styles.section}
     >
-      <Text variant="overline" color="textMuted">
+      <Text variant="overline" color="textMuted" hasLimitedScale>
         We heard
       </Text>
       <View style={styles.tiles}>
@@ -81,12 +84,13 @@ const styles = StyleSheet.create({
   tile: {
     alignItems: "center",
     minWidth: 43,
-    paddingHorizontal: 5,
+    paddingHorizontal: 2,
     paddingVertical: 3,
     borderRadius: 8,
     overflow: "hidden",
   },
-  missing: { borderWidth: 1, borderStyle: "dashed", paddingHorizontal: 4, paddingVertical: 2 },
+  compactTile: { minWidth: 34 },
+  missing: { borderWidth: 1, borderStyle: "dashed", paddingHorizontal: 1, paddingVertical: 2 },
   extra: { textDecorationLine: "line-through" },
   underline: { position: "absolute", left: 0, right: 0, bottom: 0, height: 3 },
 });

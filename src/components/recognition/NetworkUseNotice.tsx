@@ -11,7 +11,7 @@ export function NetworkUseNotice({ isVisible, dismissNotice }: OneTimeNotice): R
       isOnPlayer
       icon="wifi"
       title="This may use the internet"
-      message="Your phone’s speech recognition may send what you say to its provider, such as Apple or Google."
+      message="Your phone may send what you say to a speech service, such as Apple’s or Google’s."
       onDismiss={dismissNotice}
     />
   );

@@ -6,8 +6,11 @@ import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
 import { getRating } from "@/src/domain/scoring/scoreAttempt";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export function ScoreHeader({ score, detail }: { score: number; detail: string }): ReactNode {
+  const { isCompact } = useLayout();
+  const titleVariant = isCompact ? "heading" : "title";
   const rating = getRating(score);
   const title = RATING_LABELS[rating];
   const description = `${title}. Score ${score}. ${detail}`;
@@ -15,14 +18,14 @@ export function ScoreHeader({ score, detail }: { score: number; detail: string }
 
   return (
     <View accessible aria-label={description} style={styles.header}>
-      <ProgressRing percentage={score} size={76} color={RATING_COLORS[rating]}>
-        <Text variant="title" hasLimitedScale>
+      <ProgressRing percentage={score} size={isCompact ? 56 : 76} color={RATING_COLORS[rating]}>
+        <Text variant={titleVariant} hasLimitedScale>
           {score}
         </Text>
       </ProgressRing>
       <View style={styles.text}>
-        <Text variant="title">{title}</Text>
-        <Text variant="small" color="textMuted">
+        <Text variant={titleVariant}>{title}</Text>
+        <Text variant="small" color="textMuted" hasLimitedScale={isCompact}>
           {detail}
         </Text>
       </View>
@@ -31,6 +34,6 @@ export function ScoreHeader({ score, detail }: { score: number; detail: string }
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 16 },
+  header: { flexDirection: "row", alignItems: "center", gap: 14 },
   text: { flex: 1 },
 });

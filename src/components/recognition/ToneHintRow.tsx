@@ -14,11 +14,17 @@ export function ToneHintRow({ hint }: { hint: ToneHint }): ReactNode {
   const targetTone = getSyllableTone(hint.targetSyllable);
   if (targetTone === null) return null;
 
+  const contour = <ToneContour tone={targetTone} width={64} height={46} />;
   return (
-    <View style={[styles.hint, !isCompact && styles.row]}>
-      <ToneContour tone={targetTone} width={64} height={46} />
-      <View accessible accessibilityLanguage="zh-HK" style={!isCompact && styles.fill}>
-        <Text variant="smallStrong">Right sound, different tone</Text>
+    <View accessible accessibilityLanguage="zh-HK" style={styles.row}>
+      {!isCompact && contour}
+      <View style={styles.fill}>
+        <View style={styles.row}>
+          {isCompact && contour}
+          <Text variant="smallStrong" style={styles.fill}>
+            Right sound, different&nbsp;tone
+          </Text>
+        </View>
         <Text variant="small">
           Aim for {hint.targetCharacter}&nbsp;<Jyutping>{hint.targetSyllable}</Jyutping>,{" "}
           {TONE_NAMES[targetTone].toLowerCase()}. We heard {hint.heardCharacter}&nbsp;
@@ -30,7 +36,6 @@ export function ToneHintRow({ hint }: { hint: ToneHint }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hint: { columnGap: 12, rowGap: 4 },
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
   fill: { flex: 1 },
 });

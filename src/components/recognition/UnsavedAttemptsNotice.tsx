@@ -13,7 +13,7 @@ export function UnsavedAttemptsNotice({ saving }: { saving: AttemptSaving }): Re
       icon="exclamation-circle"
       color="danger"
       title={`${formatCount(saving.unsavedCount, "attempt")} not saved`}
-      message="Your phone may be full. Free some space and save again before you leave this screen."
+      message="Free some space, then save before you go back."
       action={{ label: "Save again", onPress: saving.retrySave }}
     />
   );

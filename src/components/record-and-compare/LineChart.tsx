@@ -5,7 +5,6 @@ import { Circle, Line } from "react-native-svg";
 import {
   type ChartArea,
   PitchChart,
-  PitchTrace,
   projectPoint,
   useChartCardWidth,
 } from "@/src/components/pitch/PitchChart";
@@ -14,8 +13,10 @@ import { Text } from "@/src/components/ui/Text";
 import { TONE_CONTOURS } from "@/src/domain/jyutping/tones";
 import type { TracePoint } from "@/src/domain/pitch/tracePitch";
 import type { LineTone } from "@/src/domain/tone-coach/listLineTones";
-import { positionLine, TYPICAL_SYLLABLE_MS } from "@/src/domain/tone-coach/positionTrace";
+import { TYPICAL_SYLLABLE_MS } from "@/src/domain/tone-coach/positionTrace";
 import { TONE_STROKES } from "@/src/theme/colors";
+
+import { STROKE_WIDTH, TraceChart } from "./TraceChart";
 
 const PANEL_HEIGHT = 80;
 const TITLE_HEIGHT = 20;
@@ -25,7 +26,6 @@ const MAX_SYLLABLE_WIDTH = 110;
 const MIN_HORIZONTAL_INSET = 2;
 /** Where a tone's shape starts and ends, as fractions of its syllable's width. */
 const SHAPE_OFFSETS = [0.2, 0.8];
-const STROKE_WIDTH = 3;
 
 function PanelTitle({ title, isPlaying }: { title: string; isPlaying: boolean }): ReactNode {
   return (
@@ -116,7 +116,6 @@ export function LineChart({
   );
   // The learner cannot scroll while holding the record button.
   const traceArea = isRecording ? createArea(visibleWidth, syllableCount) : area;
-  const traces = positionLine(polylines, isRecording ? syllableCount * TYPICAL_SYLLABLE_MS : 0);
 
   return (
     <View>
@@ -130,16 +129,11 @@ export function LineChart({
         <View>
           {syllableCount > 0 && <ExpectedTones area={area} lineTones={lineTones} />}
           <View style={styles.tracePanel}>
-            <PitchChart area={area}>
-              {traces.map((points, index) => (
-                <PitchTrace
-                  key={index}
-                  area={traceArea}
-                  points={points}
-                  strokeWidth={STROKE_WIDTH}
-                />
-              ))}
-            </PitchChart>
+            <TraceChart
+              area={traceArea}
+              polylines={polylines}
+              minDurationMs={isRecording ? syllableCount * TYPICAL_SYLLABLE_MS : 0}
+            />
           </View>
         </View>
       </ScrollView>

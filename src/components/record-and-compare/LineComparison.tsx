@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
 import { CaptureMessage } from "@/src/components/pitch/CaptureMessage";
-import { CHART_CARD_PADDING } from "@/src/components/pitch/PitchChart";
+import { CHART_CARD_PADDING, useChartCardWidth } from "@/src/components/pitch/PitchChart";
 import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
 import { AttemptBody } from "@/src/components/player/AttemptBody";
@@ -16,14 +16,26 @@ import type { ReaderLine } from "@/src/domain/content/expressions";
 import { traceLine, type TracePoint } from "@/src/domain/pitch/tracePitch";
 import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
 import { listLineTones } from "@/src/domain/tone-coach/listLineTones";
+import { positionLine, TYPICAL_SYLLABLE_MS } from "@/src/domain/tone-coach/positionTrace";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { type CaptureState, useVoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useSettings } from "@/src/hooks/useSettings";
 import type { CapturedAudio } from "@/src/services/audio/captureVoice";
 import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
 
 import { LineChart } from "./LineChart";
+import { STROKE_WIDTH, TraceChart } from "./TraceChart";
+
+const PINNED_TRACE_HEIGHT = 60;
+/** Scrolling at a slow learner's rate keeps the current syllable in view for faster ones too. */
+const SLOW_SYLLABLE_MS = 600;
+
+function estimateSpokenFraction(polylines: TracePoint[][], syllableCount: number): number {
+  const traces = positionLine(polylines, syllableCount * SLOW_SYLLABLE_MS);
+  return traces.at(-1)?.at(-1)?.position ?? 0;
+}
 
 function getPolylines(
   state: CaptureState<TracePoint[][]>,
@@ -47,7 +59,14 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
       return polylines.length > 0 ? polylines : null;
     },
   });
+  const { isShort } = useLayout();
+  const chartWidth = useChartCardWidth();
   const { state, hasEnded } = capture;
+  const isRecording = state.status === "recording";
+  // On a short screen the chart is out of view, and the learner cannot scroll while recording.
+  const isTracePinned = isRecording && isShort;
+  const lineTones = listLineTones(line.tokens);
+  const polylines = getPolylines(state, voiceProfile);
 
   async function playComparison(audio: CapturedAudio): Promise<void> {
     if (!isVoiceMissing && (await startSpeech(line)) === "cancelled") return;
@@ -68,9 +87,9 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
     <Card style={styles.card}>
       {state.status === "rejected" && <CaptureMessage {...REJECTION_MESSAGES[state.reason]} />}
       <LineChart
-        lineTones={listLineTones(line.tokens)}
-        polylines={getPolylines(state, voiceProfile)}
-        isRecording={state.status === "recording"}
+        lineTones={lineTones}
+        polylines={polylines}
+        isRecording={isRecording}
         isModelPlaying={spokenHanzi !== null}
         isRecordingPlaying={capture.isPlaying}
       />
@@ -97,13 +116,25 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
         lineIndex={lineIndex}
         currentLine={<TargetLineCard line={line} />}
         feedback={
-          <>
-            {chartCard}
-            <VoiceBanner isOnPlayer />
-          </>
+          !isTracePinned && (
+            <>
+              {chartCard}
+              {state.status === "idle" && <VoiceBanner isOnPlayer />}
+            </>
+          )
         }
         visibleSection={hasEnded ? "feedback" : "line"}
+        spokenFraction={isRecording ? estimateSpokenFraction(polylines, lineTones.length) : 0}
       />
+      {isTracePinned && (
+        <Card style={styles.pinnedCard}>
+          <TraceChart
+            area={{ width: chartWidth, height: PINNED_TRACE_HEIGHT, horizontalInset: STROKE_WIDTH }}
+            polylines={polylines}
+            minDurationMs={lineTones.length * TYPICAL_SYLLABLE_MS}
+          />
+        </Card>
+      )}
       <CaptureFooter
         showsTimer
         capture={capture}
@@ -124,5 +155,6 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingHorizontal: CHART_CARD_PADDING, paddingVertical: 14 },
+  card: { gap: 8, paddingHorizontal: CHART_CARD_PADDING, paddingVertical: 12 },
+  pinnedCard: { alignSelf: "center", marginTop: 8, paddingHorizontal: CHART_CARD_PADDING },
 });

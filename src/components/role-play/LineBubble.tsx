@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: 18,
   },
-  compact: { maxWidth: "95%" },
+  compact: { maxWidth: "100%", paddingHorizontal: 10 },
   partner: { alignSelf: "flex-start", borderBottomLeftRadius: 4 },
   learner: { alignSelf: "flex-end", borderBottomRightRadius: 4 },
   prompt: { gap: 6 },

@@ -18,8 +18,8 @@ export function RoleOption({ role, lines, isSelected, onSelect }: Props): ReactN
   const { colors } = useTheme();
   const preview = lines
     .slice(0, PREVIEW_LINE_COUNT)
-    .map((line) => line.english)
-    .join(" … ");
+    .map((line) => `“${line.english}”`)
+    .join(" ");
 
   return (
     <Touchable

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 
 import { ItemFallback } from "@/src/components/item-detail/ItemFallback";
 import type { RootScreenProps } from "@/src/components/navigation/routes";
+import { PlayerQueryFallback } from "@/src/components/player/PlayerQueryFallback";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import type { ContentItem } from "@/src/domain/content/types";
@@ -81,12 +82,16 @@ function RolePlay({ item }: { item: ContentItem }): ReactNode {
 
 export function RolePlayScreen({ route }: RootScreenProps<"RolePlay">): ReactNode {
   const itemQuery = useItem(route.params.itemId);
+  if (itemQuery.data === null) return <ItemFallback query={itemQuery} navigationButton="back" />;
+
   return (
     <CategoryTheme category="dialogue">
       {itemQuery.data ? (
         <RolePlay item={itemQuery.data} />
       ) : (
-        <ItemFallback query={itemQuery} navigationButton="back" />
+        <PlayerScreen title="Role-play">
+          <PlayerQueryFallback query={itemQuery} />
+        </PlayerScreen>
       )}
     </CategoryTheme>
   );

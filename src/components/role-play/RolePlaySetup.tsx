@@ -14,6 +14,7 @@ import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import { type ContentItem, DIALOGUE_ROLES, type DialogueRole } from "@/src/domain/content/types";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 
@@ -46,7 +47,9 @@ export function RolePlaySetup({
 }: Props): ReactNode {
   const { isCompact, isShort } = useLayout();
   const networkNotice = useOneTimeNotice("recognizerNetworkNoticeShown", hasRecognizer);
-  const hasSpaceForArt = !isShort && !networkNotice.isVisible && !needsPermission;
+  const isVoiceMissing = useIsVoiceMissing();
+  const hasSpaceForArt =
+    !isShort && !networkNotice.isVisible && !needsPermission && !isVoiceMissing;
 
   function handleStart(): void {
     if (networkNotice.isVisible) networkNotice.dismissNotice();

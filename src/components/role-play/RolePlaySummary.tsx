@@ -47,7 +47,7 @@ function LineRow({ line, result }: { line: Segment; result: LineResult | undefin
     >
       <View style={styles.rowText}>
         {result !== undefined && <ResultBadge result={result} />}
-        <Hanzi size={19}>{line.hanzi}</Hanzi>
+        <Hanzi size={18}>{line.hanzi}</Hanzi>
         <Text variant="small" color="textMuted">
           {line.english}
         </Text>
@@ -86,7 +86,7 @@ export function RolePlaySummary({
           />
         ) : (
           <Card style={styles.score}>
-            <ScoreHeader score={averageScore} detail="Average of the lines you said" />
+            <ScoreHeader score={averageScore} detail="Your average score" />
           </Card>
         )}
         <Card style={styles.lines}>

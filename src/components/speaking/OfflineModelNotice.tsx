@@ -10,7 +10,7 @@ const OFFLINE_MODEL_TEXTS: Record<
 > = {
   downloadable: {
     title: "Get scores offline",
-    message: "Your phone can download Cantonese speech recognition. You’ll need a connection once.",
+    message: "Download Cantonese once, while you’re online.",
     actionLabel: "Download",
   },
   downloading: {
@@ -19,15 +19,15 @@ const OFFLINE_MODEL_TEXTS: Record<
   },
   pending: {
     title: "Download requested",
-    message: "Your phone takes it from here. It may ask you first, or wait for Wi-Fi.",
+    message: "Your phone may ask you first, or wait for Wi-Fi.",
   },
   installed: {
     title: "Cantonese is downloaded",
-    message: "Your phone can now score you without a connection.",
+    message: "Scoring now works offline.",
   },
   failed: {
-    title: "Your phone couldn’t download Cantonese",
-    message: "Until it can, scoring needs a connection.",
+    title: "Cantonese didn’t download",
+    message: "Until it does, scoring needs a connection.",
     actionLabel: "Retry download",
   },
 };

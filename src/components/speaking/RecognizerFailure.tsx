@@ -22,7 +22,7 @@ const FAILURE_MESSAGES: Record<BlockingFailure, PlayerMessageProps> = {
     icon: "plane",
     title: "You’re offline",
     message:
-      "This device needs a connection to recognise Cantonese, so that attempt wasn’t saved. Record and compare works without one.",
+      "Scoring needs a connection here, so that attempt wasn’t saved. Record and compare works offline.",
   },
   permissionDenied: getPermissionExplanations("recognizer").denied,
 };
