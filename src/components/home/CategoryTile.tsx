@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { CategoryArt } from "@/src/components/art/CategoryArt";
 import { CATEGORY_LABELS, STEP_TITLES } from "@/src/components/labels";
@@ -13,9 +13,14 @@ import { useTheme } from "@/src/hooks/ui/useTheme";
 import { CATEGORY_PALETTES } from "@/src/theme/categoryPalettes";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 
-type Props = { category: Category; itemCount: number };
+type Props = {
+  category: Category;
+  itemCount: number;
+  /** Puts the drawing beside the text, which halves the height of a one-column library. */
+  isHorizontal: boolean;
+};
 
-export function CategoryTile({ category, itemCount }: Props): ReactNode {
+export function CategoryTile({ category, itemCount, isHorizontal }: Props): ReactNode {
   const navigation = useNavigation();
   const { accent, background } = CATEGORY_PALETTES[category][useTheme().scheme];
   const { title, itemNoun } = CATEGORY_LABELS[category];
@@ -24,17 +29,23 @@ export function CategoryTile({ category, itemCount }: Props): ReactNode {
   return (
     <Touchable
       label={`${title}, ${countText}`}
-      style={[styles.tile, { backgroundColor: background }]}
+      style={[
+        styles.tile,
+        isHorizontal ? styles.horizontal : styles.vertical,
+        { backgroundColor: background },
+      ]}
       onPress={() => navigation.navigate("CategoryList", { category })}
     >
-      <CategoryArt category={category} width={116} color={accent} />
-      <Text variant="overline" style={[styles.step, { color: accent }]}>
-        {STEP_TITLES[CATEGORY_STEPS[category]]}
-      </Text>
-      <Text variant="heading" isCentered>
-        {title}
-      </Text>
-      <Text variant="small">{countText}</Text>
+      <CategoryArt category={category} width={isHorizontal ? 64 : 116} color={accent} />
+      <View style={isHorizontal ? styles.fill : styles.centered}>
+        <Text variant="overline" style={{ color: accent }}>
+          {STEP_TITLES[CATEGORY_STEPS[category]]}
+        </Text>
+        <Text variant={isHorizontal ? "bodyStrong" : "heading"} isCentered={!isHorizontal}>
+          {title}
+        </Text>
+        <Text variant="small">{countText}</Text>
+      </View>
     </Touchable>
   );
 }
@@ -43,10 +54,12 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: "center",
-    paddingHorizontal: 6,
-    paddingTop: 20,
-    paddingBottom: 14,
+    gap: 8,
+    paddingHorizontal: 8,
     borderRadius: CARD_RADIUS,
   },
-  step: { marginTop: 8 },
+  vertical: { paddingTop: 20, paddingBottom: 14 },
+  horizontal: { flexDirection: "row", paddingVertical: 12 },
+  centered: { alignItems: "center" },
+  fill: { flex: 1 },
 });

@@ -60,12 +60,16 @@ function CardLayout({
       <View style={styles.progress}>
         <ProgressBar fraction={fraction} />
         <View style={styles.row}>
-          <Text variant="small" color="textMuted">
+          <Text variant="small" color="textMuted" style={styles.progressText}>
             {progressText}
           </Text>
-          <Text variant="small" color="textMuted">
-            {levelText}
-          </Text>
+          {isCompact ? (
+            <IconDisc icon="play" size={36} />
+          ) : (
+            <Text variant="small" color="textMuted">
+              {levelText}
+            </Text>
+          )}
         </View>
       </View>
     </TouchableCard>
@@ -117,16 +121,17 @@ function FirstStepsCard({ progress }: { progress: LearningProgress }): ReactNode
 
 export function ContinueCard({ progress }: { progress: LearningProgress }): ReactNode {
   const navigation = useNavigation();
-  const { showsEnglish } = useSettings();
+  const { showsEnglish, romanizationMode } = useSettings();
   if (!progress.resumePoint) return <FirstStepsCard progress={progress} />;
 
   const { item, segmentIndex } = progress.resumePoint;
+  const jyutping = romanizationMode === "always" ? item.jyutping : undefined;
   return (
     <CategoryTheme category={item.category}>
       <CardLayout
         overline={`Continue · ${CATEGORY_LABELS[item.category].title}`}
         title={showsEnglish ? item.english : item.title}
-        subtitle={showsEnglish ? item.title : undefined}
+        subtitle={showsEnglish ? item.title : jyutping}
         fraction={(segmentIndex + 1) / item.segments.length}
         progressText={`Line ${segmentIndex + 1} of ${item.segments.length}`}
         levelText={`Level ${item.level}`}
@@ -147,4 +152,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: 12 },
   titles: { flex: 1, gap: 2 },
   progress: { gap: 6 },
+  progressText: { flex: 1 },
 });

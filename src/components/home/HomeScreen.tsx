@@ -64,6 +64,7 @@ function HomeContent({ progress }: { progress: LearningProgress }): ReactNode {
             key={category}
             category={category}
             itemCount={progress.itemCounts[category]}
+            isHorizontal={columnCount === 1}
           />
         ))}
       </Grid>

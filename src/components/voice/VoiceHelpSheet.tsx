@@ -10,7 +10,7 @@ import { closeVoiceHelp } from "@/src/state/voiceSlice";
 
 const IOS_HELP = {
   steps: [
-    "Open Settings, then Accessibility.",
+    "Open your phone’s Settings, then Accessibility.",
     "Tap Spoken Content (Read & Speak on newer iPhones), then Voices.",
     "Choose Chinese, then Cantonese, and download a voice such as Sinji.",
     "Come back to Hoi Hau.",
@@ -20,7 +20,7 @@ const IOS_HELP = {
 
 const ANDROID_HELP = {
   steps: [
-    "Open Settings and search for “Text-to-speech”.",
+    "Open your phone’s Settings and search for “Text-to-speech”.",
     "Set the preferred engine to Google’s. Samsung’s and others often have no Cantonese.",
     "Tap the cog beside it, then Install voice data, and download Cantonese (Hong Kong).",
     "Come back to Hoi Hau.",
@@ -41,7 +41,7 @@ export function VoiceHelpSheet(): ReactNode {
       <Text role="heading" variant="heading">
         Install a Cantonese voice
       </Text>
-      <Text color="textMuted">
+      <Text variant="small" color="textMuted">
         Your phone’s own voice reads the lessons. It’s free, and works offline once installed.
       </Text>
       {steps.map((step, index) => (
