@@ -83,7 +83,7 @@ test("a lesson says that its words can be tapped", async () => {
 
   await openItem("Dialogues");
 
-  expect(screen.getByText("Tap any word to look it up.")).toBeOnTheScreen();
+  expect(screen.getByText("Tap a word to look it up.")).toBeOnTheScreen();
 });
 
 test("in on-tap mode, a lesson says what the first tap does", async () => {

@@ -93,6 +93,17 @@ test("a screen reader reaches a word through the line's custom action", async ()
   expect(screen.getByLabelText("Back to all words")).toBeOnTheScreen();
 });
 
+test("a long press on a line lists its words with their meanings", async () => {
+  await launchApp();
+  const { word } = await openDialogue();
+
+  await sendEvent(screen.getByTestId("line-0"), "longPress");
+
+  expect(
+    screen.getByLabelText(`${word.hanzi}, ${word.jyutping}, ${word.english}`),
+  ).toBeOnTheScreen();
+});
+
 test("an example opens its lesson at that line, and Back returns to the first lesson", async () => {
   await launchApp();
   const { item, word } = await openDialogue();

@@ -12,7 +12,7 @@ type Props = { query: UseQueryResult<ContentItem | null>; navigationButton: "bac
 /** The screen for an item that is loading, failed to load or is not in the content pack. */
 export function ItemFallback({ query, navigationButton }: Props): ReactNode {
   return (
-    <Screen title="" navigationButton={navigationButton}>
+    <Screen title="Lesson" navigationButton={navigationButton}>
       {query.data === null ? (
         <ScrollPage>
           <EmptyState

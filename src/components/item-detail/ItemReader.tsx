@@ -1,17 +1,15 @@
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { StarButton } from "@/src/components/item-list/StarButton";
 import { CATEGORY_LABELS } from "@/src/components/labels";
-import { EnglishToggle, JyutpingToggle } from "@/src/components/reader/DisplayToggles";
 import { LineList } from "@/src/components/reader/LineList";
 import { PlaybackBar } from "@/src/components/reader/PlaybackBar";
+import { ReaderToolbar } from "@/src/components/reader/ReaderToolbar";
 import { AddItemWordsButton } from "@/src/components/review/AddItemWordsButton";
 import { RolePlayChip } from "@/src/components/role-play/RolePlayChip";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { Notice } from "@/src/components/ui/Notice";
 import { Screen } from "@/src/components/ui/Screen";
-import { Text } from "@/src/components/ui/Text";
 import { type ContentItem, HEADWORD_CATEGORIES, type ItemFilter } from "@/src/domain/content/types";
 import { useLinePlayer } from "@/src/hooks/audio/useLinePlayer";
 import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/records/useFavorites";
@@ -48,8 +46,7 @@ export function ItemReader({
   const itemSkipControls = useItemSkipControls(item, filter, onOpenItem);
   const isFavorite = useFavoriteItemIds()?.has(item.id);
   const setFavorite = useSetFavorite();
-  const { showsEnglish, romanizationMode } = useSettings();
-  const itemTitle = showsEnglish ? item.english : item.title;
+  const itemTitle = useSettings().showsEnglish ? item.english : item.title;
   const hasHeadword = HEADWORD_CATEGORIES.includes(item.category);
 
   useEffect(
@@ -75,16 +72,9 @@ export function ItemReader({
         category={item.category}
         headwordDetails={hasHeadword ? <HeadwordDetails item={item} /> : undefined}
         header={
-          <View style={styles.toggles}>
-            <JyutpingToggle />
-            <EnglishToggle />
+          <ReaderToolbar hint="Tap a word to look it up." hasEnglishToggle>
             {item.category === "dialogue" && <RolePlayChip itemId={item.id} />}
-            <Text variant="caption" color="textMuted" hasLimitedScale style={styles.hint}>
-              {romanizationMode === "onTap"
-                ? "Tap a line for its Jyutping, then any word to look it up."
-                : "Tap any word to look it up."}
-            </Text>
-          </View>
+          </ReaderToolbar>
         }
         footer={
           <>
@@ -111,8 +101,3 @@ export function ItemReader({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  toggles: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
-  hint: { flexGrow: 1, flexBasis: 140, paddingVertical: 4 },
-});

@@ -7,7 +7,7 @@ import {
   useEffectEvent,
   useRef,
 } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
 import { CharacterCounter } from "@/src/components/ui/CharacterCounter";
@@ -23,6 +23,9 @@ import { useAppDispatch } from "@/src/hooks/useAppStore";
 import { type NoteDraft, storeNoteDraft } from "@/src/state/noteDraftsSlice";
 import { CARD_RADIUS } from "@/src/theme/metrics";
 
+/** In a shorter window, the keyboard would cover Save below an input of full height. */
+const MIN_FULL_INPUT_WINDOW_HEIGHT = 600;
+
 type Props = { note: NoteDraft; onClose(): void };
 
 type InputRef = RefObject<ComponentRef<typeof BottomSheetTextInput> | null>;
@@ -31,6 +34,7 @@ function NoteForm({ note, inputRef, onClose }: Props & { inputRef: InputRef }): 
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const appearance = useTextInputAppearance(16);
+  const height = useWindowDimensions().height < MIN_FULL_INPUT_WINDOW_HEIGHT ? 88 : 120;
   const { text, inputProps } = useLimitedTextInput({
     initialText: note.text,
     maxLength: MAX_NOTE_LENGTH,
@@ -52,7 +56,7 @@ function NoteForm({ note, inputRef, onClose }: Props & { inputRef: InputRef }): 
         placeholder="A memory trick, or a question to ask…"
         ref={inputRef}
         multiline
-        style={[appearance.style, styles.input, { backgroundColor: colors.page }]}
+        style={[appearance.style, styles.input, { height, backgroundColor: colors.page }]}
       />
       <Button label="Save note" onPress={onClose} />
     </>
@@ -86,5 +90,5 @@ export function NoteSheet({ note, onClose }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
-  input: { height: 120, padding: 12, borderRadius: CARD_RADIUS, textAlignVertical: "top" },
+  input: { padding: 12, borderRadius: CARD_RADIUS, textAlignVertical: "top" },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BottomControls } from "@/src/components/ui/BottomControls";
 import { CharacterCounter } from "@/src/components/ui/CharacterCounter";
 import { Chip } from "@/src/components/ui/Chip";
 import { MAX_FREE_TEXT_LENGTH } from "@/src/domain/listen/freeText";
@@ -26,14 +27,14 @@ export function EditorToolbar({ editor }: { editor: FreeTextEditor }): ReactNode
   ];
 
   return (
-    <View style={styles.toolbar}>
+    <BottomControls style={styles.toolbar}>
       {actions.map(({ text, icon, onPress }, index) => (
         <Chip key={index} text={text} icon={isCompact ? undefined : icon} onPress={onPress} />
       ))}
       <View style={styles.counter}>
         <CharacterCounter text={editor.text} maxLength={MAX_FREE_TEXT_LENGTH} />
       </View>
-    </View>
+    </BottomControls>
   );
 }
 
@@ -45,5 +46,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingBottom: 6,
   },
-  counter: { flex: 1, alignItems: "flex-end" },
+  counter: { flex: 1, alignItems: "flex-end", paddingRight: 6 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { Keyboard, KeyboardAvoidingView, StyleSheet, TextInput, View } from "react-native";
 
+import { BottomControls } from "@/src/components/ui/BottomControls";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
 import { Screen } from "@/src/components/ui/Screen";
@@ -37,7 +38,9 @@ export function ListenScreen(): ReactNode {
         title="Free Text Listen"
         navigationButton="menu"
         // The keyboard covers the tab bar, and on iOS it has no key that closes it.
-        actions={isInputFocused && <TextButton label="Done" onPress={Keyboard.dismiss} />}
+        actions={
+          isInputFocused && <TextButton label="Done" hasLimitedScale onPress={Keyboard.dismiss} />
+        }
       >
         <View style={styles.column}>
           <Card style={styles.card}>
@@ -45,7 +48,7 @@ export function ListenScreen(): ReactNode {
               {...appearance}
               {...editor.inputProps}
               aria-label="Text to read"
-              placeholder="Type or paste a message, a menu or lyrics to hear it in Cantonese and see its Jyutping."
+              placeholder="Type or paste a Chinese message, menu or song to hear it in Cantonese and see its Jyutping."
               multiline
               style={[appearance.style, styles.input]}
               onFocus={() => setIsInputFocused(true)}
@@ -58,12 +61,14 @@ export function ListenScreen(): ReactNode {
             )}
             <EditorToolbar editor={editor} />
           </Card>
-          <Button
-            icon={isVoiceMissing ? "book-open" : "volume-up"}
-            label={isVoiceMissing ? "Read with Jyutping" : "Read aloud"}
-            isDimmed={editor.isBlank}
-            onPress={openReader}
-          />
+          <BottomControls style={styles.footer}>
+            <Button
+              icon={isVoiceMissing ? "book-open" : "volume-up"}
+              label={isVoiceMissing ? "Read with Jyutping" : "Read aloud"}
+              isDimmed={editor.isBlank}
+              onPress={openReader}
+            />
+          </BottomControls>
         </View>
       </Screen>
     </KeyboardAvoidingView>
@@ -77,9 +82,8 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: MAX_READING_WIDTH,
-    gap: 10,
     paddingHorizontal: PAGE_MARGIN,
-    paddingVertical: 12,
+    paddingTop: 12,
   },
   card: { flex: 1 },
   input: {
@@ -91,5 +95,6 @@ const styles = StyleSheet.create({
     includeFontPadding: false,
     textAlignVertical: "top",
   },
+  footer: { paddingTop: 10, paddingBottom: 12 },
   error: { paddingHorizontal: 16, paddingTop: 4 },
 });

@@ -1,14 +1,14 @@
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { StyleSheet, View } from "react-native";
 
-import { JyutpingToggle } from "@/src/components/reader/DisplayToggles";
 import { LineList } from "@/src/components/reader/LineList";
 import { PlaybackBar } from "@/src/components/reader/PlaybackBar";
+import { ReaderToolbar } from "@/src/components/reader/ReaderToolbar";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
-import { Text } from "@/src/components/ui/Text";
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import { useLinePlayer } from "@/src/hooks/audio/useLinePlayer";
 import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+
+const HINT = "Readings are automatic and can be wrong.\nTap a word to see others.";
 
 type Props = {
   lines: ReaderLine[];
@@ -35,12 +35,7 @@ export function TextReader({ lines, onEdit, children }: Props): ReactNode {
         header={
           <>
             {children}
-            <View style={styles.header}>
-              <JyutpingToggle />
-              <Text variant="caption" color="textMuted" hasLimitedScale style={styles.caption}>
-                Readings are automatic and can be wrong. Tap a word to see others.
-              </Text>
-            </View>
+            <ReaderToolbar hint={HINT} />
           </>
         }
       />
@@ -50,8 +45,3 @@ export function TextReader({ lines, onEdit, children }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
-  caption: { flexGrow: 1, flexBasis: 140 },
-});

@@ -15,13 +15,10 @@ export function TextReaderScreen({ route, navigation }: RootScreenProps<"TextRea
     <Screen title="Free Text Listen">
       {resultQuery.data ? (
         <TextReader lines={resultQuery.data} onEdit={navigation.goBack}>
-          <DictionaryStatus
-            query={dictionaryQuery}
-            errorMessage="You can still listen, but some readings are missing."
-          />
+          <DictionaryStatus query={dictionaryQuery} errorMessage="Some readings are missing." />
         </TextReader>
       ) : (
-        <QueryFallback query={resultQuery} />
+        <QueryFallback query={{ isError: resultQuery.isError, refetch: dictionaryQuery.refetch }} />
       )}
     </Screen>
   );

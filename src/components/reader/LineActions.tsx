@@ -6,6 +6,7 @@ import { Badge } from "@/src/components/ui/Badge";
 import { Divider } from "@/src/components/ui/Divider";
 import { TextButton } from "@/src/components/ui/TextButton";
 import { isPracticable, isSpeakable, type ReaderLine } from "@/src/domain/content/expressions";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export type LineAction =
   "reveal" | "select" | "play" | "repeat" | "stop" | "practise" | "showLarge" | "listWords";
@@ -35,6 +36,7 @@ export function listActionButtons(line: ReaderLine): ActionButton[] {
 type Props = { line: ReaderLine; status: LineStatus; onAction(action: LineAction): void };
 
 export function LineActions({ line, status, onAction }: Props): ReactNode {
+  const { isCompact } = useLayout();
   const buttons = listActionButtons(line).map((button) =>
     button.name === "repeat" && status.isRepeating ? STOP_BUTTON : button,
   );
@@ -50,7 +52,7 @@ export function LineActions({ line, status, onAction }: Props): ReactNode {
             key={name}
             label={label}
             icon={icon}
-            style={styles.button}
+            style={[styles.button, isCompact && name === "practise" && styles.fullWidth]}
             onPress={() => onAction(name)}
           />
         ))}
@@ -68,6 +70,8 @@ const styles = StyleSheet.create({
   divider: { paddingHorizontal: 12 },
   buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
   button: { paddingHorizontal: 4 },
+  // Otherwise Stop, being shorter than Repeat, would move up a row.
+  fullWidth: { width: "100%", marginTop: 4 },
   // Straddles the divider, so that the card keeps its height.
   prompt: { position: "absolute", top: -11, alignSelf: "center" },
 });

@@ -72,13 +72,19 @@ export const LineCard = memo(function LineCard({
         label={describeLine(line, showsEnglish)}
         accessibilityState={{ selected: status !== null }}
         accessibilityActions={hasWords ? [LIST_WORDS_ACTION, ...actionButtons] : actionButtons}
-        style={[styles.line, !isCompact && styles.speakerBeside, isHeadword && styles.headword]}
+        style={[
+          styles.line,
+          isCompact ? Boolean(line.speaker) && styles.speakerAbove : styles.speakerBeside,
+          isHeadword && styles.headword,
+        ]}
         onAccessibilityAction={({ nativeEvent }) =>
           onAction(nativeEvent.actionName as LineAction, index)
         }
         // Otherwise VoiceOver taps the centre of the line, where a word would take the press.
         onAccessibilityTap={handlePress}
         onPress={handlePress}
+        // Lists the words as full-size rows, because a word in the line is a small target.
+        onLongPress={hasWords ? () => onAction("listWords", index) : undefined}
       >
         {line.speaker && (
           <View
@@ -146,13 +152,14 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: 10,
   },
+  speakerAbove: { paddingRight: 12 },
   speakerBeside: { flexDirection: "row" },
   headword: { paddingLeft: 16, paddingRight: 16, paddingTop: 36, paddingBottom: 20 },
   speaker: { paddingTop: 5 },
-  speakerBelowJyutping: { paddingTop: 22 },
+  speakerBelowJyutping: { paddingTop: 20 },
   text: { gap: 2 },
   fill: { flex: 1 },
-  playButton: { position: "absolute", top: 24, right: 0 },
+  playButton: { position: "absolute", top: 22, right: 0 },
   playButtonWithoutJyutping: { top: 8 },
   cornerPlayButton: { top: 2 },
 });

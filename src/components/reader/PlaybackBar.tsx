@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BottomControls } from "@/src/components/ui/BottomControls";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
@@ -40,7 +41,7 @@ export function PlaybackBar({ player, skipControls, children }: Props): ReactNod
   return (
     <View style={{ backgroundColor: colors.surface, paddingBottom: useBottomInset() }}>
       <ProgressBar fraction={(player.currentIndex + 1) / player.lineCount} height={2} />
-      <View style={styles.controls}>
+      <BottomControls style={styles.controls}>
         <View style={styles.side}>
           <PlaybackOptions />
         </View>
@@ -65,7 +66,7 @@ export function PlaybackBar({ player, skipControls, children }: Props): ReactNod
           onPress={onNext}
         />
         <View style={styles.side}>{children}</View>
-      </View>
+      </BottomControls>
     </View>
   );
 }
@@ -78,7 +79,8 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     width: "100%",
     maxWidth: MAX_READING_WIDTH,
-    paddingVertical: 10,
+    // Fits a caption of two lines, so that the bar keeps its height when the caption changes.
+    minHeight: 76,
   },
   side: { width: 80, alignItems: "center" },
   playButton: { borderRadius: PILL_RADIUS },

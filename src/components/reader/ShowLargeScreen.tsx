@@ -3,10 +3,12 @@ import { type LayoutRectangle, ScrollView, StyleSheet, View } from "react-native
 
 import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { Hanzi } from "@/src/components/text/Hanzi";
+import { splitClausePair } from "@/src/components/text/splitClausePair";
 import { Button } from "@/src/components/ui/Button";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
+import type { ReaderLine } from "@/src/domain/content/expressions";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
@@ -15,13 +17,30 @@ import { useSettings } from "@/src/hooks/useSettings";
 import { MAX_PLAYER_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
 import { fitHanziFontSize, HANZI_LINE_HEIGHT_RATIO } from "@/src/theme/typography";
 
+function FittedLine({ line, area }: { line: ReaderLine; area: LayoutRectangle }): ReactNode {
+  const characterCount = countCodePoints(line.hanzi);
+  const fontSize = fitHanziFontSize(characterCount, area.width, area.height);
+  const columnCount = Math.floor(area.width / fontSize);
+  const clauses =
+    characterCount > columnCount ? splitClausePair(line.tokens, columnCount) : [line.tokens];
+
+  return (
+    <Hanzi
+      isCentered
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: fontSize * HANZI_LINE_HEIGHT_RATIO }}
+    >
+      {clauses.map((clause) => clause.map(({ text }) => text).join("")).join("\n")}
+    </Hanzi>
+  );
+}
+
 export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactNode {
   const { line } = route.params;
   const { device } = useServices().platform;
   const { showsEnglish } = useSettings();
   const { startSpeech } = useSpeech();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
-  const fontSize = area && fitHanziFontSize(countCodePoints(line.hanzi), area.width, area.height);
 
   useEffect(() => device.keepScreenAwake(), [device]);
 
@@ -33,15 +52,7 @@ export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactN
         contentContainerStyle={styles.areaContent}
         onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
       >
-        {fontSize !== null && (
-          <Hanzi
-            isCentered
-            allowFontScaling={false}
-            style={{ fontSize, lineHeight: fontSize * HANZI_LINE_HEIGHT_RATIO }}
-          >
-            {line.hanzi}
-          </Hanzi>
-        )}
+        {area && <FittedLine line={line} area={area} />}
       </ScrollView>
       <View style={[styles.footer, { marginBottom: useBottomInset() }]}>
         {showsEnglish && line.english ? (

@@ -4,11 +4,13 @@ import { useReducedMotion } from "react-native-reanimated";
 
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 
-/** `viewPosition` leaves the end of the previous line in view. */
-const FULL_VIEWPORT = { heightFraction: 1, viewPosition: 0.25 };
-/** The part of the list that the word sheet does not cover. */
-const VIEWPORT_ABOVE_SHEET = { heightFraction: 0.35, viewPosition: 0.02 };
+/** The part of the list's height that the word sheet does not cover. */
+const HEIGHT_FRACTION_ABOVE_SHEET = 0.35;
+/** Leaves the end of the previous line in view. */
+const TOP_OFFSET = 96;
+const MIN_TOP_OFFSET = 8;
 
 type LineScrolling = {
   listRef: RefObject<FlashListRef<ReaderLine> | null>;
@@ -34,12 +36,14 @@ export function useLineScrolling(
   const listRef = useRef<FlashListRef<ReaderLine>>(null);
   const isLoadedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
+  const { isShort } = useLayout();
 
   function scrollToLine(index: number, animated: boolean): void {
     const list = listRef.current;
-    const { heightFraction, viewPosition } = isSheetOpen ? VIEWPORT_ABOVE_SHEET : FULL_VIEWPORT;
-    if (!list || isLineInView(list, index, heightFraction)) return;
-    void list.scrollToIndex({ index, animated, viewPosition });
+    if (!list || isLineInView(list, index, isSheetOpen ? HEIGHT_FRACTION_ABOVE_SHEET : 1)) return;
+    // A `viewPosition` would hide the first row of a line that is taller than the list.
+    const viewOffset = isSheetOpen || isShort ? -MIN_TOP_OFFSET : -TOP_OFFSET;
+    void list.scrollToIndex({ index, animated, viewOffset });
   }
 
   const followLine = useEffectEvent((index: number) => {

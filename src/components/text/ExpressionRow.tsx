@@ -1,3 +1,4 @@
+import compact from "lodash/compact";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -18,7 +19,11 @@ type Props = {
 export function ExpressionRow({ expression, trailing, onPress }: Props): ReactNode {
   const { hanzi, jyutping, english } = expression;
   return (
-    <Touchable label={`${hanzi}, ${jyutping}, ${english}`} style={styles.row} onPress={onPress}>
+    <Touchable
+      label={compact([hanzi, jyutping, english]).join(", ")}
+      style={styles.row}
+      onPress={onPress}
+    >
       <View style={styles.columns}>
         <Hanzi size={26} style={styles.hanzi}>
           {hanzi}
@@ -26,9 +31,11 @@ export function ExpressionRow({ expression, trailing, onPress }: Props): ReactNo
         <Jyutping variant="bodyStrong" style={styles.jyutping}>
           {jyutping}
         </Jyutping>
-        <Text color="textMuted" style={styles.english}>
-          {english}
-        </Text>
+        {english ? (
+          <Text color="textMuted" style={styles.english}>
+            {english}
+          </Text>
+        ) : null}
       </View>
       {trailing}
     </Touchable>

@@ -3,9 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { groupUnbreakableTokens } from "@/src/domain/content/groupUnbreakableTokens";
 import type { Token } from "@/src/domain/content/types";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { HANZI_FONT_SIZE } from "@/src/theme/typography";
 
 import { RubyWord } from "./RubyWord";
+import { splitClausePair } from "./splitClausePair";
+
+/** The number of characters that fit in one row on a phone. */
+const ROW_LENGTH = 7;
+const COMPACT_ROW_LENGTH = 5;
 
 type Props = {
   tokens: Token[];
@@ -17,7 +23,7 @@ type Props = {
   onPressWord?(token: Token): void;
 };
 
-/** Hanzi with Jyutping above each character. Lines wrap between words. */
+/** Hanzi with Jyutping above each character. Wraps between two short clauses, or else between words. */
 export function RubyText({
   tokens,
   showsJyutping = true,
@@ -26,9 +32,12 @@ export function RubyText({
   selectedToken,
   onPressWord,
 }: Props): ReactNode {
-  return (
-    <View style={[styles.lines, isCentered && styles.centered]}>
-      {groupUnbreakableTokens(tokens).map((group, groupIndex) => (
+  const clauses = splitClausePair(tokens, useLayout().isCompact ? COMPACT_ROW_LENGTH : ROW_LENGTH);
+  const rowsStyle = [styles.rows, showsJyutping && styles.spaced, isCentered && styles.centered];
+
+  const clauseViews = clauses.map((clause, clauseIndex) => (
+    <View key={clauseIndex} style={rowsStyle}>
+      {groupUnbreakableTokens(clause).map((group, groupIndex) => (
         <View key={groupIndex} style={styles.group}>
           {group.map((token, tokenIndex) => (
             <RubyWord
@@ -44,11 +53,20 @@ export function RubyText({
         </View>
       ))}
     </View>
-  );
+  ));
+
+  return clauses.length > 1 ? <View style={rowsStyle}>{clauseViews}</View> : clauseViews;
 }
 
 const styles = StyleSheet.create({
-  lines: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: 5 },
+  rows: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    columnGap: 5,
+    maxWidth: "100%",
+  },
+  spaced: { rowGap: 6 },
   centered: { justifyContent: "center" },
   group: { flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
 });

@@ -37,7 +37,13 @@ export function RubyWord({
   const fontSize = computeJyutpingSize(hanziFont.fontSize);
   const jyutpingStyle = [
     styles.jyutping,
-    { fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) },
+    {
+      fontSize,
+      lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
+      paddingHorizontal: fontSize / 9,
+      // Cancels part of the hanzi's leading, so that a reading is nearest to its own character.
+      marginBottom: -Math.round(hanziFont.fontSize / 9),
+    },
   ];
   const wordStyle = [
     styles.word,
@@ -84,5 +90,5 @@ const styles = StyleSheet.create({
   centered: { justifyContent: "center" },
   pressed: { opacity: PRESSED_OPACITY },
   cell: { alignItems: "center", maxWidth: "100%" },
-  jyutping: { fontWeight: "600", paddingHorizontal: 1.5 },
+  jyutping: { fontWeight: "600" },
 });

@@ -15,6 +15,7 @@ export function WordActions({ expression, isLoading, onClose }: Props): ReactNod
   // A Word's `id` must not reach a ReaderLine, where it would be taken for a segment id.
   const { hanzi, jyutping, english, speechText } = expression;
   const word = { hanzi, jyutping, english, speechText };
+  const hasToneCoach = Boolean(parseSyllable(jyutping));
 
   function openSpeakingPractice(): void {
     onClose();
@@ -29,7 +30,11 @@ export function WordActions({ expression, isLoading, onClose }: Props): ReactNod
 
   return (
     <View style={styles.buttons}>
-      <AddToReviewButton expression={expression} isLoading={isLoading} style={styles.button} />
+      <AddToReviewButton
+        expression={expression}
+        isLoading={isLoading}
+        style={hasToneCoach ? styles.fullWidth : styles.button}
+      />
       <Button
         variant="secondary"
         icon="microphone"
@@ -37,7 +42,7 @@ export function WordActions({ expression, isLoading, onClose }: Props): ReactNod
         style={styles.button}
         onPress={openSpeakingPractice}
       />
-      {parseSyllable(jyutping) && (
+      {hasToneCoach && (
         <Button
           variant="secondary"
           icon="wave-square"
@@ -53,4 +58,5 @@ export function WordActions({ expression, isLoading, onClose }: Props): ReactNod
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 10, marginTop: 4 },
   button: { flexGrow: 1, flexShrink: 1 },
+  fullWidth: { width: "100%" },
 });

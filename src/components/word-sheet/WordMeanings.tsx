@@ -34,7 +34,7 @@ export function DictionaryMeaning({ details }: { details: WordDetails }): ReactN
       </Text>
       {details.alternativeReadings.length > 0 && (
         <Text variant="small" color="textMuted">
-          The meaning and the voice may follow another reading.
+          {`${firstSense ? "The meaning and the voice" : "The voice"} may follow another reading.`}
         </Text>
       )}
     </View>

@@ -6,7 +6,7 @@ import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 import type { WordStack } from "./useWordStack";
 import { WordEntry } from "./WordEntry";
-import { WordRows } from "./WordRows";
+import { LineWordRows } from "./WordRows";
 
 type Props = {
   stack: WordStack;
@@ -33,7 +33,7 @@ export function WordStackView({ stack, onClose }: Props): ReactNode {
       {currentWord ? (
         <WordEntry word={currentWord} onOpenWord={pushWord} onClose={onClose} />
       ) : (
-        <WordRows title="Words in this line" words={initialWords} onOpenWord={pushWord} />
+        <LineWordRows words={initialWords} onOpenWord={pushWord} />
       )}
     </>
   );
