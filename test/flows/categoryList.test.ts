@@ -1,4 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
 import {
@@ -114,6 +115,28 @@ test("search says when its results are capped", async () => {
   await searchFor("我");
 
   expect(screen.getByText("First 200 results")).toBeOnTheScreen();
+});
+
+test("search announces its result count once", async () => {
+  await launchApp();
+  await openCategory("Dialogues");
+
+  await searchFor("xylophone");
+
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
+    ["0 results"],
+  ]);
+});
+
+test("opening a search result dismisses the keyboard", async () => {
+  await launchApp();
+  await openCategory("Dialogues");
+  await searchFor("nei hou");
+  const dismissSpy = jest.spyOn(Keyboard, "dismiss");
+
+  await sendEvent(getRows()[0], "press");
+
+  expect(dismissSpy).toHaveBeenCalled();
 });
 
 test("clearing the search lists every item again", async () => {

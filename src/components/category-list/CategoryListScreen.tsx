@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { ItemDetail } from "@/src/components/item-detail/ItemDetail";
 import type { CategoryFilter } from "@/src/components/item-list/FilterChips";
@@ -25,6 +26,7 @@ export function CategoryListScreen({
   const [selection, setSelection] = useState<RootStackParamList["ItemDetail"] | null>(null);
 
   function openItem(item: ListedItem): void {
+    Keyboard.dismiss();
     const detailParams = { itemId: item.id, segmentIndex: item.matchedSegment?.index, filter };
     if (isWide) setSelection(detailParams);
     else navigation.navigate("ItemDetail", detailParams);
@@ -40,7 +42,7 @@ export function CategoryListScreen({
     <EmptyState
       art={filter.category}
       title={CATEGORY_LABELS[filter.category].title}
-      message="Choose one from the list to read and hear it here."
+      message="Choose one to read and hear it here."
     />
   );
 

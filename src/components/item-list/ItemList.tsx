@@ -14,12 +14,15 @@ import { formatNumber } from "@/src/domain/formatCount";
 import { type ListedItem, useItemList } from "@/src/hooks/content/useItems";
 import { useFavoriteItemIds, useSetFavorite } from "@/src/hooks/records/useFavorites";
 import { useStudiedItemIds } from "@/src/hooks/records/useProgress";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 import type { CategoryFilter } from "./FilterChips";
 import { ItemRow } from "./ItemRow";
 import { StarButton } from "./StarButton";
+
+export const NO_MATCHES_MESSAGE = "Check the spelling or try fewer words.";
 
 type Props = {
   /** Scrolls with the rows, which leaves them the whole height of a small phone. */
@@ -72,6 +75,9 @@ export function ItemList({
   }, [filter, query]);
 
   const items = itemsQuery.data;
+  useAnnouncement(
+    query && items && !itemsQuery.isPlaceholderData ? describeResultCount(items.length) : null,
+  );
   if (!items) return <QueryFallback query={itemsQuery} />;
 
   const hasFilters = Boolean(filter.level ?? filter.pattern ?? filter.topic);
@@ -98,11 +104,7 @@ export function ItemList({
         <EmptyState
           art={filter.category}
           title="No matches"
-          message={
-            query
-              ? "Try fewer words. You can type 你好, nei hou or hello."
-              : "Nothing here fits these filters."
-          }
+          message={query ? NO_MATCHES_MESSAGE : "Nothing here fits these filters."}
           action={hasFilters ? { label: "Clear filters", onPress: onClearFilters } : undefined}
         />
       }

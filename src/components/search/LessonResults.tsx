@@ -1,10 +1,8 @@
 import type { ReactNode } from "react";
 
 import { ItemRow } from "@/src/components/item-list/ItemRow";
-import { describeResultCount } from "@/src/components/labels";
 import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { List } from "@/src/components/ui/List";
-import { ListCaption } from "@/src/components/ui/ListCaption";
 import type { ListedItem } from "@/src/hooks/content/useItems";
 import { useStudiedItemIds } from "@/src/hooks/records/useProgress";
 
@@ -20,7 +18,6 @@ export function LessonResults({ items, selectedKey, onOpenItem }: Props): ReactN
     <List
       data={items}
       keyExtractor={(item) => item.id}
-      ListHeaderComponent={<ListCaption>{describeResultCount(items.length)}</ListCaption>}
       renderItem={({ item }) => (
         <CategoryTheme category={item.category}>
           <ItemRow

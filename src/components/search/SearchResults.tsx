@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { NO_MATCHES_MESSAGE } from "@/src/components/item-list/ItemList";
 import { ChipGroup } from "@/src/components/ui/ChipGroup";
 import { Divider } from "@/src/components/ui/Divider";
 import { EmptyState } from "@/src/components/ui/EmptyState";
@@ -47,9 +48,12 @@ export function SearchResults({ query, selectedKey, onOpenWord, onOpenItem }: Pr
   const kind = selectedKind ?? (prefersLessons && counts.lessons ? "lessons" : "words");
   const otherKind = kind === "words" ? "lessons" : "words";
 
+  // Until the dictionary opens, `words` holds only the lexicon's matches.
+  const totalWordCount = dictionaryQuery.isPending ? undefined : counts.words;
+
   useAnnouncement(
-    words && items
-      ? `${formatCount(words.length, "word")} and ${formatCount(items.length, "lesson")}`
+    totalWordCount !== undefined && items
+      ? `${formatCount(totalWordCount, "word")} and ${formatCount(items.length, "lesson")}`
       : null,
   );
 
@@ -59,6 +63,12 @@ export function SearchResults({ query, selectedKey, onOpenWord, onOpenItem }: Pr
       errorMessage="Only the lessons’ words are searched."
     />
   );
+
+  function retryFailedQueries(): void {
+    for (const { isError, refetch } of [dictionaryQuery, wordsQuery, itemsQuery]) {
+      if (isError) void refetch();
+    }
+  }
 
   function renderResults(): ReactNode {
     if (kind === "lessons" && items?.length) {
@@ -83,20 +93,27 @@ export function SearchResults({ query, selectedKey, onOpenWord, onOpenItem }: Pr
       );
     }
     if (counts[kind] === undefined) {
-      return <QueryFallback query={kind === "words" ? wordsQuery : itemsQuery} />;
+      const { isError } = kind === "words" ? wordsQuery : itemsQuery;
+      return <QueryFallback query={{ isError, refetch: retryFailedQueries }} />;
     }
     if (kind === "words" && !dictionaryQuery.data)
       return <ScrollPage>{dictionaryStatus}</ScrollPage>;
 
-    const showOtherKind = { label: `Show ${otherKind}`, onPress: () => setSelectedKind(otherKind) };
     return (
       <ScrollPage>
-        <EmptyState
-          art="mostUsed"
-          title={counts[otherKind] ? `No matching ${kind}` : "No matches"}
-          message="Check the spelling or try fewer words. You can type 你好, nei hou or hello."
-          action={counts[otherKind] ? showOtherKind : undefined}
-        />
+        {/* The view keeps the message at the top, where the keyboard does not cover it. */}
+        <View>
+          {counts[otherKind] ? (
+            <EmptyState
+              art="mostUsed"
+              title={`No ${kind} found`}
+              message={`Only ${otherKind} match this search.`}
+              action={{ label: `Show ${otherKind}`, onPress: () => setSelectedKind(otherKind) }}
+            />
+          ) : (
+            <EmptyState art="mostUsed" title="No matches" message={NO_MATCHES_MESSAGE} />
+          )}
+        </View>
       </ScrollPage>
     );
   }
@@ -106,7 +123,7 @@ export function SearchResults({ query, selectedKey, onOpenWord, onOpenItem }: Pr
       <View style={styles.kinds}>
         <ChipGroup<ResultKind>
           choices={[
-            { value: "words", label: formatKindLabel("Words", counts.words) },
+            { value: "words", label: formatKindLabel("Words", totalWordCount) },
             { value: "lessons", label: formatKindLabel("Lessons", counts.lessons) },
           ]}
           selectedValue={kind}

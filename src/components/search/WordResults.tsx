@@ -15,7 +15,7 @@ const SOURCE_CAPTIONS: Record<WordSource, string> = {
 
 type Props = {
   words: WordSummary[];
-  /** Shown above the rows. */
+  /** Shown below the rows, where the dictionary's words would be. */
   notice: ReactNode;
   selectedKey: string | undefined;
   onOpenWord(word: WordSummary): void;
@@ -32,7 +32,7 @@ export function WordResults({ words, notice, selectedKey, onOpenWord }: Props): 
     <List
       data={insertSourceCaptions(words)}
       getItemType={(row) => typeof row}
-      ListHeaderComponent={notice ? <View style={styles.notice}>{notice}</View> : null}
+      ListFooterComponent={notice ? <View style={styles.notice}>{notice}</View> : null}
       renderItem={({ item: row }) =>
         typeof row === "string" ? (
           <ListCaption>{row}</ListCaption>
