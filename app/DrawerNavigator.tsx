@@ -21,7 +21,7 @@ export function DrawerNavigator(): ReactNode {
             <FadingDrawer state={state} navigation={navigation} />
           </>
         ) : (
-          slidingDrawerView
+          <>{slidingDrawerView}</>
         )
       }
       drawerContent={(props) => <DrawerMenu {...props} />}
