@@ -3,8 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
 import { advanceTime, launchApp, pressControl, sendEvent } from "@/test/support/appDriver";
 
-async function openGuide() {
-  const platform = await launchApp();
+async function openGuide(configurePlatform?: Parameters<typeof launchApp>[0]) {
+  const platform = await launchApp(configurePlatform);
   await pressControl(/^Step 1/);
   return platform;
 }
@@ -48,4 +48,10 @@ test("a long press opens examples that speak when tapped", async () => {
   await pressControl(/^牛, ngau4/);
 
   expect(speaker.utterances).toMatchObject([{ text: "牛" }]);
+});
+
+test("a missing voice is explained before the first tap", async () => {
+  await openGuide(({ speaker }) => (speaker.availability = "missing"));
+
+  expect(screen.getByLabelText("Show me how")).toBeOnTheScreen();
 });
