@@ -6,22 +6,24 @@ import { Notice } from "@/src/components/ui/Notice";
 import { Text } from "@/src/components/ui/Text";
 import type { ToneAccuracy } from "@/src/domain/tone-practice/accuracy";
 import { useToneAccuracies } from "@/src/hooks/practice/useToneAccuracies";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 import { TONE_STROKES } from "@/src/theme/colors";
 
-const MAX_BAR_HEIGHT = 64;
+const MAX_BAR_HEIGHTS = { regular: 64, wide: 160 };
 /** Keeps a bar of 0% visible. */
 const MIN_BAR_HEIGHT = 4;
 
 function AccuracyBar({ tone, percentage }: ToneAccuracy): ReactNode {
   const { colors } = useTheme();
+  const maxHeight = MAX_BAR_HEIGHTS[useLayout().isWide ? "wide" : "regular"];
   const hasData = percentage !== null;
   const barStyle = hasData
     ? {
-        height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * percentage) / 100),
+        height: Math.max(MIN_BAR_HEIGHT, (maxHeight * percentage) / 100),
         backgroundColor: TONE_STROKES[tone],
       }
-    : [styles.emptyBar, { borderColor: colors.border }];
+    : [styles.emptyBar, { height: maxHeight, borderColor: colors.border }];
 
   return (
     <View
@@ -51,6 +53,7 @@ function describeCoverage(accuracies: ToneAccuracy[]): string {
 
 export function ToneAccuracyCard(): ReactNode {
   const { data: accuracies, isError, refetch } = useToneAccuracies();
+  const { isWide } = useLayout();
 
   if (isError) {
     return (
@@ -66,7 +69,7 @@ export function ToneAccuracyCard(): ReactNode {
   if (!accuracies) return null;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isWide && styles.wideCard]}>
       <View>
         <Text role="heading" variant="bodyStrong">
           Tones you hear correctly
@@ -86,8 +89,9 @@ export function ToneAccuracyCard(): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 12, paddingHorizontal: 20, paddingVertical: 14 },
+  wideCard: { flexGrow: 1, justifyContent: "space-between" },
   chart: { flexDirection: "row", alignItems: "flex-end", marginHorizontal: -5 },
   column: { flex: 1, gap: 2 },
   bar: { marginHorizontal: 5, borderRadius: 6 },
-  emptyBar: { height: MAX_BAR_HEIGHT, borderWidth: 2, borderStyle: "dashed" },
+  emptyBar: { borderWidth: 2, borderStyle: "dashed" },
 });
