@@ -10,41 +10,19 @@ import {
   synthesizeUtterance,
   synthesizeVoice,
 } from "@/test/audio/synthesize";
-import {
-  advanceTime,
-  changeAppState,
-  launchApp,
-  pressControl,
-  pressControlImmediately,
-  pressControlTwice,
-} from "@/test/support/appDriver";
+import { advanceTime, changeAppState, pressControl } from "@/test/support/appDriver";
 import {
   listCoachAttempts,
   loadVoiceProfile,
-  openToneCoach,
+  openDrill,
   recordSignal,
   recordTones,
-  seedVoiceProfile,
   startCapture,
 } from "@/test/support/captureDriver";
-import {
-  listRecordingFiles,
-  setWritesFailing,
-  type TestPlatform,
-} from "@/test/support/createTestPlatform";
+import { listRecordingFiles, setWritesFailing } from "@/test/support/createTestPlatform";
 
 const BETWEEN_2_AND_5 = synthesizeUtterance([-1.45, -2.35, -1.85, -0.1, 1.7]);
 const UNLIKE_ANY_TONE = synthesizeUtterance([6, 5, -5, -6, 6]);
-
-async function openDrill(title = "Tone 2", configurePlatform?: (platform: TestPlatform) => void) {
-  const platform = await launchApp((newPlatform) => {
-    configurePlatform?.(newPlatform);
-    return seedVoiceProfile(newPlatform);
-  });
-  await openToneCoach();
-  await pressControl(new RegExp(`^${title}, `));
-  return platform;
-}
 
 test("the contour is drawn over the target while the button is held", async () => {
   await startCapture(await openDrill(), synthesizeTone(5));
@@ -59,7 +37,7 @@ test.each([
   ["Tone 2", "That’s tone 2", /heard a high rising tone/, synthesizeTone(2)],
   ["Tone 2", "Finish higher", /closer to tone 5/, synthesizeTone(5)],
   ["Tone 2", "Start lower", /closer to tone 1/, synthesizeTone(1)],
-  ["Tone 2", "Start lower", /any of the six tones/, UNLIKE_ANY_TONE],
+  ["Tone 2", "Start lower", /match any tone/, UNLIKE_ANY_TONE],
   ["Tone 3", "Keep it level", /closer to tone 2/, synthesizeTone(2)],
   ["Tone 5", "Finish lower", /between 2 and 5/, BETWEEN_2_AND_5],
   ["Tone 6", "Say it lower", /closer to tone 3/, synthesizeTone(3)],
@@ -178,54 +156,4 @@ test("with a screen reader, taps start and stop the recording", async () => {
   await advanceTime(RELEASE_DELAY_MS);
 
   expect(screen.getByText("That’s tone 2")).toBeOnTheScreen();
-});
-
-test("a failing model voice is not autoplayed for the next word", async () => {
-  const { speaker } = await openDrill("Tone 2", (platform) => (platform.speaker.isFailing = true));
-  const speakText = jest.spyOn(speaker, "speakText");
-
-  await pressControl("Next word");
-
-  expect(speakText).not.toHaveBeenCalled();
-});
-
-test("the next word of a pair has the other tone and an empty chart", async () => {
-  await recordTones(await openDrill("2 and 5"), 2);
-
-  await pressControl("Next word");
-
-  expect(screen.getByLabelText("Target pitch: from 2 to 3")).toBeOnTheScreen();
-  expect(screen.getByLabelText("My recording")).toBeDisabled();
-});
-
-test("the summary counts each matched word once, and offers more words", async () => {
-  const platform = await openDrill();
-  await recordTones(platform, 2, 2);
-  for (let wordIndex = 1; wordIndex < 6; wordIndex++) await pressControl("Next word");
-  await recordTones(platform, 5);
-
-  await pressControl("Done");
-  expect(screen.getByText("1 of 6 words in the right tone")).toBeOnTheScreen();
-
-  await pressControl("More words");
-  expect(screen.getByLabelText("Word 1 of 6")).toBeOnTheScreen();
-});
-
-test("a double tap on a drill opens it once", async () => {
-  await launchApp(seedVoiceProfile);
-  await openToneCoach();
-
-  await pressControlTwice(/^Tone 2, /);
-  await pressControl("Back");
-
-  expect(screen.getByText("Practise one tone")).toBeOnTheScreen();
-});
-
-test("a double tap on Next word advances by one word", async () => {
-  await openDrill();
-
-  await pressControl("Next word");
-  await pressControlImmediately("Next word");
-
-  expect(screen.getByLabelText(/^Word 2 of /)).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { createSettingsRepository } from "@/src/storage/settingsRepository";
 import { synthesizeTone } from "@/test/audio/synthesize";
 import { calibrateContours } from "@/test/audio/syntheticSpeaker";
 
-import { advanceTime, pressControl, sendEvent } from "./appDriver";
+import { advanceTime, launchApp, pressControl, sendEvent } from "./appDriver";
 import type { TestPlatform } from "./createTestPlatform";
 import { holdRecordButton } from "./speakingDriver";
 
@@ -47,4 +47,17 @@ export async function loadVoiceProfile({ userDatabase }: TestPlatform) {
 
 export function listCoachAttempts({ userDatabase }: TestPlatform) {
   return userDatabase.queryRows("SELECT * FROM tone_coach_attempt ORDER BY rowid");
+}
+
+export async function openDrill(
+  title = "Tone 2",
+  configurePlatform?: (platform: TestPlatform) => void,
+) {
+  const platform = await launchApp((newPlatform) => {
+    configurePlatform?.(newPlatform);
+    return seedVoiceProfile(newPlatform);
+  });
+  await openToneCoach();
+  await pressControl(new RegExp(`^${title}, `));
+  return platform;
 }

@@ -19,6 +19,16 @@ async function completeSetup(driver: SceneDriver): Promise<void> {
   await driver.pressControl("Start practising");
 }
 
+/** Sends the app to the background and back. react-native-web derives AppState from `visibilityState`. */
+function simulateAppSwitch({ page }: SceneDriver): Promise<void> {
+  return page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+}
+
 export const TONE_COACH_SCENES: Scene[] = [
   {
     name: "coach-setup",
@@ -51,7 +61,15 @@ export const TONE_COACH_SCENES: Scene[] = [
       await driver.captureScreen("coach-setup-completed");
       await driver.pressControl("Start practising");
       await driver.captureScreen("coach-menu");
+      await driver.scrollToEnd();
+      await driver.captureScreen("coach-menu-end");
+      await driver.changeScenario({ contentDatabase: "failing" });
       await driver.pressControl(/^Tone 2, /);
+      await driver.waitForText("This didn’t load");
+      await driver.captureScreen("coach-load-failed");
+      await driver.changeScenario({ contentDatabase: "available" });
+      await driver.pressControl("Retry");
+      await driver.waitForText("Hold to record");
       await driver.captureScreen("coach-ready");
       await startRecording(driver, "tone5");
       await driver.waitForText(/^You$/);
@@ -60,11 +78,16 @@ export const TONE_COACH_SCENES: Scene[] = [
       await driver.waitForText("Finish higher");
       await driver.captureScreen("coach-advice");
       await captureResult(driver, "between2And5", "between 2 and 5", "coach-between");
-      await captureResult(driver, "unlikeAnyTone", "any of the six tones", "coach-no-tone");
+      await captureResult(driver, "unlikeAnyTone", "match any tone", "coach-no-tone");
       await captureResult(driver, "tone1", "Start lower", "coach-start-lower");
       await captureResult(driver, "silence", "We didn’t hear a voice", "coach-no-voice");
       await captureResult(driver, "tooShort", "Keep holding", "coach-quick-tap");
       await captureResult(driver, "failing", "That didn’t record", "coach-failed");
+      await startRecording(driver, "tone2");
+      await simulateAppSwitch(driver);
+      await finishRecording(driver);
+      await driver.waitForText("interrupted");
+      await driver.captureScreen("coach-interrupted");
       await captureResult(driver, "tone2", "That’s tone 2", "coach-match");
       for (let wordIndex = 1; wordIndex < 6; wordIndex++) {
         await driver.pressControl("Next word");
@@ -80,6 +103,7 @@ export const TONE_COACH_SCENES: Scene[] = [
     async run(driver) {
       await openToneCoach(driver);
       await completeSetup(driver);
+      await driver.captureScreen("coach-menu-no-model-voice");
       await driver.pressControl(/^4 and 6, /);
       await captureResult(driver, "tone6", "Finish lower", "coach-no-model-voice");
     },
@@ -94,6 +118,17 @@ export const TONE_COACH_SCENES: Scene[] = [
       await completeSetup(driver);
       await driver.captureScreen("coach-word");
       await captureResult(driver, "tone2", "Keep it level", "coach-word-advice");
+      await driver.changeScenario({ userDatabase: "full" });
+      await captureResult(driver, "tone3", "Couldn’t save", "coach-save-failed");
+      await driver.changeScenario({ userDatabase: "available", screenReader: "on" });
+      await driver.pressControl("Retry");
+      await driver.captureScreen("coach-screen-reader");
+      await driver.returnToTabs();
+      await openToneCoach(driver);
+      await driver.changeScenario({ contentDatabase: "empty" });
+      await driver.pressControl(/^Tone 1, /);
+      await driver.waitForText("No words for this yet");
+      await driver.captureScreen("coach-empty");
     },
   },
   {

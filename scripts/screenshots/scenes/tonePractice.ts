@@ -10,7 +10,7 @@ import { QUESTION_COUNT, type ToneQuestion } from "@/src/domain/tone-practice/se
 import { createWordQuestions } from "@/src/domain/tone-practice/wordQuestions";
 
 /** The wrong answer that the scenes give for a tone, when it is among the choices. */
-const CONFUSED_TONES: Partial<Record<Tone, Tone>> = { 2: 5, 4: 6 };
+const CONFUSED_TONES: Partial<Record<Tone, Tone>> = { 2: 5, 4: 5 };
 
 async function loadWordQuestions(): Promise<ToneQuestion[]> {
   const database = await openDatabaseFile(CONTENT_DATABASE_PATH);
@@ -24,7 +24,7 @@ function selectAnswer({ target, choices }: ToneQuestion): Tone {
 
 /** Captures the first question of each choice count, the first of each result, and the summary. */
 async function captureSession(
-  { page, pressControl, captureScreen, waitForText }: SceneDriver,
+  { page, pressControl, captureScreen, waitForText, scrollToEnd }: SceneDriver,
   namePrefix: string,
   questions: ToneQuestion[],
 ): Promise<void> {
@@ -45,6 +45,8 @@ async function captureSession(
   }
   await waitForText("Your answers");
   await captureStateOnce("summary");
+  await scrollToEnd();
+  await captureStateOnce("summary-end");
 }
 
 async function captureChart(driver: SceneDriver, name: string, caption: string): Promise<void> {
@@ -84,6 +86,9 @@ export const TONE_PRACTICE_SCENES: Scene[] = [
     async run({ pressControl, captureScreen, changeScenario, waitForText }) {
       await pressControl(/^Step 2/);
       await pressControl(/^Tone 1/);
+      await changeScenario({ voice: "stalled" });
+      await pressControl(/^Tone 1/);
+      await captureScreen("tone-practice-comparing");
       await pressControl("Close");
       await waitForText("Leave this session?");
       await captureScreen("tone-practice-discard");
@@ -99,28 +104,27 @@ export const TONE_PRACTICE_SCENES: Scene[] = [
     scenario: { questionOrder: "seeded" },
     async run(driver) {
       const { pressControl, captureScreen, changeScenario, waitForText } = driver;
-      await pressControl(/^Step 2/);
+      await waitForText("Library");
+      await changeScenario({ userDatabase: "stalled" });
+      await pressControl("Practice");
+      await captureScreen("tone-chart-loading");
       await changeScenario({ userDatabase: "failing" });
+      await captureChart(driver, "tone-chart-load-failed", "Your tone chart didn’t load");
+      await changeScenario({ userDatabase: "stalled" });
+      await pressControl("Ear training");
+      await captureScreen("ear-training-loading");
+      await changeScenario({ userDatabase: "failing" });
+      await waitForText("This didn’t load");
+      await captureScreen("ear-training-load-failed");
+      await changeScenario({ userDatabase: "full" });
+      await pressControl("Close");
+      await pressControl("Tone Practice");
       for (let index = 0; index < QUESTION_COUNT; index++) {
         await pressControl(/^Tone 1/);
         await pressControl(/^(Next|See results)$/);
       }
       await waitForText("Not saved yet");
       await captureScreen("tone-practice-save-failed");
-      for (const label of ["Done", "Leave", "Practice"]) await pressControl(label);
-      await captureChart(driver, "tone-chart-load-failed", "Your tone chart didn’t load");
-      await pressControl("Ear training");
-      await waitForText("This didn’t load");
-      await captureScreen("ear-training-load-failed");
-    },
-  },
-  {
-    name: "tone-practice-without-voice",
-    scenario: { voice: "missing" },
-    async run({ pressControl, captureScreen, waitForText }) {
-      await pressControl(/^Step 2/);
-      await waitForText("This needs a Cantonese voice");
-      await captureScreen("tone-practice-no-voice");
     },
   },
 ];

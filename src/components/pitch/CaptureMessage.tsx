@@ -31,11 +31,11 @@ export function CaptureMessage({
     <View accessible style={styles.message}>
       <View style={styles.titleRow}>
         {icon ? <Icon name={icon} color={color} /> : null}
-        <Text variant={isCompact ? "bodyStrong" : "heading"} color={color} style={styles.title}>
+        <Text variant="heading" color={color} hasLimitedScale={isCompact} style={styles.title}>
           {title}
         </Text>
       </View>
-      <Text variant="small" color="textMuted">
+      <Text variant={isCompact ? "caption" : "small"} color="textMuted">
         {message}
       </Text>
     </View>

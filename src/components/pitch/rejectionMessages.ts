@@ -8,7 +8,7 @@ export const REJECTION_MESSAGES: Record<RejectionReason, PlayerMessageProps> = {
   noVoice: {
     icon: "comment-slash",
     title: "We didn’t hear a voice",
-    message: "Speak closer to your phone, or find somewhere quieter, and try again.",
+    message: "Speak closer to your phone, or find somewhere quieter.",
   },
   permissionDenied: getPermissionExplanations("microphone").denied,
 };

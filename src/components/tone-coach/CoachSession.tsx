@@ -2,12 +2,12 @@ import union from "lodash/union";
 import { type ReactNode, useState } from "react";
 
 import { PermissionGate } from "@/src/components/player/PermissionGate";
-import { PlayerMessage } from "@/src/components/player/PlayerMessage";
-import { PlayerBody, PlayerScreen } from "@/src/components/player/PlayerScreen";
+import { PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { StepCounter } from "@/src/components/player/StepCounter";
 import type { ToneWord } from "@/src/domain/content/types";
 import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
 
+import { EmptyDrill } from "./EmptyDrill";
 import { WordCoach } from "./WordCoach";
 
 type Props = {
@@ -42,13 +42,7 @@ export function CoachSession({ words, profile, onFinish }: Props): ReactNode {
           />
         </PermissionGate>
       ) : (
-        <PlayerBody>
-          <PlayerMessage
-            icon="comment-slash"
-            title="Nothing to practise here"
-            message="Go back and choose another tone or word."
-          />
-        </PlayerBody>
+        <EmptyDrill />
       )}
     </PlayerScreen>
   );

@@ -3,11 +3,13 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ToneContour } from "@/src/components/art/ToneContour";
-import { PlayerBody, PlayerFooter, PlayerScreen } from "@/src/components/player/PlayerScreen";
+import { PlayerBody, PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { TouchableCard } from "@/src/components/ui/Card";
 import { Grid } from "@/src/components/ui/Grid";
 import { Text } from "@/src/components/ui/Text";
+import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import { type Tone, TONE_NAMES, TONES } from "@/src/domain/jyutping/tones";
+import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 import { useDoubleTapFilter } from "@/src/hooks/ui/useDoubleTapFilter";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 
@@ -75,12 +77,12 @@ export function DrillMenu(): ReactNode {
   return (
     <PlayerScreen title="Tone Coach">
       <PlayerBody>
+        <VoiceBanner isOnPlayer />
         <DrillSection title="Practise one tone" drills={SINGLE_TONE_DRILLS} />
         <DrillSection title="Tell two apart" drills={PAIR_DRILLS} />
         <DrillSection title="Put them together" drills={[MIXED_DRILL]} />
-        <RepeatSetupButton color="onPlayer" />
+        <RepeatSetupButton color="onPlayer" style={{ marginBottom: useBottomInset() }} />
       </PlayerBody>
-      <PlayerFooter />
     </PlayerScreen>
   );
 }

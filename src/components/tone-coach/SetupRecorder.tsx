@@ -5,9 +5,8 @@ import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
 import { CaptureMessage } from "@/src/components/pitch/CaptureMessage";
 import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
-import { AttemptBody } from "@/src/components/player/AttemptBody";
+import { PlayerBody } from "@/src/components/player/PlayerScreen";
 import { Card } from "@/src/components/ui/Card";
-import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import type { PitchFrame } from "@/src/domain/pitch/createPitchTracker";
 import { extractSyllable } from "@/src/domain/pitch/extractSyllable";
 import { MAX_WORD_CAPTURE_MS } from "@/src/domain/tone-coach/assessTone";
@@ -16,12 +15,12 @@ import { useAutoplayedSpeech } from "@/src/hooks/audio/useAutoplayedSpeech";
 import { useVoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
 import { useServices } from "@/src/hooks/useServices";
 
-import { WordChecklist } from "./WordChecklist";
+import { SetupChecklist } from "./SetupChecklist";
 import { WordHeading } from "./WordHeading";
 
 const INSTRUCTION = {
-  title: "Use your everyday voice",
-  message: "It’s fine to get the tone wrong.",
+  title: "Use your normal voice",
+  message: "A wrong tone is fine here.",
   isAnnounced: false,
 };
 
@@ -57,28 +56,17 @@ export function SetupRecorder({ onFinish }: Props): ReactNode {
 
   return (
     <>
-      <AttemptBody
-        lineIndex={recordings.length}
-        previousLines={<View style={styles.spacer} />}
-        currentLine={<WordHeading word={word} />}
-        feedback={
-          <>
-            <Card style={styles.card}>
-              <WordChecklist
-                words={SETUP_WORDS}
-                checkedWords={SETUP_WORDS.filter((_, index) => recordings.at(index)?.length)}
-                checkedLabel="recorded"
-                currentWord={word}
-              />
-              <CaptureMessage
-                {...(rejectionReason ? REJECTION_MESSAGES[rejectionReason] : INSTRUCTION)}
-              />
-            </Card>
-            <VoiceBanner isOnPlayer />
-          </>
-        }
-        visibleSection={rejectionReason ? "feedback" : "line"}
-      />
+      <PlayerBody key={recordings.length}>
+        <View style={styles.content}>
+          <WordHeading word={word} />
+          <Card style={styles.card}>
+            <SetupChecklist recordings={recordings} />
+            <CaptureMessage
+              {...(rejectionReason ? REJECTION_MESSAGES[rejectionReason] : INSTRUCTION)}
+            />
+          </Card>
+        </View>
+      </PlayerBody>
       <CaptureFooter
         capture={capture}
         stopVerb="finish"
@@ -96,6 +84,6 @@ export function SetupRecorder({ onFinish }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  spacer: { flexGrow: 1 },
+  content: { gap: 12, marginVertical: "auto" },
   card: { gap: 14, padding: 16 },
 });

@@ -9,7 +9,6 @@ import {
   PitchChart,
   PitchTrace,
   projectPoint,
-  useChartCardWidth,
 } from "@/src/components/pitch/PitchChart";
 import { Text } from "@/src/components/ui/Text";
 import { PITCH_LEVELS, type Tone, TONE_CONTOURS } from "@/src/domain/jyutping/tones";
@@ -26,6 +25,10 @@ const BAND_WIDTH_IN_LEVELS = 0.7;
 const DOT_RADIUS = 6;
 const LABEL_WIDTH = 60;
 const LABEL_HEIGHT = 20;
+/** Left of the middle, where a trace with the wrong slope crosses the band. */
+const TARGET_LABEL_POSITION = 0.3;
+/** The range of positions that the label covers on a phone. */
+const TARGET_LABEL_SPAN = 0.3;
 
 type LabelProps = { x: number; y: number; color: string; children: string };
 
@@ -52,23 +55,21 @@ function describeChart(tone: Tone, points: ChartPoint[]): string {
 /** "Target" takes the side of the band that the trace leaves free. Tone 1 has no room above. */
 function isTargetLabelBelow(tone: Tone, points: ChartPoint[]): boolean {
   const meanError = meanBy(
-    points,
+    points.filter(
+      ({ position }) => Math.abs(position - TARGET_LABEL_POSITION) < TARGET_LABEL_SPAN / 2,
+    ),
     ({ level, position }) => level - interpolateValues(TONE_CONTOURS[tone], position),
   );
   return tone === 1 || meanError > BAND_WIDTH_IN_LEVELS / 2;
 }
 
-type Props = { tone: Tone; points: ChartPoint[]; height: number };
+type Props = { tone: Tone; points: ChartPoint[]; width: number; height: number };
 
 /** The learner's contour over the target band of `tone`. */
-export function SyllableChart({ tone, points, height }: Props): ReactNode {
+export function SyllableChart({ tone, points, width, height }: Props): ReactNode {
   const { colors, toneColors } = useTheme();
-  const area = {
-    width: useChartCardWidth() - AXIS_WIDTH,
-    height,
-    horizontalInset: HORIZONTAL_INSET,
-  };
-  const [start, middle, end] = [0, 0.5, 1].map((position) =>
+  const area = { width: width - AXIS_WIDTH, height, horizontalInset: HORIZONTAL_INSET };
+  const [start, labelAnchor, end] = [0, TARGET_LABEL_POSITION, 1].map((position) =>
     projectPoint(area, { position, level: interpolateValues(TONE_CONTOURS[tone], position) }),
   );
   const targetLine = { x1: start.x, y1: start.y, x2: end.x, y2: end.y, stroke: TONE_STROKES[tone] };
@@ -106,8 +107,8 @@ export function SyllableChart({ tone, points, height }: Props): ReactNode {
           )}
         </PitchChart>
         <ChartLabel
-          x={middle.x}
-          y={middle.y + (isTargetLabelBelow(tone, points) ? labelDistance : -labelDistance)}
+          x={labelAnchor.x}
+          y={labelAnchor.y + (isTargetLabelBelow(tone, points) ? labelDistance : -labelDistance)}
           color={toneColors[tone]}
         >
           Target

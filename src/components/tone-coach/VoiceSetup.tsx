@@ -15,7 +15,7 @@ const STEP_MESSAGES = {
     icon: "sliders-h",
     title: "Say six numbers",
     message:
-      "Tone Coach needs to learn how high and low your voice goes. Getting the tones wrong is fine. Your recordings aren’t kept, and never leave your phone.",
+      "Tone Coach needs to learn how high and low your voice goes. Your recordings aren’t kept, and never leave your phone.",
     buttonLabel: "Start",
   },
   failed: {

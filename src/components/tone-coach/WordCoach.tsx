@@ -1,15 +1,14 @@
 import clamp from "lodash/clamp";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CaptureFooter } from "@/src/components/pitch/CaptureFooter";
 import { CaptureMessage } from "@/src/components/pitch/CaptureMessage";
-import { CHART_CARD_PADDING } from "@/src/components/pitch/PitchChart";
+import { CHART_CARD_PADDING, useChartCardWidth } from "@/src/components/pitch/PitchChart";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
-import { AttemptBody } from "@/src/components/player/AttemptBody";
+import { PlayerBody } from "@/src/components/player/PlayerScreen";
 import { Card } from "@/src/components/ui/Card";
-import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import type { ToneWord } from "@/src/domain/content/types";
 import { traceSyllable } from "@/src/domain/pitch/tracePitch";
 import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
@@ -22,6 +21,7 @@ import { type ChartPoint, positionLiveSyllable } from "@/src/domain/tone-coach/p
 import { useAutoplayedSpeech } from "@/src/hooks/audio/useAutoplayedSpeech";
 import { useSaveToneVerdict } from "@/src/hooks/practice/useSaveToneVerdict";
 import { type CaptureState, useVoiceCapture } from "@/src/hooks/recording/useVoiceCapture";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useServices } from "@/src/hooks/useServices";
 
 import { describeCapture } from "./describeCapture";
@@ -30,13 +30,21 @@ import { SyllableChart } from "./SyllableChart";
 import { WordHeading } from "./WordHeading";
 
 /** The height of everything in the safe area except the chart. */
-const RESERVED_HEIGHT = 540;
-const CHART_HEIGHT_LIMITS = [128, 270] as const;
+const RESERVED_HEIGHTS = { short: 460, tall: 540 };
+const CHART_HEIGHT_LIMITS = [96, 290] as const;
 
-function useChartHeight(): number {
+/** On a phone in landscape, no height is free, so the chart shares a row with the message. */
+function useChartLayout(): { width: number; height: number; isInRow: boolean } {
   const { top, bottom } = useSafeAreaInsets();
-  const freeHeight = useWindowDimensions().height - top - bottom - RESERVED_HEIGHT;
-  return clamp(freeHeight, ...CHART_HEIGHT_LIMITS);
+  const cardWidth = useChartCardWidth();
+  const reservedHeight = RESERVED_HEIGHTS[useLayout().isShort ? "short" : "tall"];
+  const freeHeight = useWindowDimensions().height - top - bottom - reservedHeight;
+  const isInRow = freeHeight < 0;
+  return {
+    width: isInRow ? cardWidth / 2 : cardWidth,
+    height: clamp(freeHeight, ...CHART_HEIGHT_LIMITS),
+    isInRow,
+  };
 }
 
 function getChartPoints(state: CaptureState<ToneAssessment>, profile: VoiceProfile): ChartPoint[] {
@@ -57,7 +65,7 @@ type Props = {
 export function WordCoach({ words, wordIndex, profile, onMatch, onAdvance }: Props): ReactNode {
   const word = words[wordIndex];
   const { device } = useServices().platform;
-  const chartHeight = useChartHeight();
+  const { isInRow, ...chartSize } = useChartLayout();
   const speakWord = useAutoplayedSpeech(word);
   const saveVerdict = useSaveToneVerdict(profile);
   const capture = useVoiceCapture({
@@ -82,27 +90,18 @@ export function WordCoach({ words, wordIndex, profile, onMatch, onAdvance }: Pro
 
   return (
     <>
-      <AttemptBody
-        lineIndex={wordIndex}
-        currentLine={<WordHeading word={word} />}
-        feedback={
-          <>
-            <Card style={styles.card}>
-              <SyllableChart
-                tone={word.tone}
-                points={getChartPoints(state, profile)}
-                height={chartHeight}
-              />
-              <CaptureMessage {...describeCapture(state, word.tone)} />
-              {state.status === "analyzed" && state.analysis.verdict.tones.length === 0 && (
-                <RepeatSetupButton color="primary" style={styles.setupButton} />
-              )}
-            </Card>
-            <VoiceBanner isOnPlayer />
-          </>
-        }
-        visibleSection={hasEnded ? "feedback" : "line"}
-      />
+      <PlayerBody key={wordIndex}>
+        <WordHeading word={word} />
+        <Card style={[styles.card, isInRow && styles.row]}>
+          <SyllableChart tone={word.tone} points={getChartPoints(state, profile)} {...chartSize} />
+          <View style={isInRow && styles.message}>
+            <CaptureMessage {...describeCapture(state, word.tone)} />
+            {state.status === "analyzed" && state.analysis.verdict.tones.length === 0 && (
+              <RepeatSetupButton color="primary" style={styles.setupButton} />
+            )}
+          </View>
+        </Card>
+      </PlayerBody>
       <CaptureFooter capture={capture} onStart={recordWord} onListen={speakWord}>
         {(words.length > 1 || hasEnded) && (
           <AdvanceButton
@@ -117,6 +116,8 @@ export function WordCoach({ words, wordIndex, profile, onMatch, onAdvance }: Pro
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: CHART_CARD_PADDING, paddingTop: 4, paddingBottom: 14 },
+  card: { gap: 4, paddingHorizontal: CHART_CARD_PADDING, paddingTop: 4, paddingBottom: 12 },
+  row: { flexDirection: "row", alignItems: "center", gap: 16 },
+  message: { flex: 1 },
   setupButton: { alignSelf: "flex-start", marginLeft: -8, marginBottom: -10 },
 });

@@ -10,26 +10,32 @@ import { useLayout } from "@/src/hooks/ui/useLayout";
 
 /** The word that the learner is asked to say. */
 export function WordHeading({ word }: { word: Expression }): ReactNode {
-  const isStacked = !useLayout().isShort;
+  const { isShort } = useLayout();
   const caption = [word.jyutping, word.english].filter(Boolean).join(" · ");
   // Otherwise the model voice speaks each new word.
   useAnnouncement(useIsVoiceMissing() ? caption : null);
 
   return (
-    <View style={[styles.heading, !isStacked && styles.row]}>
-      <Hanzi testID="coached-word" size={isStacked ? 76 : 40} color="onPlayer">
+    <View style={[styles.heading, isShort && styles.row]}>
+      <Hanzi testID="coached-word" size={isShort ? 36 : 76} color="onPlayer">
         {word.hanzi}
       </Hanzi>
-      <Text
-        variant="heading"
-        color="onPlayer"
-        numberOfLines={2}
-        isCentered={isStacked}
-        hasLimitedScale
-        style={styles.gloss}
-      >
-        {caption}
-      </Text>
+      <View style={styles.caption}>
+        <Text
+          variant="heading"
+          color="onPlayer"
+          numberOfLines={2}
+          isCentered={!isShort}
+          hasLimitedScale
+        >
+          {isShort ? word.jyutping : caption}
+        </Text>
+        {isShort && word.english ? (
+          <Text variant="small" color="onPlayer" numberOfLines={2} hasLimitedScale>
+            {word.english}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -37,5 +43,5 @@ export function WordHeading({ word }: { word: Expression }): ReactNode {
 const styles = StyleSheet.create({
   heading: { alignItems: "center", justifyContent: "center", marginTop: -8 },
   row: { flexDirection: "row", gap: 12 },
-  gloss: { flexShrink: 1, fontWeight: "600" },
+  caption: { flexShrink: 1 },
 });

@@ -28,7 +28,6 @@ const TONE_HINTS: Record<Tone, string> = {
 const START_HINT = "Begin just below the middle of your voice.";
 
 function describeHeardTones(tones: Tone[]): string {
-  if (tones.length === 0) return "It didn’t sound like any of the six tones.";
   if (tones.length === 1) return `It sounded closer to tone ${tones[0]}.`;
   return `Your tone was between ${Math.min(...tones)} and ${Math.max(...tones)}.`;
 }
@@ -42,8 +41,13 @@ function describeAssessment({ verdict, advice }: ToneAssessment, tone: Tone): Ca
       message: `We heard a ${TONE_NAMES[tone].toLowerCase()} tone.`,
     };
   }
+  const title = ADVICE_TITLES[advice];
+  // WordCoach follows this question with a button that repeats the set-up.
+  if (verdict.tones.length === 0)
+    return { title, message: "It didn’t match any tone. Does that keep happening?" };
+
   const hint = advice === "startHigher" || advice === "startLower" ? START_HINT : TONE_HINTS[tone];
-  return { title: ADVICE_TITLES[advice], message: `${describeHeardTones(verdict.tones)} ${hint}` };
+  return { title, message: `${describeHeardTones(verdict.tones)} ${hint}` };
 }
 
 export function describeCapture(

@@ -19,7 +19,7 @@ function describeAttempt(
   return correct
     ? {
         title: `Yes, tone ${correctTone}`,
-        detail: `${TONE_NAMES[correctTone]}. Tap any ${choiceNoun} to compare.`,
+        detail: `${TONE_NAMES[correctTone]}. Tap a ${choiceNoun} to compare.`,
       }
     : {
         title: `It was tone ${correctTone}`,

@@ -5,32 +5,31 @@ import { RATING_COLORS } from "@/src/components/labels";
 import { Card } from "@/src/components/ui/Card";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import { Text } from "@/src/components/ui/Text";
-import type { ToneAttempt } from "@/src/domain/records/types";
 import { getRating, type Rating } from "@/src/domain/scoring/scoreAttempt";
-import { countCorrectAnswers } from "@/src/domain/tone-practice/accuracy";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 
 const RATING_MESSAGES: Record<Rating, string> = {
-  great: "You’re hearing the tones well.",
-  close: "Your ear is getting there.",
-  tryAgain: "Tones take time. Keep listening.",
+  great: "You know your tones.",
+  close: "You’re getting there.",
+  tryAgain: "Tones take time. Keep at it.",
 };
 
-export function ScoreCard({ attempts }: { attempts: ToneAttempt[] }): ReactNode {
+type Props = { correctCount: number; totalCount: number };
+
+export function ScoreCard({ correctCount, totalCount }: Props): ReactNode {
   const { isCompact } = useLayout();
-  const correctCount = countCorrectAnswers(attempts);
-  const percentage = (100 * correctCount) / attempts.length;
+  const percentage = (100 * correctCount) / totalCount;
   const rating = getRating(percentage);
-  const title = `${correctCount} of ${attempts.length} correct`;
+  const title = `${correctCount} of ${totalCount} correct`;
   useAnnouncement(title);
 
   return (
     <Card style={styles.card}>
       {!isCompact && (
         <ProgressRing percentage={percentage} size={76} color={RATING_COLORS[rating]}>
-          <Text aria-hidden variant="title" hasLimitedScale>
-            {correctCount}
+          <Text aria-hidden variant="bodyStrong" hasLimitedScale>
+            {`${Math.round(percentage)}%`}
           </Text>
         </ProgressRing>
       )}

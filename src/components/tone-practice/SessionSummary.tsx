@@ -1,18 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
 
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
-import { Card } from "@/src/components/ui/Card";
 import { Notice } from "@/src/components/ui/Notice";
-import { RowSection } from "@/src/components/ui/RowSection";
 import type { ToneAttempt } from "@/src/domain/records/types";
+import { countCorrectAnswers } from "@/src/domain/tone-practice/accuracy";
 import type { ToneQuestion } from "@/src/domain/tone-practice/session";
-import { useSpeech } from "@/src/hooks/audio/useSpeech";
 
-import { AnswerRow } from "./AnswerRow";
 import { ButtonPair } from "./ButtonPair";
 import { ScoreCard } from "./ScoreCard";
+import { WordResultList } from "./WordResultList";
 
 type Props = {
   questions: ToneQuestion[];
@@ -30,7 +27,10 @@ export function SessionSummary({
   onRestart,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const { startSpeech } = useSpeech();
+  const results = attempts.map(({ correct, chosenTone }, index) => ({
+    word: questions[index].target,
+    mistakeText: correct ? null : `You chose tone ${chosenTone}`,
+  }));
   const primaryAction = hasSaveFailed
     ? { label: "Save again", onPress: onRetrySave }
     : { label: "Go again", onPress: onRestart };
@@ -47,19 +47,8 @@ export function SessionSummary({
             message="Your phone may be full. Free some space and save again before you leave."
           />
         )}
-        <ScoreCard attempts={attempts} />
-        <Card style={styles.answers}>
-          <RowSection title="Your answers">
-            {attempts.map((attempt, index) => (
-              <AnswerRow
-                key={attempt.id}
-                word={questions[index].target}
-                attempt={attempt}
-                onPlay={startSpeech}
-              />
-            ))}
-          </RowSection>
-        </Card>
+        <ScoreCard correctCount={countCorrectAnswers(attempts)} totalCount={attempts.length} />
+        <WordResultList title="Your answers" results={results} />
       </PlayerBody>
       <PlayerFooter>
         <ButtonPair
@@ -70,7 +59,3 @@ export function SessionSummary({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  answers: { paddingHorizontal: 16, paddingVertical: 6 },
-});

@@ -32,7 +32,7 @@ export function ToneSessionView({ exercise, sessionId, questions, onRestart }: P
           : TONE_EXERCISE_TITLES[exercise]
       }
       navigationButton="close"
-      progress={attempts.length / questions.length}
+      progress={question && attempts.length / questions.length}
     >
       {question && isBlocked && <VoiceUnavailable onRetry={() => setHasVoiceFailed(false)} />}
       {question && !isBlocked && (

@@ -3,37 +3,26 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
-import type { ToneWord } from "@/src/domain/content/types";
+import type { PitchFrame } from "@/src/domain/pitch/createPitchTracker";
+import { SETUP_WORDS } from "@/src/domain/tone-coach/setupWords";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 
-type Props = {
-  words: ToneWord[];
-  checkedWords: ToneWord[];
-  /** What a check mark means to a screen reader, as in "recorded". */
-  checkedLabel: string;
-  currentWord?: ToneWord;
-};
-
-export function WordChecklist({
-  words,
-  checkedWords,
-  checkedLabel,
-  currentWord,
-}: Props): ReactNode {
+/** Checks each word whose recording has frames, and outlines the next word to record. */
+export function SetupChecklist({ recordings }: { recordings: PitchFrame[][] }): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      {words.map((word) => {
-        const isChecked = checkedWords.includes(word);
+      {SETUP_WORDS.map((word, index) => {
+        const isChecked = Boolean(recordings.at(index)?.length);
         return (
           <View
             key={word.jyutping}
             accessible
-            aria-label={`${word.jyutping}, ${isChecked ? "" : "not "}${checkedLabel}`}
+            aria-label={`${word.jyutping}, ${isChecked ? "" : "not "}recorded`}
             style={[
               styles.tile,
               { backgroundColor: isChecked ? colors.successSoft : colors.page },
-              word === currentWord && { borderColor: colors.primary },
+              index === recordings.length && { borderColor: colors.primary },
             ]}
           >
             <Text variant="title" hasLimitedScale>
