@@ -11,10 +11,14 @@ export const MAX_SENTENCE_SYLLABLE_COUNT = 30;
 
 const SPOKEN_TEXT = /^[\p{L}\p{N}]/u;
 const OPENING_MARK = /^[\p{Ps}\p{Pi}\p{Sc}]/u;
+/** Marks that open a phrase only after a space: a straight quote can also close one. */
+const AMBIGUOUS_MARK = /^["'#@]+$/;
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 /** A full stop counts only before a space, unlike the one in 1.蛋撻. */
 const SENTENCE_END = /[。！？；!?]|\.\S*\s/;
-const ENDS_CLAUSE = /[，、：,;:…⋯—]\s*$/;
+/** The full stop of a numbered list, as in "1. 蛋撻", ends no sentence. */
+const LIST_NUMBER = /^\s*\d+\.\s[^\p{L}\p{N}]*$/u;
+const CLAUSE_END = /[，、：,;:…⋯—]\s*$/;
 
 function joinTokens(tokens: Token[]): string {
   return tokens.map((token) => token.text).join("");
@@ -33,18 +37,26 @@ function countSyllables(token: Token): number {
   return isSpoken(token) ? token.jyutping.split(" ").length : 0;
 }
 
+/** `separator` is the text since the last word of `sentence`. */
+function isSentenceBoundary(sentence: Token[], separator: string, nextToken: Token): boolean {
+  if (separator === "") return false;
+  if (LINE_BREAK.test(separator)) return true;
+  if (!SENTENCE_END.test(separator) || LIST_NUMBER.test(joinTokens(sentence))) return false;
+  return startsPhrase(nextToken) || (/\s$/.test(separator) && AMBIGUOUS_MARK.test(nextToken.text));
+}
+
 /** Closing quotes, emoji and spaces stay with the sentence that they follow. */
 function splitAtSentenceEnds(tokens: Token[]): Token[][] {
   const sentences: Token[][] = [[]];
-  let textSinceWord = "";
+  let separator = "";
   for (const token of tokens) {
-    const isBoundary =
-      textSinceWord !== "" &&
-      (LINE_BREAK.test(textSinceWord) || (SENTENCE_END.test(textSinceWord) && startsPhrase(token)));
-    if (isBoundary && joinTokens(sentences[sentences.length - 1]).trim() !== "") sentences.push([]);
-    if (isBoundary) textSinceWord = "";
+    const sentence = sentences[sentences.length - 1];
+    if (isSentenceBoundary(sentence, separator, token)) {
+      if (joinTokens(sentence).trim() !== "") sentences.push([]);
+      separator = "";
+    }
     sentences[sentences.length - 1].push(token);
-    textSinceWord = isSpoken(token) ? "" : textSinceWord + token.text;
+    separator = isSpoken(token) ? "" : separator + token.text;
   }
   return sentences;
 }
@@ -57,7 +69,7 @@ function splitLongSentence(tokens: Token[]): Token[][] {
     tokens.findIndex(isSpoken) + 1,
     tokens.findLastIndex(isSpoken) + 1,
   ).filter((index) => startsPhrase(tokens[index]) && !OPENING_MARK.test(tokens[index - 1].text));
-  const preferredBoundaries = [ENDS_CLAUSE, /\s$/]
+  const preferredBoundaries = [CLAUSE_END, /\s$/]
     .map((pattern) =>
       boundaries.filter((index) =>
         pattern.test(joinTokens(tokens.slice(Math.max(0, index - 2), index))),

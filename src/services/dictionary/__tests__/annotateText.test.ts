@@ -118,6 +118,11 @@ test.each([
   ["睇 https://a.hk/?b=1. 正！", ["睇 https://a.hk/?b=1.", "正！"]],
   ["我搵Dr. Chan睇病", ["我搵Dr. Chan睇病"]],
   ["See you. 拜拜", ["See you.", "拜拜"]],
+  ["1. 蛋撻\n  12. 「奶茶」", ["1. 蛋撻", "12. 「奶茶」"]],
+  ['佢走咗。 "你好。" 再見', ["佢走咗。", '"你好。"', "再見"]],
+  ["好正！ #香港", ["好正！", "#香港"]],
+  ["1.\n蛋撻", ["1.", "蛋撻"]],
+  ["答案係 3. 唔該", ["答案係 3.", "唔該"]],
   [" \n ", []],
 ])("splits %j into sentences", async (text, expectedSentences) => {
   expect(await listSentences(text)).toEqual(expectedSentences);
