@@ -13,6 +13,14 @@ const URL_PATTERN = new RegExp(WEB_ADDRESS, "g");
 /** Includes the code points that join or modify emoji. A keycap keeps its digit. */
 const EMOJI_PATTERN =
   /[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}\u200D\u20E3\uFE0F\u{E0020}-\u{E007F}]+/gu;
+/** Zero-width spaces, direction marks and blank fillers. Excludes U+200D, which joins emoji. */
+const INVISIBLE_CHARACTER =
+  /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\u2800\u3164\uFEFF]/g;
+
+/** In text pasted from a chat or a web page, they would split words and form empty lines. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_CHARACTER, "");
+}
 
 function isWhitespace(token: Token): boolean {
   return token.text.trim() === "";

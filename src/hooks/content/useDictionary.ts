@@ -3,9 +3,9 @@ import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import type { WordReading } from "@/src/domain/content/types";
 import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
-import { createReaderLine } from "@/src/domain/listen/freeText";
 import { useServices } from "@/src/hooks/useServices";
 import { type LexiconEntry, loadLexiconEntry } from "@/src/services/dictionary/loadLexiconEntry";
+import { loadReaderLines } from "@/src/services/dictionary/loadReaderLines";
 
 type FallbackQueries<Data> = {
   dictionaryQuery: UseQueryResult<Data>;
@@ -55,11 +55,11 @@ export function useAnnotatedLines(text: string): FallbackQueries<ReaderLine[]> {
   const { dictionary, lexiconFallback } = useServices();
   const dictionaryQuery = useQuery({
     queryKey: ["content", "annotation", text],
-    queryFn: async () => (await dictionary.annotateText(text)).map(createReaderLine),
+    queryFn: () => loadReaderLines(dictionary, text),
   });
   const fallbackQuery = useQuery({
     queryKey: ["content", "lexiconAnnotation", text],
-    queryFn: async () => (await lexiconFallback.annotateText(text)).map(createReaderLine),
+    queryFn: () => loadReaderLines(lexiconFallback, text),
     enabled: dictionaryQuery.isError,
   });
   return {
