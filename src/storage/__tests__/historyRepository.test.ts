@@ -10,6 +10,8 @@ import {
 } from "@/test/support/insertRecords";
 import { openUserDatabase, readUserRecords } from "@/test/support/userDatabase";
 
+import { readQueryPlan } from "./readQueryPlan";
+
 const ENTRY_WRITERS = {
   speaking: (database, id, columns = {}) => insertSpeakingAttempt(database, { id, ...columns }),
   toneSession: (database, id, columns = {}) =>
@@ -74,11 +76,7 @@ test("every page query seeks a time index instead of scanning its table", async 
 
   expect(queries).toHaveLength(ENTRY_KINDS.length);
   for (const [sql, parameters] of queries) {
-    const steps = await database.queryRows<{ detail: string }>(
-      `EXPLAIN QUERY PLAN ${sql}`,
-      parameters,
-    );
-    const plan = steps.map(({ detail }) => detail).join("\n");
+    const plan = await readQueryPlan(database, sql, parameters);
     expect(plan).toMatch(/SEARCH \w+_attempt USING (COVERING )?INDEX \w+_by_time/);
     expect(plan).not.toMatch(/SCAN \w+_attempt/);
   }

@@ -68,6 +68,13 @@ test("the due queue has the longest overdue first and new words last, in the ord
   await saveCard("overdue", { dueDate: "2026-12-31" });
 
   expect(await listDueIds(TODAY)).toEqual(["overdue", "today", "z", "a"]);
+});
+
+test("the limit of the due queue applies after its order", async () => {
+  await review.addWords([createWord("new")]);
+  await saveCard("today", { dueDate: TODAY });
+  await saveCard("overdue", { dueDate: "2026-12-31" });
+
   expect(await listDueIds(TODAY, 1)).toEqual(["overdue"]);
 });
 

@@ -10,6 +10,8 @@ import {
 import { countRows } from "@/test/support/insertRecords";
 import { openUserDatabase } from "@/test/support/userDatabase";
 
+import { readQueryPlan } from "./readQueryPlan";
+
 let database: SqlDatabase;
 let toneAttempts: ToneAttemptRepository;
 
@@ -94,12 +96,8 @@ test("listing recent answers needs no table scan and no sort", async () => {
   await toneAttempts.listRecentAnswers(20);
   const [sql, parameters] = queryRows.mock.calls[0];
 
-  const steps = await database.queryRows<{ detail: string }>(
-    `EXPLAIN QUERY PLAN ${sql}`,
-    parameters,
-  );
+  const plan = await readQueryPlan(database, sql, parameters);
 
-  const plan = steps.map(({ detail }) => detail).join("\n");
   expect(plan).toMatch(/SEARCH tone_attempt USING INDEX tone_attempt_by_session/);
   expect(plan).toMatch(/INDEX tone_session_by_time/);
   expect(plan).not.toMatch(/TEMP B-TREE/);

@@ -73,6 +73,10 @@ describe("after any review history", () => {
       ),
     );
   const sampleStates = () => fc.sample(stateArbitrary, { seed: 6, numRuns: 200 });
+  const sampleIntervals = () =>
+    sampleStates().map(({ card, today }) =>
+      REVIEW_RATINGS.map((rating) => computeIntervalDays(card, rating, today)),
+    );
 
   test("the stored due date matches the interval on the button", () => {
     for (const { card, today } of sampleStates()) {
@@ -84,13 +88,12 @@ describe("after any review history", () => {
     }
   });
 
-  test("only Again stays on the same day, and a better rating is never due sooner", () => {
-    for (const { card, today } of sampleStates()) {
-      const intervals = REVIEW_RATINGS.map((rating) => computeIntervalDays(card, rating, today));
+  test("only Again stays on the same day", () => {
+    for (const intervals of sampleIntervals()) expect(intervals.lastIndexOf(0)).toBe(0);
+  });
 
-      expect(intervals.lastIndexOf(0)).toBe(0);
-      expect(intervals).toEqual(sortBy(intervals));
-    }
+  test("a better rating is never due sooner", () => {
+    for (const intervals of sampleIntervals()) expect(intervals).toEqual(sortBy(intervals));
   });
 
   test("the card is one that a backup accepts", () => {

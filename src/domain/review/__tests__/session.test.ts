@@ -32,6 +32,14 @@ test("asks known words first, then introduces new words five at a time before as
   ]);
 
   expect(formatSteps(session)).toBe("xyABCDEabcdeFGfg");
+});
+
+test("a new word counts once among the remaining words, although it has two steps", () => {
+  const session = createReviewSession([
+    ...createEntries("abcdefg", NEW_CARD),
+    ...createEntries("xy"),
+  ]);
+
   expect(countRemainingWords(session)).toBe(9);
 });
 

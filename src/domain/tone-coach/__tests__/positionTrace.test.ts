@@ -29,8 +29,11 @@ test("a line shorter than minDurationMs ends part of the way across", () => {
   expect(computePositions([[0, 100]], 400)).toEqual([[0, 0.25]]);
 });
 
-test("a recording without a voice has no positions", () => {
+test("a line without a voice has no positions", () => {
   expect(computePositions([])).toEqual([]);
+});
+
+test("a live syllable without a voice has no positions", () => {
   expect(positionLiveSyllable([])).toEqual([]);
 });
 

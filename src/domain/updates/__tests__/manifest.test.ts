@@ -6,10 +6,14 @@ const MANIFEST = { version: 3, url: "pack-3.db", sha256: "ab".repeat(32) };
 const MANIFEST_URL = "https://host.example/content/manifest.json";
 
 describe("manifestSchema", () => {
-  test("accepts a pasted upper-case hash and ignores unknown fields", () => {
-    const input = { ...MANIFEST, sha256: ` ${"AB".repeat(32)}\n`, notes: "New dialogues" };
+  test("accepts a pasted upper-case hash", () => {
+    const input = { ...MANIFEST, sha256: ` ${"AB".repeat(32)}\n` };
 
     expect(manifestSchema.parse(input)).toEqual(MANIFEST);
+  });
+
+  test("ignores unknown fields", () => {
+    expect(manifestSchema.parse({ ...MANIFEST, notes: "New dialogues" })).toEqual(MANIFEST);
   });
 
   test.each([

@@ -12,10 +12,14 @@ import {
 } from "@/test/native/support/recognitionService";
 import { nativeNetwork } from "@/test/native/support/scriptedNetwork";
 
-import { completeAttempt, createRecognizer, startAttempt } from "./recognitionAttempt";
+import {
+  completeAttempt,
+  createRecognizer,
+  RECOGNIZED_OUTCOME,
+  startAttempt,
+} from "./recognitionAttempt";
 
 const LOCALE = Platform.select({ ios: "zh-HK", default: "yue-Hant-HK" });
-const RECOGNIZED_OUTCOME = { status: "recognized", transcript: "你好", hasRecording: true };
 
 function installOfflineModel() {
   Object.assign(nativeRecognition, { locales: [LOCALE], installedLocales: [LOCALE] });
@@ -25,8 +29,11 @@ function listOnDeviceFlags() {
   return nativeRecognition.startCalls.map((options) => options.requiresOnDeviceRecognition);
 }
 
-test("is available and uses the platform's Cantonese locale without an offline model", async () => {
+test("is available without an offline model", async () => {
   expect(await createRecognizer().isAvailable()).toBe(true);
+});
+
+test("uses the platform's Cantonese locale without an offline model", async () => {
   expect(await completeAttempt()).toEqual(RECOGNIZED_OUTCOME);
   expect(nativeRecognition.startCalls).toMatchObject([{ lang: LOCALE }]);
 });
@@ -87,7 +94,13 @@ test("starts the next attempt with another recogniser after a failure on release
   expect(listOnDeviceFlags()).toEqual([true, false]);
 });
 
-test("resolves with unavailable when every recogniser refuses online, and retries later", async () => {
+test("resolves with unavailable when every recogniser refuses online", async () => {
+  nativeRecognition.answerStart = () => failSession("language-not-supported");
+
+  expect(await completeAttempt()).toEqual({ status: "unavailable" });
+});
+
+test("tries the recognisers again after an unavailable outcome", async () => {
   const recognizer = createRecognizer();
   nativeRecognition.answerStart = () => failSession("language-not-supported");
   expect(await completeAttempt({ recognizer })).toEqual({ status: "unavailable" });

@@ -13,9 +13,7 @@ import {
 } from "@/test/native/support/recognitionService";
 import { ExpoSpeechRecognitionModule } from "@/test/native/support/scriptedSpeechRecognition";
 
-import { completeAttempt, startAttempt } from "./recognitionAttempt";
-
-const RECOGNIZED_OUTCOME = { status: "recognized", transcript: "你好", hasRecording: true };
+import { completeAttempt, RECOGNIZED_OUTCOME, startAttempt } from "./recognitionAttempt";
 
 describe("transcript", () => {
   test("reports each interim result in place of the previous one", async () => {

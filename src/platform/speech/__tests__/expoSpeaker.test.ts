@@ -162,7 +162,7 @@ describe("cancellation", () => {
     expect(await outcome).toBe("cancelled");
   });
 
-  test("leaves the next utterance alone when a cancelled call's voice query times out", async () => {
+  test("does not stop the next utterance when a cancelled call's voice query times out", async () => {
     nativeSpeech.voiceQuery = "hangs";
     void startSpeech();
     controller.abort();
@@ -175,7 +175,7 @@ describe("cancellation", () => {
     expect(nativeSpeech.queue).toHaveLength(1);
   });
 
-  test("leaves the next utterance alone when a finished one's signal aborts", async () => {
+  test("does not stop the next utterance when a finished one's signal aborts", async () => {
     await speakToEnd();
     void startSpeech({ signal: new AbortController().signal });
     await jest.advanceTimersByTimeAsync(200);

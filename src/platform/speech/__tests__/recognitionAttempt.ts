@@ -7,6 +7,7 @@ import { createExpoRecognizer } from "@/src/platform/speech/expoRecognizer";
 import { emitInterimResult } from "@/test/native/support/recognitionService";
 
 export const RECORDING_PATH = "recordings/attempt.wav";
+export const RECOGNIZED_OUTCOME = { status: "recognized", transcript: "你好", hasRecording: true };
 /** Long enough for every candidate to answer `start`. */
 const START_WAIT_MS = 500;
 

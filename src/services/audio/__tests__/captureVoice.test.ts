@@ -62,13 +62,21 @@ test("rejects a tap as too short", async () => {
   expect(await captureForDuration(130)).toEqual({ status: "tooShort" });
 });
 
-test("ends at maxDurationMs, and a later release starts no timer", async () => {
+test("ends at maxDurationMs", async () => {
+  const { outcome } = startCapture();
+
+  await jest.advanceTimersByTimeAsync(MAX_DURATION_MS);
+
+  expect(await outcome).toHaveProperty("audio.chunks.length", 150);
+});
+
+test("a release after maxDurationMs starts no timer", async () => {
   const { outcome, stopController } = startCapture();
 
   await jest.advanceTimersByTimeAsync(MAX_DURATION_MS);
   stopController.abort();
+  await outcome;
 
-  expect(await outcome).toHaveProperty("audio.chunks.length", 150);
   expect(jest.getTimerCount()).toBe(0);
 });
 

@@ -98,11 +98,19 @@ test.each(["", "  ", "%", "_", "'", "？", "😀", "a".repeat(501)])(
 );
 
 test("any query gives distinct results", async () => {
+  // Arbitrary strings rarely match a word, unlike these fragments.
+  const fragment = fc.constantFrom("man", "si", "1", " ", "eat", "行", "发", "髮", "好", "T");
+  const queryArbitrary = fc.oneof(
+    fc.string(),
+    fc.string({ unit: "binary" }),
+    fc.string({ unit: fragment, maxLength: 3 }),
+  );
+
   await fc.assert(
-    fc.asyncProperty(fc.oneof(fc.string(), fc.string({ unit: "binary" })), async (query) => {
+    fc.asyncProperty(queryArbitrary, async (query) => {
       const keys = (await dictionary.searchWords(query)).map((word) => word.hanzi + word.jyutping);
       expect(new Set(keys).size).toBe(keys.length);
     }),
-    { seed: 1 },
+    { seed: 1, numRuns: 200 },
   );
 });

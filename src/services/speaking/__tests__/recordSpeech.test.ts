@@ -81,7 +81,7 @@ test("keeps listening until just before 15 seconds", async () => {
   expect(recognizer.isListening).toBe(true);
 });
 
-test("delivers the result at the cap while the button is still held", async () => {
+test("delivers the result at the time limit while the button is still held", async () => {
   recognizer.queueTranscript("你好");
   const outcome = startRecording();
 
@@ -90,7 +90,7 @@ test("delivers the result at the cap while the button is still held", async () =
   expect(await outcome).toMatchObject({ status: "recognized", transcript: "你好" });
 });
 
-test("clears the cap's timer after an earlier release", async () => {
+test("clears the time limit's timer after an earlier release", async () => {
   await recordAndRelease();
 
   expect(jest.getTimerCount()).toBe(0);
