@@ -1,5 +1,3 @@
-import path from "node:path";
-
 import { CONTENT_SOURCE_DIRECTORY } from "@/scripts/shared/paths";
 import { runCommand } from "@/scripts/shared/runCommand";
 
@@ -13,11 +11,10 @@ import {
   formatUnusedWords,
 } from "./audit/statisticsReport";
 import { assertNoDiagnostics, type Diagnostic } from "./source/diagnostics";
-import { readCourseSources, readSourceFile, readSourceFiles } from "./source/sourceFiles";
+import { readCourseSources, readExceptionFiles, readSourceFile } from "./source/sourceFiles";
 
 const USAGE = "Usage: npm run content:check -- <reference directory> [<lesson or lexicon file>...]";
 const FAILURE_MESSAGE = `Correct each disagreement, or add its row and a reason to content/reading-exceptions/<name>.tsv (tab-separated, with the header: ${EXCEPTION_COLUMNS.join(" ")}).`;
-const EXCEPTION_DIRECTORY = path.join(CONTENT_SOURCE_DIRECTORY, "reading-exceptions");
 
 void runCommand(() => {
   const [referenceDirectory, ...filePaths] = process.argv.slice(2);
@@ -31,7 +28,7 @@ void runCommand(() => {
 
   const diagnostics: Diagnostic[] = [];
   const exceptions = parseReadingExceptions(
-    readSourceFiles(EXCEPTION_DIRECTORY, ".tsv"),
+    readExceptionFiles(CONTENT_SOURCE_DIRECTORY),
     diagnostics,
   );
   const getReferenceReadings = createReferenceLookup(readReferenceEntries(referenceDirectory));

@@ -2,7 +2,7 @@ import uniq from "lodash/uniq";
 
 import { type CedictLine, type Headword, listHeadwords } from "./cedictHeadwords";
 import { listReadableCharacters, listReadings, type SourceEntry } from "./readings";
-import { removeObscureReadings } from "./removeObscureReadings";
+import { removeUnusedReadings } from "./removeUnusedReadings";
 import { sortHeadwords } from "./sortHeadwords";
 import { SPOKEN_READINGS } from "./spokenReadings";
 
@@ -35,5 +35,5 @@ export function createEntries(lines: CedictLine[]): SourceEntry[] {
     ...headword,
     readings: listReadings(headword),
   }));
-  return removeObscureReadings(entries).map(addSpokenReading);
+  return removeUnusedReadings(entries).map(addSpokenReading);
 }

@@ -1,7 +1,7 @@
 import type { Device } from "@/src/platform/device/Device";
 
 /** A test scripts the device by assigning `isScreenReaderEnabled` and `clipboardText`. */
-export type FakeDevice = Device & {
+type FakeDevice = Device & {
   isScreenReaderEnabled: boolean;
   isKeptAwake: boolean;
   clipboardText: string;

@@ -1,7 +1,7 @@
 import type { FileTransfer, PickedFile } from "@/src/platform/files/FileTransfer";
 
 /** A test scripts the picker by assigning `pickedFile`. Null cancels it. */
-export type FakeFileTransfer = FileTransfer & {
+type FakeFileTransfer = FileTransfer & {
   sharedFiles: { fileName: string; text: string }[];
   pickedFile: PickedFile | null;
 };

@@ -4,7 +4,7 @@ import type { PermissionStatus } from "@/src/platform/audio/MicrophonePermission
 import { SAMPLE_RATE, synthesizeSilence, synthesizeTone } from "@/test/audio/synthesize";
 
 /** A test scripts the microphone by assigning these fields. */
-export type FakeMicrophone = Microphone & {
+type FakeMicrophone = Microphone & {
   permission: PermissionStatus;
   /** The learner's answer to the permission prompt. */
   promptAnswer: PermissionStatus;

@@ -8,7 +8,7 @@ import { waitForDelay } from "@/src/services/audio/waitForDelay";
 export const UTTERANCE_DURATION_MS = 1000;
 
 /** A test scripts the speaker by assigning `availability` and `isFailing`. */
-export type FakeSpeaker = Speaker & {
+type FakeSpeaker = Speaker & {
   availability: VoiceAvailability;
   isFailing: boolean;
   isSpeaking: boolean;

@@ -2,7 +2,6 @@ import countBy from "lodash/countBy";
 import differenceBy from "lodash/differenceBy";
 import groupBy from "lodash/groupBy";
 import meanBy from "lodash/meanBy";
-import path from "node:path";
 
 import {
   getDisagreementKey,
@@ -10,7 +9,7 @@ import {
 } from "@/scripts/content/audit/readingExceptions";
 import { listMostUsedWords, listWordUses } from "@/scripts/content/source/Course";
 import { parseCourse } from "@/scripts/content/source/parseCourse";
-import { readCourseSources, readSourceFiles } from "@/scripts/content/source/sourceFiles";
+import { readCourseSources, readExceptionFiles } from "@/scripts/content/source/sourceFiles";
 import { CONTENT_SOURCE_DIRECTORY } from "@/scripts/shared/paths";
 import { CATEGORIES, LEVELS, REDUPLICATION_PATTERNS } from "@/src/domain/content/types";
 
@@ -195,7 +194,7 @@ describe("lexicon", () => {
 });
 
 test("no reading exception is listed twice", () => {
-  const files = readSourceFiles(path.join(CONTENT_SOURCE_DIRECTORY, "reading-exceptions"), ".tsv");
+  const files = readExceptionFiles(CONTENT_SOURCE_DIRECTORY);
 
   expect(listDuplicateKeys(parseReadingExceptions(files, []), getDisagreementKey)).toEqual([]);
 });

@@ -1,6 +1,5 @@
-import { getJyutpingList } from "to-jyutping";
-
 import { type CourseItem, listItemTexts, type ResolvedText } from "@/scripts/content/source/Course";
+import { listAutomaticReadings } from "@/scripts/shared/listAutomaticReadings";
 import { alignReading } from "@/src/domain/jyutping/alignReading";
 import { containsHanzi } from "@/src/domain/text/hanzi";
 
@@ -33,9 +32,7 @@ export function compareWithLists(
 }
 
 function compareText(text: ResolvedText, itemId: string): Disagreement[] {
-  const automaticReadings = getJyutpingList(text.hanzi)
-    .filter(([character]) => containsHanzi(character))
-    .map(([, reading]) => reading);
+  const automaticReadings = listAutomaticReadings(text.hanzi);
 
   return text.tokens.flatMap(({ text: hanzi, jyutping }) => {
     // Latin letters, and hanzi that to-jyutping lacks, keep our syllables and so always agree.

@@ -34,11 +34,11 @@ const INPUT_FORMAT = {
 
 function parseInput(text: string, diagnostics: Diagnostic[]): SourceEntry<LexiconRow>[] {
   const entries = parseTsv({ path: "stdin", text }, INPUT_FORMAT, diagnostics);
-  return entries.flatMap(({ value, report }) => {
+  return entries.flatMap(({ value, reportError }) => {
     const row = { ...value, id: createWordId(value) };
     const previousErrorCount = diagnostics.length;
-    validateLexiconRow(row, report);
-    return diagnostics.length === previousErrorCount ? [{ value: row, report }] : [];
+    validateLexiconRow(row, reportError);
+    return diagnostics.length === previousErrorCount ? [{ value: row, reportError }] : [];
   });
 }
 
@@ -46,7 +46,7 @@ function selectNewRows(inputText: string, lexiconWords: KnownWord[]): AddRowsRes
   const result: AddRowsResult = { addedRows: [], existingWords: [], diagnostics: [] };
   const knownWords = [...lexiconWords];
 
-  for (const { value: row, report } of parseInput(inputText, result.diagnostics)) {
+  for (const { value: row, reportError } of parseInput(inputText, result.diagnostics)) {
     const homographs = knownWords.filter((word) => word.hanzi === row.hanzi);
     const existingWord = homographs.find((word) => word.jyutping === row.jyutping);
     const idOwner = knownWords.find((word) => word.id === row.id);
@@ -54,7 +54,7 @@ function selectNewRows(inputText: string, lexiconWords: KnownWord[]): AddRowsRes
     if (existingWord) {
       result.existingWords.push(existingWord);
     } else if (idOwner) {
-      report(
+      reportError(
         `id ${row.id} belongs to a row since corrected to ${idOwner.hanzi} ${idOwner.jyutping}`,
       );
     } else {

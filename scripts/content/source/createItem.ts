@@ -7,7 +7,12 @@ import type { ItemSource, SegmentSource } from "./itemSchema";
 import type { Lexicon } from "./lexicon";
 import { resolveText } from "./resolveText";
 
-type ItemContext = { category: Category; filePath: string; lexicon: Lexicon; report: ReportError };
+type ItemContext = {
+  category: Category;
+  filePath: string;
+  lexicon: Lexicon;
+  reportError: ReportError;
+};
 type SegmentContent = Omit<CourseSegment, "id" | "itemId" | "index">;
 
 /** In a headword category, a one-word text takes its omitted fields from the lexicon. */
@@ -20,10 +25,10 @@ function getInheritedWord(text: ResolvedText, category: Category): LexiconWord |
 }
 
 function resolveSegment(source: SegmentSource, context: ItemContext): SegmentContent {
-  const { category, lexicon, report } = context;
-  const text = resolveText(source.words, lexicon, report);
+  const { category, lexicon, reportError } = context;
+  const text = resolveText(source.words, lexicon, reportError);
   if (!source.english && !inheritsFromLexicon(text, category)) {
-    report(`english is required for ${text.hanzi}`);
+    reportError(`english is required for ${text.hanzi}`);
   }
 
   const word = getInheritedWord(text, category);

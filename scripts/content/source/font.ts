@@ -17,11 +17,11 @@ export const getFontCharacters = once((): Set<string> => {
 });
 
 /** Reports the characters, in any string within `value`, that the bundled font lacks. */
-export function validateFontCoverage(value: unknown, report: ReportError): void {
+export function validateFontCoverage(value: unknown, reportError: ReportError): void {
   const fontCharacters = getFontCharacters();
   for (const character of new Set(JSON.stringify(value))) {
     if (fontCharacters.has(character)) continue;
     const codePoint = character.codePointAt(0)?.toString(16).toUpperCase();
-    report(`the bundled font lacks ${character} (U+${codePoint})`);
+    reportError(`the bundled font lacks ${character} (U+${codePoint})`);
   }
 }

@@ -22,35 +22,38 @@ function parseLessonFile(
   const directoryName = path.basename(path.dirname(file.path));
   const category = CATEGORIES.find((name) => name === directoryName);
   if (!category) {
-    const report = createReporter(diagnostics, file.path);
-    report(`directory "${directoryName}" must be one of ${CATEGORIES.join(", ")}`);
+    const reportError = createReporter(diagnostics, file.path);
+    reportError(`directory "${directoryName}" must be one of ${CATEGORIES.join(", ")}`);
     return [];
   }
 
   const entries = parseYamlList(file, { schema: itemSchema, nameField: "id" }, diagnostics);
-  return entries.map(({ value: source, report }) => {
-    const item = createItem(source, { category, filePath: file.path, lexicon, report });
-    validateItem(source, item, report);
-    return { value: item, report };
+  return entries.map(({ value: source, reportError }) => {
+    const item = createItem(source, { category, filePath: file.path, lexicon, reportError });
+    validateItem(source, item, reportError);
+    return { value: item, reportError };
   });
 }
 
-function reportDuplicates(entries: ItemEntry[], describeKey: (item: CourseItem) => string): void {
+function reportDuplicateItems(
+  entries: ItemEntry[],
+  describeKey: (item: CourseItem) => string,
+): void {
   const firstItems = new Map<string, CourseItem>();
-  for (const { value: item, report } of entries) {
+  for (const { value: item, reportError } of entries) {
     const key = describeKey(item);
     const firstItem = firstItems.get(key);
-    if (firstItem) report(`duplicate ${key}, first at ${firstItem.filePath}: ${firstItem.id}`);
+    if (firstItem) reportError(`duplicate ${key}, first at ${firstItem.filePath}: ${firstItem.id}`);
     else firstItems.set(key, item);
   }
 }
 
 function validateKeyCharGroups(entries: ItemEntry[]): void {
   const groupKeyChars: string[] = [];
-  for (const { value: item, report } of entries) {
+  for (const { value: item, reportError } of entries) {
     if (!item.keyChar || item.keyChar === groupKeyChars.at(-1)) continue;
     if (groupKeyChars.includes(item.keyChar)) {
-      report(`phrases with keyChar ${item.keyChar} must be consecutive`);
+      reportError(`phrases with keyChar ${item.keyChar} must be consecutive`);
     }
     groupKeyChars.push(item.keyChar);
   }
@@ -63,8 +66,11 @@ export function parseLessons(
   diagnostics: Diagnostic[],
 ): CourseItem[] {
   const entries = files.flatMap((file) => parseLessonFile(file, lexicon, diagnostics));
-  reportDuplicates(entries, (item) => `id ${item.id}`);
-  reportDuplicates(entries, (item) => `${item.category} title ${item.title} (${item.jyutping})`);
+  reportDuplicateItems(entries, (item) => `id ${item.id}`);
+  reportDuplicateItems(
+    entries,
+    (item) => `${item.category} title ${item.title} (${item.jyutping})`,
+  );
   validateKeyCharGroups(entries);
 
   const items = entries.map((entry) => entry.value);

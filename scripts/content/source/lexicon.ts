@@ -32,10 +32,10 @@ export type LexiconRow = z.infer<typeof lexiconRowSchema>;
 
 export const LEXICON_COLUMNS = lexiconRowSchema.keyof().options;
 
-export function validateLexiconRow(row: LexiconRow, report: ReportError): void {
-  validateReading(row, report);
-  validateFontCoverage(row, report);
-  if (row.note === "explicit") report(`${row.hanzi}: "explicit" is in the note column`);
+export function validateLexiconRow(row: LexiconRow, reportError: ReportError): void {
+  validateReading(row, reportError);
+  validateFontCoverage(row, reportError);
+  if (row.note === "explicit") reportError(`${row.hanzi}: "explicit" is in the note column`);
 }
 
 function createWord(row: LexiconRow, filePath: string, lineNumber: number): LexiconWord {
@@ -75,14 +75,14 @@ export function parseLexicon(files: SourceFile[], diagnostics: Diagnostic[]): Le
   const wordIds = new Set<string>();
 
   for (const file of files) {
-    for (const { value: row, report, lineNumber } of parseTsv(file, format, diagnostics)) {
-      validateLexiconRow(row, report);
+    for (const { value: row, reportError, lineNumber } of parseTsv(file, format, diagnostics)) {
+      validateLexiconRow(row, reportError);
       const word = createWord(row, file.path, lineNumber);
       const homographs = lexicon.get(word.hanzi) ?? [];
 
       const conflict = describeConflict(word, homographs);
-      if (conflict) report(conflict);
-      else if (wordIds.has(word.id)) report(`duplicate word id ${word.id}`);
+      if (conflict) reportError(conflict);
+      else if (wordIds.has(word.id)) reportError(`duplicate word id ${word.id}`);
 
       wordIds.add(word.id);
       lexicon.set(word.hanzi, [...homographs, word]);

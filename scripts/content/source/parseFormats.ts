@@ -9,7 +9,7 @@ import type { SourceFile } from "./sourceFiles";
 type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
 
 /** A record that passed its schema, with a reporter bound to its location. */
-export type SourceEntry<Value> = { value: Value; report: ReportError };
+export type SourceEntry<Value> = { value: Value; reportError: ReportError };
 type TsvEntry<Value> = SourceEntry<Value> & { lineNumber: number };
 
 type TsvFormat<Value> = {
@@ -24,12 +24,12 @@ export const englishSchema = textSchema.transform(convertQuotes);
 function applySchema<Value>(
   input: unknown,
   schema: Schema<Value>,
-  report: ReportError,
+  reportError: ReportError,
 ): Value | null {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   for (const { path, message } of result.error.issues) {
-    report(path.length > 0 ? `${path.join(".")}: ${message}` : message);
+    reportError(path.length > 0 ? `${path.join(".")}: ${message}` : message);
   }
   return null;
 }
@@ -40,10 +40,10 @@ export function parseYaml<Value>(
   schema: Schema<Value>,
   diagnostics: Diagnostic[],
 ): Value | null {
-  const report = createReporter(diagnostics, file.path);
+  const reportError = createReporter(diagnostics, file.path);
   const document = parseDocument(file.text, { schema: "failsafe" });
-  for (const error of document.errors) report(error.message.trimEnd());
-  return document.errors.length > 0 ? null : applySchema(document.toJS(), schema, report);
+  for (const error of document.errors) reportError(error.message.trimEnd());
+  return document.errors.length > 0 ? null : applySchema(document.toJS(), schema, reportError);
 }
 
 /** Parses a YAML list. Errors name an entry by its `nameField`, or else by its position. */
@@ -55,10 +55,10 @@ export function parseYamlList<Value>(
   const inputs = parseYaml(file, z.array(z.record(z.unknown())), diagnostics) ?? [];
   return inputs.flatMap((input, index) => {
     const name = input[nameField] || `entry ${index + 1}`;
-    const report = createReporter(diagnostics, `${file.path}: ${name}`);
-    validateFontCoverage(input, report);
-    const value = applySchema(input, schema, report);
-    return value ? [{ value, report }] : [];
+    const reportError = createReporter(diagnostics, `${file.path}: ${name}`);
+    validateFontCoverage(input, reportError);
+    const value = applySchema(input, schema, reportError);
+    return value ? [{ value, reportError }] : [];
   });
 }
 
@@ -70,24 +70,24 @@ export function parseTsv<Value>(
 ): TsvEntry<Value>[] {
   return file.text.split("\n").flatMap((line, index) => {
     const lineNumber = index + 1;
-    const report = createReporter(diagnostics, `${file.path}:${lineNumber}`);
+    const reportError = createReporter(diagnostics, `${file.path}:${lineNumber}`);
     const cells = line
       .trimEnd()
       .split("\t")
       .map((cell) => cell.trim());
 
     if (hasHeader && index === 0) {
-      if (cells.join() !== columns.join()) report(`expected the header: ${columns.join(" ")}`);
+      if (cells.join() !== columns.join()) reportError(`expected the header: ${columns.join(" ")}`);
       return [];
     }
     if (line.trim() === "") return [];
     if (cells.length > columns.length) {
-      report(`expected at most ${columns.length} columns, found ${cells.length}`);
+      reportError(`expected at most ${columns.length} columns, found ${cells.length}`);
       return [];
     }
 
     const entries = columns.map((column, cellIndex) => [column, cells[cellIndex] || undefined]);
-    const value = applySchema(Object.fromEntries(entries), schema, report);
-    return value ? [{ value, report, lineNumber }] : [];
+    const value = applySchema(Object.fromEntries(entries), schema, reportError);
+    return value ? [{ value, reportError, lineNumber }] : [];
   });
 }

@@ -39,10 +39,13 @@ const toneSetSchema = z
   .object({ syllable: textSchema, words: z.array(expressionSchema).min(2) })
   .strict();
 
-function reportDuplicates<Value>(entries: SourceEntry<Value>[], field: keyof Value & string): void {
+function reportDuplicateValues<Value>(
+  entries: SourceEntry<Value>[],
+  field: keyof Value & string,
+): void {
   const keys = entries.map(({ value }) => value[field]);
-  entries.forEach(({ report }, index) => {
-    if (keys.indexOf(keys[index]) < index) report(`duplicate ${field} ${keys[index]}`);
+  entries.forEach(({ reportError }, index) => {
+    if (keys.indexOf(keys[index]) < index) reportError(`duplicate ${field} ${keys[index]}`);
   });
 }
 
@@ -52,15 +55,16 @@ export function parseGuideUnits(
   diagnostics: Diagnostic[],
 ): JyutpingUnit[] {
   const entries = parseYamlList(file, { schema: unitSchema, nameField: "symbol" }, diagnostics);
-  reportDuplicates(entries, "symbol");
+  reportDuplicateValues(entries, "symbol");
 
-  return entries.map(({ value: { symbol, hint, examples }, report }) => {
-    if (countCodePoints(examples[0].hanzi) !== 1) report("the first example must be one character");
+  return entries.map(({ value: { symbol, hint, examples }, reportError }) => {
+    if (countCodePoints(examples[0].hanzi) !== 1)
+      reportError("the first example must be one character");
     for (const example of examples) {
-      validateReading(example, report);
+      validateReading(example, reportError);
       const syllables = splitSyllables(example.jyutping).map(parseSyllable);
       if (!syllables.some((syllable) => String(syllable?.[kind]) === symbol)) {
-        report(`example ${example.hanzi} ${example.jyutping} lacks the ${kind} ${symbol}`);
+        reportError(`example ${example.hanzi} ${example.jyutping} lacks the ${kind} ${symbol}`);
       }
     }
     const toneNumber = TONES.find((tone) => String(tone) === symbol) ?? null;
@@ -74,19 +78,19 @@ export function parseToneSets(file: SourceFile, diagnostics: Diagnostic[]): Tone
     { schema: toneSetSchema, nameField: "syllable" },
     diagnostics,
   );
-  reportDuplicates(entries, "syllable");
+  reportDuplicateValues(entries, "syllable");
 
-  return entries.map(({ value: { syllable, words: expressions }, report }) => {
+  return entries.map(({ value: { syllable, words: expressions }, reportError }) => {
     const words = expressions.flatMap((expression) => {
       const { hanzi, jyutping } = expression;
-      validateReading(expression, report);
+      validateReading(expression, reportError);
       if (removeTones(jyutping) !== syllable)
-        report(`${hanzi} ${jyutping} is not the syllable ${syllable}`);
+        reportError(`${hanzi} ${jyutping} is not the syllable ${syllable}`);
       const tone = getSyllableTone(jyutping);
       return tone ? [{ ...expression, tone }] : [];
     });
-    reportDuplicates(
-      words.map((value) => ({ value, report })),
+    reportDuplicateValues(
+      words.map((value) => ({ value, reportError })),
       "tone",
     );
     return { syllable, words: sortBy(words, "tone") };

@@ -17,7 +17,7 @@ function findWord(
   hanzi: string,
   reading: string | undefined,
   lexicon: Lexicon,
-  report: ReportError,
+  reportError: ReportError,
 ): LexiconWord | null {
   const homographs = lexicon.get(hanzi) ?? [];
   const word = homographs.find(({ jyutping, isDefault }) =>
@@ -28,15 +28,15 @@ function findWord(
   const choices = homographs.map(({ jyutping }) => `${hanzi}[${jyutping}]`).join(" or ");
   const missingWord = { hanzi, jyutping: reading?.replace(/(\d)(?=[a-z])/g, "$1 ") ?? null };
   if (homographs.length === 0 && /[\p{P}\p{Nd}]/u.test(hanzi)) {
-    report(
+    reportError(
       `invalid token "${hanzi}": write numbers in hanzi, and punctuation full-width with spaces around it`,
     );
   } else if (homographs.length === 0) {
-    report(`unknown word ${hanzi}`, missingWord);
+    reportError(`unknown word ${hanzi}`, missingWord);
   } else if (reading) {
-    report(`unknown reading ${hanzi}[${reading}]; the lexicon has ${choices}`, missingWord);
+    reportError(`unknown reading ${hanzi}[${reading}]; the lexicon has ${choices}`, missingWord);
   } else {
-    report(`${hanzi} has no default reading; write ${choices}`);
+    reportError(`${hanzi} has no default reading; write ${choices}`);
   }
   return null;
 }
@@ -46,13 +46,17 @@ function needsSpace(previousText: string, text: string): boolean {
 }
 
 /** Resolves space-separated words. A word that fails is reported and kept as text without a reading. */
-export function resolveText(source: string, lexicon: Lexicon, report: ReportError): ResolvedText {
+export function resolveText(
+  source: string,
+  lexicon: Lexicon,
+  reportError: ReportError,
+): ResolvedText {
   const tokens: Token[] = [];
   const words: LexiconWord[] = [];
 
   for (const sourceToken of source.match(SOURCE_TOKEN) ?? []) {
     const [, text = sourceToken, reading] = WORD_WITH_READING.exec(sourceToken) ?? [];
-    const word = PUNCTUATION.test(text) ? null : findWord(text, reading, lexicon, report);
+    const word = PUNCTUATION.test(text) ? null : findWord(text, reading, lexicon, reportError);
 
     if (needsSpace(tokens.at(-1)?.text ?? "", text)) {
       tokens.push({ text: " ", jyutping: "", headword: null });

@@ -24,7 +24,7 @@ export function readSourceFile(filePath: string): SourceFile {
 }
 
 /** Reads the files at any depth under `directory`, sorted by path. */
-export function readSourceFiles(directory: string, extension: string): SourceFile[] {
+function readSourceFiles(directory: string, extension: string): SourceFile[] {
   return readdirSync(directory, { recursive: true, encoding: "utf8" })
     .filter((name) => name.endsWith(extension))
     .sort()
@@ -33,6 +33,10 @@ export function readSourceFiles(directory: string, extension: string): SourceFil
 
 export function readLexiconFiles(contentDirectory: string): SourceFile[] {
   return readSourceFiles(path.join(contentDirectory, "lexicon"), ".tsv");
+}
+
+export function readExceptionFiles(contentDirectory: string): SourceFile[] {
+  return readSourceFiles(path.join(contentDirectory, "reading-exceptions"), ".tsv");
 }
 
 export function readCourseSources(contentDirectory: string): CourseSources {

@@ -23,23 +23,24 @@ const CATEGORY_RULES: Record<Category, { idPrefix: string; requiredField?: Field
   threeCharClassic: { idPrefix: "classic-", requiredField: "segments" },
 };
 
-function validateFields(source: ItemSource, category: Category, report: ReportError): void {
+function validateFields(source: ItemSource, category: Category, reportError: ReportError): void {
   const { idPrefix, requiredField } = CATEGORY_RULES[category];
-  if (!source.id.startsWith(idPrefix)) report(`id must start with "${idPrefix}"`);
+  if (!source.id.startsWith(idPrefix)) reportError(`id must start with "${idPrefix}"`);
   if (requiredField && !source[requiredField])
-    report(`${requiredField} is required in ${category}`);
+    reportError(`${requiredField} is required in ${category}`);
 
   const restrictedFields: Field[] = ["keyChar", "pattern", "segments"];
   if (!HEADWORD_CATEGORIES.includes(category)) restrictedFields.push("examples", "speechText");
   for (const field of restrictedFields) {
-    if (source[field] && field !== requiredField) report(`${field} is not allowed in ${category}`);
+    if (source[field] && field !== requiredField)
+      reportError(`${field} is not allowed in ${category}`);
   }
 }
 
-function validateSegments({ category, segments }: CourseItem, report: ReportError): void {
+function validateSegments({ category, segments }: CourseItem, reportError: ReportError): void {
   for (const { hanzi, speaker } of segments) {
-    if (category === "dialogue" && !speaker) report(`speaker is required for ${hanzi}`);
-    if (category !== "dialogue" && speaker) report(`speaker is not allowed in ${category}`);
+    if (category === "dialogue" && !speaker) reportError(`speaker is required for ${hanzi}`);
+    if (category !== "dialogue" && speaker) reportError(`speaker is not allowed in ${category}`);
   }
 }
 
@@ -50,23 +51,23 @@ function getRepetitionPattern(text: string): string {
   return String.fromCharCode(...offsets.map((offset) => "A".charCodeAt(0) + offset));
 }
 
-function validateTitle(item: CourseItem, report: ReportError): void {
+function validateTitle(item: CourseItem, reportError: ReportError): void {
   const { category, title, keyChar, pattern } = item;
   if (category === "mostUsed" && item.resolvedTitle.tokens.length !== 1) {
-    report(`title ${title} must be one lexicon word`);
+    reportError(`title ${title} must be one lexicon word`);
   }
   if (category === "character" && countCodePoints(title) !== 1) {
-    report(`title ${title} must be one character`);
+    reportError(`title ${title} must be one character`);
   }
-  if (keyChar && !title.includes(keyChar)) report(`title ${title} lacks keyChar ${keyChar}`);
+  if (keyChar && !title.includes(keyChar)) reportError(`title ${title} lacks keyChar ${keyChar}`);
   if (pattern && getRepetitionPattern(title) !== pattern) {
-    report(`title ${title} does not fit pattern ${pattern}`);
+    reportError(`title ${title} does not fit pattern ${pattern}`);
   }
 }
 
 /** Checks the rules that depend on the item's category. */
-export function validateItem(source: ItemSource, item: CourseItem, report: ReportError): void {
-  validateFields(source, item.category, report);
-  validateTitle(item, report);
-  validateSegments(item, report);
+export function validateItem(source: ItemSource, item: CourseItem, reportError: ReportError): void {
+  validateFields(source, item.category, reportError);
+  validateTitle(item, reportError);
+  validateSegments(item, reportError);
 }

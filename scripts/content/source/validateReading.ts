@@ -17,16 +17,16 @@ function hasValidSyllableCount({ text, syllables }: RubyCell): boolean {
 /** Reports invalid syllables and a syllable count that does not fit `hanzi`. */
 export function validateReading(
   { hanzi, jyutping }: { hanzi: string; jyutping: string },
-  report: ReportError,
+  reportError: ReportError,
 ): void {
   const syllables = splitSyllables(jyutping);
   for (const syllable of syllables) {
-    if (!parseSyllable(syllable)) report(`${hanzi}: "${syllable}" is not a Jyutping syllable`);
+    if (!parseSyllable(syllable)) reportError(`${hanzi}: "${syllable}" is not a Jyutping syllable`);
   }
 
   // A word in Latin letters alone may have any number of syllables, or none.
   if (containsHanzi(hanzi) && !alignReading(hanzi, jyutping).every(hasValidSyllableCount)) {
-    report(
+    reportError(
       `${hanzi}: syllable count ${syllables.length} of "${jyutping}" does not fit the characters`,
     );
   }

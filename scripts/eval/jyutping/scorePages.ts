@@ -1,7 +1,7 @@
 import sum from "lodash/sum";
 import sumBy from "lodash/sumBy";
-import { getJyutpingList } from "to-jyutping";
 
+import { listAutomaticReadings } from "@/scripts/shared/listAutomaticReadings";
 import { alignReading } from "@/src/domain/jyutping/alignReading";
 import { splitSyllables } from "@/src/domain/jyutping/syllable";
 import { containsHanzi } from "@/src/domain/text/hanzi";
@@ -57,18 +57,12 @@ async function listAppReadings(dictionary: Dictionary, text: string): Promise<st
     .map((cell) => cell.syllables.join(" "));
 }
 
-function listBaselineReadings(text: string): (string | null)[] {
-  return getJyutpingList(text)
-    .filter(([character]) => containsHanzi(character))
-    .map(([, reading]) => reading);
-}
-
 /** Compares the app's annotator and to-jyutping with the labels of `pages`. */
 export async function scorePages(dictionary: Dictionary, pages: Page[]): Promise<Score> {
   const appReadings = await Promise.all(pages.map(({ text }) => listAppReadings(dictionary, text)));
   const errorCount = sum(pages.map((page, index) => countErrors(page, appReadings[index])));
   const baselineErrorCount = sumBy(pages, (page) =>
-    countErrors(page, listBaselineReadings(page.text)),
+    countErrors(page, listAutomaticReadings(page.text)),
   );
   const syllableCount = sumBy(pages, (page) => page.syllables.length);
   return {

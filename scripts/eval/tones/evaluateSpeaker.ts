@@ -2,10 +2,10 @@ import meanBy from "lodash/meanBy";
 import without from "lodash/without";
 
 import { type Tone, TONES } from "@/src/domain/jyutping/tones";
+import { adaptProfile } from "@/src/domain/pitch/adaptProfile";
 import { calibrateVoice } from "@/src/domain/pitch/calibrateVoice";
 import { classifyTone } from "@/src/domain/pitch/classifyTone";
 import { createPitchTracker, type PitchFrame } from "@/src/domain/pitch/createPitchTracker";
-import { followVoice } from "@/src/domain/pitch/followVoice";
 
 import type { Recording } from "./decodeWav";
 import type { SpeakerClips } from "./loadSpeaker";
@@ -57,7 +57,7 @@ export function evaluateSpeaker(
     const shiftSemitones = ((conditions.driftSemitones ?? 0) * (index + 1)) / clips.length;
     const frames = trackRecording(recording, conditions, shiftSemitones, index);
     const verdict = classifyTone(frames, syllable, profile);
-    if (verdict) profile = followVoice(profile, verdict);
+    if (verdict) profile = adaptProfile(profile, verdict);
     return { labelledTone, heardTones: verdict?.tones ?? [] };
   });
 }

@@ -1,6 +1,6 @@
 import sumBy from "lodash/sumBy";
 
-const HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
 const FORMAT_CHUNK_BYTES = 16;
 const PCM_FORMAT = 1;
 const CHANNEL_COUNT = 1;
@@ -23,16 +23,16 @@ function writeHeader(view: DataView, sampleRate: number): void {
   view.setUint16(32, BYTES_PER_SAMPLE, true);
   view.setUint16(34, BYTES_PER_SAMPLE * 8, true);
   writeAscii(view, 36, "data");
-  view.setUint32(40, view.byteLength - HEADER_BYTES, true);
+  view.setUint32(40, view.byteLength - WAV_HEADER_BYTES, true);
 }
 
 /** Encodes consecutive mono `chunks` as one 16-bit WAV file. Samples beyond ±1 are clipped. */
 export function encodeWav(chunks: readonly Float32Array[], sampleRate: number): Uint8Array {
-  const bytes = new Uint8Array(HEADER_BYTES + sumBy(chunks, "length") * BYTES_PER_SAMPLE);
+  const bytes = new Uint8Array(WAV_HEADER_BYTES + sumBy(chunks, "length") * BYTES_PER_SAMPLE);
   const view = new DataView(bytes.buffer);
   writeHeader(view, sampleRate);
 
-  let offset = HEADER_BYTES;
+  let offset = WAV_HEADER_BYTES;
   for (const chunk of chunks) {
     for (let index = 0; index < chunk.length; index++) {
       const sample = Math.max(-1, Math.min(1, chunk[index]));

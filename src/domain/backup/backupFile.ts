@@ -8,7 +8,7 @@ import {
   type BackupRecords,
   hasValidMemoryState,
   RECORD_SCHEMAS,
-  timestamp,
+  timestampSchema,
 } from "./backupRecords";
 
 export const MAX_BACKUP_BYTES = 50_000_000;
@@ -41,7 +41,7 @@ const recordsSchema = z.object(
 ) as z.ZodType<BackupRecords>;
 
 const backupSchema = z.object({
-  createdAt: timestamp,
+  createdAt: timestampSchema,
   settings: z.record(z.unknown()).transform(pickValidSettings),
   records: recordsSchema.refine(({ reviewCards }) => reviewCards.every(hasValidMemoryState)),
 });

@@ -4,81 +4,81 @@ import { z } from "zod";
 import { MAX_NOTE_LENGTH } from "@/src/domain/records/types";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 
-const id = z.string().min(1);
-const count = z.number().int().nonnegative().safe();
-const flag = z.union([z.literal(0), z.literal(1)]);
-const tone = z.number().int().min(1).max(6);
-const rfc3339Timestamp = z
+const idSchema = z.string().min(1);
+const countSchema = z.number().int().nonnegative().safe();
+const flagSchema = z.union([z.literal(0), z.literal(1)]);
+const toneSchema = z.number().int().min(1).max(6);
+const rfc3339TimestampSchema = z
   .string()
   .transform((text) => text.replace(" ", "T"))
   .pipe(z.string().datetime({ offset: true }))
   .pipe(z.coerce.date());
 /** Yields the form of Date.toISOString, because the database compares timestamps as text. */
-export const timestamp = z
+export const timestampSchema = z
   .string()
   .datetime({ precision: 3 })
-  .or(rfc3339Timestamp.transform((instant) => instant.toISOString()));
+  .or(rfc3339TimestampSchema.transform((instant) => instant.toISOString()));
 
 /** Each field is the camelCase name of its column. */
 export const RECORD_SCHEMAS = {
-  favorites: z.object({ itemId: id, createdAt: timestamp }),
+  favorites: z.object({ itemId: idSchema, createdAt: timestampSchema }),
   notes: z.object({
-    id,
-    itemId: id,
+    id: idSchema,
+    itemId: idSchema,
     text: z.string().refine((text) => countCodePoints(text) <= MAX_NOTE_LENGTH),
-    updatedAt: timestamp,
+    updatedAt: timestampSchema,
   }),
   reviewCards: z.object({
-    wordId: id,
+    wordId: idSchema,
     hanzi: z.string().min(1),
     jyutping: z.string(),
     english: z.string(),
     state: z.nativeEnum(State),
     stability: z.number().nonnegative().finite(),
     difficulty: z.number().min(0).max(10),
-    reviewCount: count,
-    lapseCount: count,
+    reviewCount: countSchema,
+    lapseCount: countSchema,
     dueDate: z.string().date(),
     lastReviewDate: z.string().date().nullable(),
-    lastReviewedAt: timestamp.nullable(),
-    createdAt: timestamp,
+    lastReviewedAt: timestampSchema.nullable(),
+    createdAt: timestampSchema,
   }),
   progress: z.object({
-    itemId: id,
-    opened: flag,
-    studied: flag,
-    lastOpenedAt: timestamp,
-    lastSegmentIndex: count,
+    itemId: idSchema,
+    opened: flagSchema,
+    studied: flagSchema,
+    lastOpenedAt: timestampSchema,
+    lastSegmentIndex: countSchema,
   }),
-  playedSegments: z.object({ itemId: id, segmentIndex: count }),
-  heardUnits: z.object({ unitId: id }),
+  playedSegments: z.object({ itemId: idSchema, segmentIndex: countSchema }),
+  heardUnits: z.object({ unitId: idSchema }),
   identifiedNumbers: z.object({ char: z.string().min(1) }),
   speakingAttempts: z.object({
-    id,
-    segmentId: id.nullable(),
+    id: idSchema,
+    segmentId: idSchema.nullable(),
     targetText: z.string(),
     recognizedText: z.string(),
     score: z.number().int().min(0).max(100),
-    createdAt: timestamp,
+    createdAt: timestampSchema,
   }),
   toneAttempts: z.object({
-    id,
-    sessionId: id,
+    id: idSchema,
+    sessionId: idSchema,
     exercise: z.enum(["numbers", "words"]),
-    questionIndex: count,
+    questionIndex: countSchema,
     char: z.string(),
-    correctTone: tone,
-    chosenTone: tone,
-    createdAt: timestamp,
+    correctTone: toneSchema,
+    chosenTone: toneSchema,
+    createdAt: timestampSchema,
   }),
   toneCoachAttempts: z.object({
-    id,
+    id: idSchema,
     hanzi: z.string(),
     jyutping: z.string(),
-    targetTone: tone,
-    heardTone: tone.nullable(),
-    secondHeardTone: tone.nullable(),
-    createdAt: timestamp,
+    targetTone: toneSchema,
+    heardTone: toneSchema.nullable(),
+    secondHeardTone: toneSchema.nullable(),
+    createdAt: timestampSchema,
   }),
 };
 

@@ -80,7 +80,7 @@ function estimatePeriod(
  * block of three; each frame is then measured only near that pitch and the previous frame's.
  */
 export function createPitchTracker(): PitchTracker {
-  const resample = createResampler(ANALYSIS_RATE);
+  const resampleChunk = createResampler(ANALYSIS_RATE);
   const applyHighPass = createBiquadFilter("highPass", MIN_FREQUENCY_HZ, ANALYSIS_RATE);
   const applyLowPass = createBiquadFilter("lowPass", LOW_PASS_HZ, ANALYSIS_RATE);
   const detector = PitchDetector.forFloat32Array(FRAME_LENGTH);
@@ -114,7 +114,7 @@ export function createPitchTracker(): PitchTracker {
 
   return {
     addSamples(samples, sampleRate) {
-      const analysisSamples = resample(samples, sampleRate);
+      const analysisSamples = resampleChunk(samples, sampleRate);
       applyHighPass(analysisSamples);
       applyLowPass(analysisSamples);
 

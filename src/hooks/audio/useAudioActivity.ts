@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import { useServices } from "@/src/hooks/useServices";
 import type { AudioActivity } from "@/src/services/audio/audioCoordinator";
 
-export type AudioActivityControls<Key> = {
+type AudioActivityControls<Key> = {
   /** The key of this component's running activity, or null. */
   activeKey: Key | null;
   startActivity<Result>(key: Key, activity: AudioActivity<Result>): Promise<Result>;

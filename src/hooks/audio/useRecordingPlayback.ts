@@ -5,7 +5,7 @@ import { useServices } from "@/src/hooks/useServices";
 
 import { useAudioActivity } from "./useAudioActivity";
 
-export type RecordingPlayback = {
+type RecordingPlayback = {
   /** False until the file is known to exist. */
   canPlay: boolean;
   /** True once it is known that there is no file. */

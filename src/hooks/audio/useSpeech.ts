@@ -4,7 +4,7 @@ import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 import { useAudioActivity } from "./useAudioActivity";
 import { useVoice } from "./useVoice";
 
-export type SpeechControls = {
+type SpeechControls = {
   /** The hanzi being spoken through this hook, or null. */
   spokenHanzi: string | null;
   startSpeech(expression: Speakable): Promise<PlaybackOutcome>;

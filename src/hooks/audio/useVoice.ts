@@ -6,10 +6,7 @@ import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 import { selectIsVoiceMissing, selectSpeechRate } from "@/src/state/store";
 import { openVoiceHelp } from "@/src/state/voiceSlice";
 
-export type SpeakExpression = (
-  expression: Speakable,
-  signal: AbortSignal,
-) => Promise<PlaybackOutcome>;
+type SpeakExpression = (expression: Speakable, signal: AbortSignal) => Promise<PlaybackOutcome>;
 
 export function useIsVoiceMissing(): boolean {
   return useAppSelector(selectIsVoiceMissing);

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from "uuid";
 
 import type { ToneWord } from "@/src/domain/content/types";
+import { adaptProfile } from "@/src/domain/pitch/adaptProfile";
 import type { ToneVerdict } from "@/src/domain/pitch/classifyTone";
-import { followVoice } from "@/src/domain/pitch/followVoice";
 import type { VoiceProfile } from "@/src/domain/pitch/voiceProfile";
 import type { ToneCoachAttempt } from "@/src/domain/records/types";
 import { useBatchMutation } from "@/src/hooks/mutations/useBatchMutation";
@@ -29,7 +29,7 @@ export function useSaveToneVerdict(
   });
 
   return ({ hanzi, jyutping, tone }, verdict) => {
-    store.dispatch(changeSettings({ voiceProfile: followVoice(profile, verdict) }));
+    store.dispatch(changeSettings({ voiceProfile: adaptProfile(profile, verdict) }));
     const attempt = {
       id: createUuid(),
       hanzi,

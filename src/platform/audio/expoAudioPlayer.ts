@@ -13,22 +13,22 @@ const PROGRESS_TIMEOUT_MS = 2000;
 
 function playUntilEnd(player: NativePlayer, signal: AbortSignal): Promise<PlaybackOutcome> {
   return new Promise((resolve) => {
-    const settle = once((outcome: PlaybackOutcome) => {
+    const settlePlayback = once((outcome: PlaybackOutcome) => {
       clearTimeout(timer);
       subscription.remove();
       signal.removeEventListener("abort", handleAbort);
       resolve(outcome);
     });
-    const handleAbort = (): void => settle("cancelled");
-    let timer = setTimeout(() => settle("failed"), START_TIMEOUT_MS);
+    const handleAbort = (): void => settlePlayback("cancelled");
+    let timer = setTimeout(() => settlePlayback("failed"), START_TIMEOUT_MS);
 
     const subscription = player.addListener("playbackStatusUpdate", (status) => {
-      if (status.error) settle("failed");
-      else if (status.didJustFinish) settle("completed");
+      if (status.error) settlePlayback("failed");
+      else if (status.didJustFinish) settlePlayback("completed");
       else if (status.playing) {
         // The system pauses a player for a call or unplugged headphones, with no event of its own.
         clearTimeout(timer);
-        timer = setTimeout(() => settle("cancelled"), PROGRESS_TIMEOUT_MS);
+        timer = setTimeout(() => settlePlayback("cancelled"), PROGRESS_TIMEOUT_MS);
       }
     });
     signal.addEventListener("abort", handleAbort);
@@ -37,7 +37,7 @@ function playUntilEnd(player: NativePlayer, signal: AbortSignal): Promise<Playba
       player.play();
     } catch {
       // iOS throws when it cannot activate the audio session.
-      settle("failed");
+      settlePlayback("failed");
     }
   });
 }

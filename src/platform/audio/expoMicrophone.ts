@@ -27,25 +27,25 @@ function forwardBuffers(
   { signal, onSamples }: CaptureRequest,
 ): Promise<CaptureOutcome> {
   return new Promise((resolve) => {
-    function settle(outcome: CaptureOutcome): void {
+    function settleCapture(outcome: CaptureOutcome): void {
       clearTimeout(timer);
       subscription.remove();
       signal.removeEventListener("abort", handleAbort);
       resolve(outcome);
     }
-    const handleAbort = (): void => settle("stopped");
-    let timer = setTimeout(() => settle("failed"), START_TIMEOUT_MS);
+    const handleAbort = (): void => settleCapture("stopped");
+    let timer = setTimeout(() => settleCapture("failed"), START_TIMEOUT_MS);
 
     const subscription = stream.addListener("audioStreamBuffer", (buffer) => {
       clearTimeout(timer);
-      timer = setTimeout(() => settle("failed"), BUFFER_TIMEOUT_MS);
+      timer = setTimeout(() => settleCapture("failed"), BUFFER_TIMEOUT_MS);
       onSamples(copyFirstChannel(buffer), buffer.sampleRate);
     });
 
     // `stop` does nothing until `start` has finished, so an earlier abort has to wait for it.
     stream.start().then(
       () => (signal.aborted ? handleAbort() : signal.addEventListener("abort", handleAbort)),
-      () => settle("failed"),
+      () => settleCapture("failed"),
     );
   });
 }

@@ -1,6 +1,6 @@
 import type { File } from "expo-file-system";
 
-const WAV_HEADER_BYTES = 44;
+import { WAV_HEADER_BYTES } from "@/src/domain/audio/encodeWav";
 
 /** False for a missing file and for a WAV file that has only its header. */
 export function hasAudioSamples(file: File): boolean {

@@ -10,7 +10,7 @@ export type RecognizerCandidate = {
   androidRecognitionServicePackage?: string;
 };
 
-export type SupportedLocales = { locales: string[]; installedLocales: string[] };
+type SupportedLocales = { locales: string[]; installedLocales: string[] };
 
 const LOCALE_LIST_TIMEOUT_MS = 2000;
 const IOS_LOCALES = ["zh-HK", "yue-CN"];

@@ -22,7 +22,7 @@ export function speakUtterance(
   { rate, signal }: SpeechOptions,
 ): Promise<PlaybackOutcome> {
   return new Promise((resolve) => {
-    const settle = once((outcome: PlaybackOutcome) => {
+    const settleUtterance = once((outcome: PlaybackOutcome) => {
       clearTimeout(startTimer);
       clearTimeout(completionTimer);
       signal.removeEventListener("abort", handleAbort);
@@ -31,7 +31,7 @@ export function speakUtterance(
 
     function stopUtterance(outcome: PlaybackOutcome): void {
       // Settles first, because iOS can report a stopped utterance as done.
-      settle(outcome);
+      settleUtterance(outcome);
       void stopSpeech();
     }
     const handleAbort = (): void => stopUtterance("cancelled");
@@ -51,9 +51,9 @@ export function speakUtterance(
       voice: voice.identifier,
       rate,
       onStart: () => clearTimeout(startTimer),
-      onDone: () => settle("completed"),
-      onStopped: () => settle("cancelled"),
-      onError: () => settle("failed"),
+      onDone: () => settleUtterance("completed"),
+      onStopped: () => settleUtterance("cancelled"),
+      onError: () => settleUtterance("failed"),
     });
   });
 }

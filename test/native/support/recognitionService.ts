@@ -9,7 +9,7 @@ import { nativeNetwork } from "./scriptedNetwork";
 export const ON_DEVICE_SERVICE = "com.google.android.as";
 export const NETWORK_SERVICE = "com.google.android.tts";
 /** The delay between `start`, `stop` or `abort` and the events that answer it. */
-export const RESPONSE_DELAY_MS = 50;
+const RESPONSE_DELAY_MS = 50;
 
 const SILENCE_TIMEOUT_MS = 3000;
 const IS_IOS = Platform.OS === "ios";

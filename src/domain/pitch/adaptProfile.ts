@@ -18,7 +18,7 @@ const MAX_RECENT_REPEAT_COUNT = 2;
  * mistake reinforces the wrong tone and stays wrong. A tone that keeps recurring is ignored,
  * because within one tone a drifting voice and a changing pronunciation look the same.
  */
-export function followVoice(profile: VoiceProfile, verdict: ToneVerdict): VoiceProfile {
+export function adaptProfile(profile: VoiceProfile, verdict: ToneVerdict): VoiceProfile {
   if (verdict.tones.length !== 1) return profile;
 
   const [tone] = verdict.tones;

@@ -1,4 +1,4 @@
-import { followVoice } from "@/src/domain/pitch/followVoice";
+import { adaptProfile } from "@/src/domain/pitch/adaptProfile";
 import { NATIVE_CONTOURS } from "@/test/audio/synthesize";
 import {
   ALL_NATIVE_CONTOURS,
@@ -17,7 +17,7 @@ function runSession(contours, getShift = () => 0) {
     const shift = getShift(index / UTTERANCE_COUNT);
     const contour = contours[index % contours.length].map((pitch) => pitch + shift);
     const verdict = classifyContour(contour, profile, FAST_VOICE);
-    profile = followVoice(profile, verdict);
+    profile = adaptProfile(profile, verdict);
     return verdict.tones;
   });
 }
@@ -69,5 +69,5 @@ test.each([
 test("learns nothing from an utterance between two tones", () => {
   const verdict = classifyContour([-0.1, -0.7, -1, -1.2, -1.4], initialProfile);
 
-  expect(followVoice(initialProfile, verdict)).toBe(initialProfile);
+  expect(adaptProfile(initialProfile, verdict)).toBe(initialProfile);
 });

@@ -10,7 +10,7 @@ function differsOnlyInFinal(firstReading: string, secondReading: string): boolea
 }
 
 /** Removes the alternative readings that no headword uses, such as bau6 for 包. */
-export function removeObscureReadings(entries: SourceEntry[]): SourceEntry[] {
+export function removeUnusedReadings(entries: SourceEntry[]): SourceEntry[] {
   const usedReadings = new Set(
     entries
       .flatMap(({ hanzi, readings }) => alignReading(hanzi, readings[0] ?? ""))
