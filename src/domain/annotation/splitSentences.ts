@@ -10,9 +10,7 @@ export type AnnotatedSentence = Pick<Segment, "hanzi" | "jyutping" | "tokens">;
 export const MAX_SENTENCE_SYLLABLE_COUNT = 30;
 
 const SPOKEN_TEXT = /^[\p{L}\p{N}]/u;
-const OPENING_MARK = /^[\p{Ps}\p{Pi}\p{Sc}]/u;
-/** Marks that open a phrase only after a space: a straight quote can also close one. */
-const AMBIGUOUS_MARK = /^["'#@]+$/;
+const OPENING_MARK = /^[\p{Ps}\p{Pi}\p{Sc}#@]/u;
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 /** A full stop counts only before a space, unlike the one in 1.蛋撻. */
 const SENTENCE_END = /[。！？；!?]|\.\S*\s/;
@@ -37,25 +35,35 @@ function countSyllables(token: Token): number {
   return isSpoken(token) ? token.jyutping.split(" ").length : 0;
 }
 
+/** A straight quote can open or close a phrase. A single one can also be an apostrophe. */
+function isOpeningQuote({ text }: Token, precedingText: string): boolean {
+  if (text.startsWith("'")) return /\s$/.test(precedingText);
+  const precedingQuoteCount = precedingText.split('"').length - 1;
+  return text.startsWith('"') && precedingQuoteCount % 2 === 0;
+}
+
 /** `separator` is the text since the last word of `sentence`. */
-function isSentenceBoundary(sentence: Token[], separator: string, nextToken: Token): boolean {
-  if (separator === "") return false;
-  if (LINE_BREAK.test(separator)) return true;
-  if (!SENTENCE_END.test(separator) || LIST_NUMBER.test(joinTokens(sentence))) return false;
-  return startsPhrase(nextToken) || (/\s$/.test(separator) && AMBIGUOUS_MARK.test(nextToken.text));
+function isComplete(sentence: Token[], separator: string): boolean {
+  return SENTENCE_END.test(separator) && !LIST_NUMBER.test(joinTokens(sentence));
 }
 
 /** Closing quotes, emoji and spaces stay with the sentence that they follow. */
 function splitAtSentenceEnds(tokens: Token[]): Token[][] {
   const sentences: Token[][] = [[]];
+  let precedingText = "";
   let separator = "";
   for (const token of tokens) {
     const sentence = sentences[sentences.length - 1];
-    if (isSentenceBoundary(sentence, separator, token)) {
+    const isBoundary =
+      LINE_BREAK.test(separator) ||
+      (isComplete(sentence, separator) &&
+        (startsPhrase(token) || isOpeningQuote(token, precedingText)));
+    if (isBoundary) {
       if (joinTokens(sentence).trim() !== "") sentences.push([]);
       separator = "";
     }
     sentences[sentences.length - 1].push(token);
+    precedingText += token.text;
     separator = isSpoken(token) ? "" : separator + token.text;
   }
   return sentences;

@@ -21,8 +21,9 @@ const LETTER = String.raw`(?:(?!\p{Script=Han})[\p{L}\p{N}]\p{M}*)`;
 /** Includes inner punctuation, as in 3:30, don't and example.com. */
 const ALPHANUMERIC_WORD = String.raw`(${LETTER}(?:['’.:/@_-]*${LETTER})*)`;
 const OPENING_MARKS = String.raw`\p{Ps}\p{Pi}\p{Sc}`;
-/** One run of punctuation and symbols, which keeps each emoji sequence whole. */
-const SYMBOLS = String.raw`[^\p{Script=Han}\p{L}\p{N}\s${OPENING_MARKS}]+`;
+const SYMBOL = String.raw`[^\p{Script=Han}\p{L}\p{N}\s${OPENING_MARKS}]`;
+/** One run, which keeps each emoji sequence whole. It ends before a mark that can start a sentence. */
+const SYMBOLS = `${SYMBOL}(?:(?!["#@])${SYMBOL})*`;
 const UNIT_PATTERNS = [
   HANZI,
   WEB_ADDRESS,

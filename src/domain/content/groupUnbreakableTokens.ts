@@ -1,7 +1,8 @@
 import type { Token } from "./types";
 
-const STARTS_WITH_CLOSING_PUNCTUATION = /^[，。？！、：；」』）》〉】”’…—～,.?!:;)\]%]/;
-const ENDS_WITH_OPENING_PUNCTUATION = /[「『（《〈【“‘([]$/;
+// A straight quote can be either, so it stays with both of its neighbours.
+const STARTS_WITH_CLOSING_PUNCTUATION = /^[，。？！、：；」』）》〉】”’…—～,.?!:;)\]%"]/;
+const ENDS_WITH_OPENING_PUNCTUATION = /[「『（《〈【“‘(["#@]$/;
 
 function canBreakBetween(previousToken: Token, token: Token): boolean {
   return (
