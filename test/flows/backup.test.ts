@@ -9,6 +9,7 @@ import {
   launchApp,
   openDrawerScreen,
   pressControl,
+  pressControlImmediately,
   pressControlTwice,
 } from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
@@ -169,6 +170,15 @@ test("a double tap on Restore reports the restored records", async () => {
   await chooseFile(await openBackupScreen());
 
   await pressControlTwice("Restore");
+
+  expect(screen.getByText("Backup restored")).toBeVisible();
+});
+
+test("a double tap on Restore does not dismiss the outcome", async () => {
+  await chooseFile(await openBackupScreen());
+  await pressControl("Restore");
+
+  await pressControlImmediately("Done");
 
   expect(screen.getByText("Backup restored")).toBeVisible();
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
+import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
@@ -26,7 +27,9 @@ export function BackupOutcome({ title, message, color, onClose }: Props): ReactN
         </Text>
       </View>
       <Text color="textMuted">{message}</Text>
-      <Button label={color === "success" ? "Done" : "Got it"} onPress={onClose} />
+      <DoubleTapGuard>
+        <Button label={color === "success" ? "Done" : "Got it"} onPress={onClose} />
+      </DoubleTapGuard>
     </>
   );
 }

@@ -3,6 +3,7 @@ import upperFirst from "lodash/upperFirst";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BottomControls } from "@/src/components/ui/BottomControls";
 import { Button } from "@/src/components/ui/Button";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Text } from "@/src/components/ui/Text";
@@ -34,7 +35,7 @@ export function BackupPreview({ backup, isRestoring, onRestore, onClose }: Props
       <Text variant="small" color="textMuted">
         Nothing on this phone is deleted, but your settings are replaced.
       </Text>
-      <View style={styles.buttons}>
+      <BottomControls style={styles.buttons}>
         {!isRestoring && (
           <Button variant="neutral" label="Cancel" style={styles.button} onPress={onClose} />
         )}
@@ -44,7 +45,7 @@ export function BackupPreview({ backup, isRestoring, onRestore, onClose }: Props
           style={styles.button}
           onPress={onRestore}
         />
-      </View>
+      </BottomControls>
     </>
   );
 }
@@ -53,6 +54,7 @@ const styles = StyleSheet.create({
   contents: { gap: 6 },
   row: { flexDirection: "row", alignItems: "center", gap: 12 },
   text: { flex: 1 },
-  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  // Extends over the sheet's bottom padding, which a toast must also clear.
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginBottom: -20, paddingBottom: 20 },
   button: { flexGrow: 1 },
 });

@@ -43,8 +43,8 @@ export const FAILURE_MESSAGES: Record<PickFailure | ShareFailure, BackupMessage>
     message: `It may be incomplete, or not a backup. Nothing was changed. ${FILE_NAME_HINT}`,
   },
   tooMuchData: {
-    title: `Your backup would be over ${MAX_SIZE}`,
-    message: "That’s too large to restore. Clear your History, then try again.",
+    title: "There’s too much to back up",
+    message: `A backup holds up to ${MAX_SIZE}. Clear your History, then try again.`,
   },
   shareFailed: {
     title: "The backup wasn’t saved",
