@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     marginLeft: -8,
     marginTop: -6,
     marginBottom: -12,
+    paddingVertical: 10,
   },
 });

@@ -17,7 +17,7 @@ const PROMPT_CHOICES: Choice<Settings["reviewPrompt"]>[] = [
 
 const DESCRIPTIONS = {
   sound: "Hear a word, then recall what it means.",
-  characters: "Read a word without Jyutping. Best if you already speak Cantonese.",
+  characters: "No Jyutping. Best if you speak some Cantonese.",
   english: "See the meaning, then say it in Cantonese.",
 };
 

@@ -30,7 +30,7 @@ function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactN
         <EmptyState
           art="mostUsed"
           title="No saved words"
-          message="Tap any word in a lesson and choose “Add to review”."
+          message="Tap any word in a lesson, then choose “Add to review”."
           action={{ label: "Back to review", onPress: () => navigation.goBack() }}
         />
       </ScrollPage>
