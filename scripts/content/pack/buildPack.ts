@@ -1,10 +1,12 @@
 import type { Course } from "@/scripts/content/source/Course";
+import { createSqlJsConnection, loadSqlJsDatabase } from "@/scripts/shared/sqlJsDatabase";
 import { serializeTables, type Tables } from "@/scripts/shared/tables";
 import { CONTENT_SCHEMA_VERSION } from "@/src/data/content/packInfo";
 
 import { createItemTables } from "./itemTables";
 import { createPronunciationTables } from "./pronunciationTables";
 import { CONTENT_SCHEMA } from "./schema";
+import { insertSearchShortlists } from "./searchShortlists";
 import { createWordTables, rankExampleSegments } from "./wordTables";
 
 function createTables(course: Course): Tables {
@@ -18,7 +20,15 @@ function createTables(course: Course): Tables {
 }
 
 /** Returns the SQLite file of a content pack. The same `course` always gives the same bytes. */
-export function buildPack(course: Course): Promise<Uint8Array> {
+export async function buildPack(course: Course): Promise<Uint8Array> {
   const schema = `PRAGMA user_version = ${CONTENT_SCHEMA_VERSION}; ${CONTENT_SCHEMA}`;
-  return serializeTables(schema, createTables(course));
+  const database = await loadSqlJsDatabase(await serializeTables(schema, createTables(course)));
+  try {
+    database.exec("BEGIN");
+    await insertSearchShortlists(createSqlJsConnection(database), course.items);
+    database.exec("COMMIT");
+    return database.export();
+  } finally {
+    database.close();
+  }
 }

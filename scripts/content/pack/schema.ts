@@ -2,6 +2,7 @@ import { WORD_INDEX_SCHEMA } from "@/scripts/shared/wordIndex";
 
 /**
  * Increment CONTENT_SCHEMA_VERSION with any change that the app's queries depend on.
+ * A downloaded pack may lack `search_shortlist` and `content_item_by_topic`, which only add speed.
  * Link tables refer to `content_item."order"` and `word.number`, which are smaller than the text
  * ids but differ between packs, so they never leave the database.
  */
@@ -26,6 +27,7 @@ CREATE TABLE content_item (
   note TEXT
 );
 CREATE INDEX content_item_by_category ON content_item (category);
+CREATE INDEX content_item_by_topic ON content_item (topic) WHERE topic IS NOT NULL;
 
 CREATE TABLE segment (
   id TEXT NOT NULL,
@@ -50,6 +52,11 @@ CREATE TABLE search_entry (
   english_senses TEXT NOT NULL,
   PRIMARY KEY (item_order, segment_index)
 ) WITHOUT ROWID;
+
+CREATE TABLE search_shortlist (
+  term TEXT PRIMARY KEY, -- a query of one term that matches many items
+  item_orders TEXT NOT NULL -- JSON: its results without a filter
+);
 
 CREATE TABLE word (
   number INTEGER PRIMARY KEY, -- ascends from the commonest word

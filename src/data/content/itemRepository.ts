@@ -7,17 +7,22 @@ import {
   type ItemSearchResult,
   type ItemSummary,
 } from "@/src/domain/content/types";
-import { queryBulkRows } from "@/src/platform/database/queryBulkRows";
-import type { SqlReader } from "@/src/platform/database/SqlDatabase";
+import type { SqlReader, SqlValue } from "@/src/platform/database/SqlDatabase";
 
-import { createFilterCondition, ITEM_SUMMARY_COLUMNS, ITEM_SUMMARY_FIELDS } from "./itemSql";
+import {
+  createFilterCondition,
+  createItemSummary,
+  ITEM_SUMMARY_COLUMNS,
+  type SummaryValues,
+} from "./itemSql";
+import { queryBulkValues } from "./queryBulkValues";
 import { searchItems } from "./searchItems";
 import { parseSegmentRow, SEGMENT_COLUMNS, type SegmentRow } from "./segmentRows";
 
 export type ItemRepository = {
   getCategoryCounts(): Promise<CategoryCounts>;
-  /** Counts `itemIds` per category. Ids that the pack lacks are ignored. */
-  countItemsByCategory(itemIds: string[]): Promise<CategoryCounts>;
+  /** Returns the category of each of `itemIds` in order, and null for an id that the pack lacks. */
+  listItemCategories(itemIds: string[]): Promise<(Category | null)[]>;
   /** Returns every matching item, in course order. */
   listItems(filter: ItemFilter): Promise<ItemSummary[]>;
   /** Returns at most SEARCH_RESULT_LIMIT items, exact matches first. */
@@ -33,13 +38,24 @@ export type ItemRepository = {
 
 type CountRow = { category: Category; itemCount: number };
 
-function createCategoryCounts(rows: CountRow[]): CategoryCounts {
+/** A category without a row has a count of 0. */
+export function createCategoryCounts(rows: CountRow[]): CategoryCounts {
   const counts = new Map(rows.map((row) => [row.category, row.itemCount]));
   const entries = CATEGORIES.map((category) => [category, counts.get(category) ?? 0]);
   return Object.fromEntries(entries);
 }
 
 export function createItemRepository(database: SqlReader): ItemRepository {
+  async function querySummaries(clauses: string, parameters: SqlValue[]): Promise<ItemSummary[]> {
+    const rows = await queryBulkValues<SummaryValues>(
+      database,
+      ITEM_SUMMARY_COLUMNS,
+      clauses,
+      parameters,
+    );
+    return rows.map(createItemSummary);
+  }
+
   return {
     async getCategoryCounts() {
       const rows = await database.queryRows<CountRow>(
@@ -48,21 +64,19 @@ export function createItemRepository(database: SqlReader): ItemRepository {
       return createCategoryCounts(rows);
     },
 
-    async countItemsByCategory(itemIds) {
-      const rows = await database.queryRows<CountRow>(
-        `SELECT category, count(*) AS itemCount FROM content_item
-         WHERE id IN (SELECT value FROM json_each(?)) GROUP BY category`,
+    async listItemCategories(itemIds) {
+      const [{ categories }] = await database.queryRows<{ categories: string }>(
+        `SELECT json_group_array(item.category) AS categories FROM json_each(?)
+         LEFT JOIN content_item AS item ON item.id = value`,
         [JSON.stringify(itemIds)],
       );
-      return createCategoryCounts(rows);
+      return JSON.parse(categories);
     },
 
     listItems(filter) {
       const { sql, parameters } = createFilterCondition(filter);
-      return queryBulkRows<ItemSummary>(
-        database,
-        ITEM_SUMMARY_FIELDS,
-        `SELECT ${ITEM_SUMMARY_COLUMNS} FROM content_item AS item WHERE ${sql} ORDER BY item."order"`,
+      return querySummaries(
+        `FROM content_item AS item WHERE ${sql} ORDER BY item."order"`,
         parameters,
       );
     },
@@ -79,19 +93,16 @@ export function createItemRepository(database: SqlReader): ItemRepository {
     },
 
     async getItemSummaries(itemIds) {
-      const summaries = await queryBulkRows<ItemSummary>(
-        database,
-        ITEM_SUMMARY_FIELDS,
-        `SELECT ${ITEM_SUMMARY_COLUMNS} FROM content_item AS item
-         WHERE item.id IN (SELECT value FROM json_each(?))`,
+      const summaries = await querySummaries(
+        "FROM json_each(?) CROSS JOIN content_item AS item ON item.id = value",
         [JSON.stringify(itemIds)],
       );
       return new Map(summaries.map((summary) => [summary.id, summary]));
     },
 
     async getNextItem(itemId) {
-      const [nextItem] = await database.queryRows<ItemSummary>(
-        `SELECT ${ITEM_SUMMARY_COLUMNS} FROM content_item AS previous
+      const [nextItem] = await querySummaries(
+        `FROM content_item AS previous
          JOIN content_item AS item
            ON item.category = previous.category AND item."order" > previous."order"
          WHERE previous.id = ? ORDER BY item."order" LIMIT 1`,
@@ -103,9 +114,9 @@ export function createItemRepository(database: SqlReader): ItemRepository {
     async getItem(itemId) {
       const [[item], segmentRows] = await Promise.all([
         database.queryRows<Omit<ContentItem, "segments">>(
-          `SELECT ${ITEM_SUMMARY_COLUMNS}, item.pattern, item.topic, item.register,
-             item.literal_meaning AS literalMeaning, item.note
-           FROM content_item AS item WHERE item.id = ?`,
+          `SELECT id, category, title, jyutping, english, level, key_char AS keyChar, pattern,
+             topic, register, literal_meaning AS literalMeaning, note
+           FROM content_item WHERE id = ?`,
           [itemId],
         ),
         database.queryRows<SegmentRow>(

@@ -1,24 +1,18 @@
-import snakeCase from "lodash/snakeCase";
-
-import type { ItemFilter, ItemSummary } from "@/src/domain/content/types";
+import type { Category, ItemFilter, ItemSummary, Level } from "@/src/domain/content/types";
 import type { SqlValue } from "@/src/platform/database/SqlDatabase";
 
 export type SqlCondition = { sql: string; parameters: SqlValue[] };
 
-export const ITEM_SUMMARY_FIELDS: (keyof ItemSummary)[] = [
-  "id",
-  "category",
-  "title",
-  "jyutping",
-  "english",
-  "level",
-  "keyChar",
-];
+/** Selects SummaryValues from `content_item AS item`. */
+export const ITEM_SUMMARY_COLUMNS = `item.id, item.category, item.title, item.jyutping,
+  item.english, item.level, item.key_char`;
 
-/** Selects an ItemSummary from `content_item AS item`. */
-export const ITEM_SUMMARY_COLUMNS = ITEM_SUMMARY_FIELDS.map(
-  (field) => `item.${snakeCase(field)} AS ${field}`,
-).join(", ");
+export type SummaryValues = [string, Category, string, string, string, Level, string | null];
+
+export function createItemSummary(values: SummaryValues): ItemSummary {
+  const [id, category, title, jyutping, english, level, keyChar] = values;
+  return { id, category, title, jyutping, english, level, keyChar };
+}
 
 const FILTER_COLUMNS = ["category", "level", "pattern", "topic"] as const;
 

@@ -1,10 +1,22 @@
+import { listCharacterOptions } from "@/src/domain/search/characterOptions";
 import { listKeywordPatterns } from "@/src/domain/search/keywords";
-import { TITLE_SEGMENT_INDEX, TOPIC_PREFIX } from "@/src/domain/search/searchEntry";
+import { TOPIC_PREFIX } from "@/src/domain/search/searchEntry";
 import type { SearchQuery } from "@/src/domain/search/searchQuery";
 
+import {
+  matchAll,
+  matchAny,
+  matchEnglishWord,
+  matchGlob,
+  matchSubstring,
+  matchSyllables,
+  matchWholeText,
+  NO_MATCH,
+  restrictToTitles,
+} from "./entryConditions";
 import type { SqlCondition } from "./itemSql";
 
-/** Conditions on `search_entry AS entry`. SearchEntry describes the format of its columns. */
+/** Conditions on `search_entry AS entry`. */
 export type SearchConditions = {
   /** Holds for every match. */
   match: SqlCondition;
@@ -15,80 +27,47 @@ export type SearchConditions = {
 /** A shorter query occurs inside a word of nearly every sentence. */
 const MIN_INFIX_LENGTH = 3;
 
-const NO_MATCH: SqlCondition = { sql: "FALSE", parameters: [] };
+/** Brackets also escape the asterisk, the only GLOB wildcard that a search term can contain. */
+function createCharacterPattern(options: string[]): string {
+  return options.length > 1 || options[0] === "*" ? `[${options.join("")}]` : options[0];
+}
 
-function joinConditions(operator: "AND" | "OR", conditions: SqlCondition[]): SqlCondition {
+/** Ranks every match of the text as typed above those that read it as an informal spelling. */
+export function createHanziConditions({ unspacedTerms }: SearchQuery): SearchConditions {
+  const exactMatch = matchWholeText("hanzi", unspacedTerms);
+  const literalMatch = matchSubstring("hanzi", unspacedTerms);
+  const pattern = listCharacterOptions(unspacedTerms).map(createCharacterPattern).join("");
+  if (pattern === unspacedTerms) return { match: literalMatch, tiers: [exactMatch] };
+
   return {
-    sql: `(${conditions.map((condition) => condition.sql).join(` ${operator} `)})`,
-    parameters: conditions.flatMap((condition) => condition.parameters),
+    match: matchGlob("hanzi", `*${pattern}*`),
+    tiers: [exactMatch, literalMatch, matchGlob("hanzi", pattern)],
   };
 }
 
-function matchAny(...conditions: SqlCondition[]): SqlCondition {
-  return joinConditions("OR", conditions);
-}
-
-function matchSubstring(column: string, text: string): SqlCondition {
-  return { sql: `instr(entry.${column}, ?)`, parameters: [text] };
-}
-
-function getCommonPrefix(texts: string[]): string {
-  let prefix = texts[0];
-  for (const text of texts) {
-    while (!text.startsWith(prefix)) prefix = prefix.slice(0, -1);
-  }
-  return prefix;
-}
-
 /**
- * Matches any of the substrings `patterns` in the English. One search for their common prefix
- * rejects most entries first. It omits the leading space, because instr() compares at each
- * occurrence of the first byte.
+ * Ranks exact matches, then whole words or syllables, then prefixes and topics, then the rest.
+ * Reads the titles' topics only if `isTopicPrefix`, because that adds a quarter to the scan.
  */
-function matchEnglishWord(patterns: string[]): SqlCondition {
-  return joinConditions("AND", [
-    matchSubstring("english", getCommonPrefix(patterns).trimStart()),
-    matchAny(...patterns.map((pattern) => matchSubstring("english", pattern))),
-  ]);
-}
-
-/** Matches `letters` from the start of a syllable, between the GLOB patterns `prefix` and `suffix`. */
-function matchSyllables(prefix: string, letters: string, suffix: string): SqlCondition {
-  if (!/^[a-z]+$/.test(letters)) return NO_MATCH;
-  const pattern = [...letters]
-    .map((letter, index) =>
-      index === 0 ? letter.toUpperCase() : `[${letter}${letter.toUpperCase()}]`,
-    )
-    .join("");
-  return { sql: "entry.toneless_jyutping GLOB ?", parameters: [prefix + pattern + suffix] };
-}
-
-function restrictToTitles({ sql, parameters }: SqlCondition): SqlCondition {
-  return { sql: `(entry.segment_index = ${TITLE_SEGMENT_INDEX} AND ${sql})`, parameters };
-}
-
-/** Ranks exact matches, then whole words or syllables, then prefixes and topics, then the rest. */
-export function createSearchConditions(query: SearchQuery): SearchConditions {
-  const { hasHanzi, unspacedTerms, spacedTerms, senseKey } = query;
-  const exactHanzi = { sql: "entry.hanzi = ?", parameters: [unspacedTerms] };
-  if (hasHanzi) return { match: matchSubstring("hanzi", unspacedTerms), tiers: [exactHanzi] };
-
-  const exactSyllables = matchSyllables("", unspacedTerms, ".");
-  const wholeSyllables = matchSyllables("*", unspacedTerms, "[A-Z.]*");
-  const syllablePrefix = matchSyllables("*", unspacedTerms, "*");
+export function createLatinConditions(
+  { unspacedTerms, spacedTerms, senseKey }: SearchQuery,
+  isTopicPrefix: boolean,
+): SearchConditions {
+  const wholeSyllables = matchSyllables(unspacedTerms, "[A-Z.]*");
+  const syllablePrefix = matchSyllables(unspacedTerms, "*");
   const exactMatch = matchAny(
     matchSubstring("english_senses", `|${senseKey}|`),
-    exactSyllables,
-    exactHanzi,
+    matchWholeText("toneless_jyutping", `${unspacedTerms}.`),
+    matchWholeText("hanzi", unspacedTerms),
   );
-  const wordMatch = matchAny(matchSubstring("english", ` ${spacedTerms} `), wholeSyllables);
+  const wordMatch = matchAny(wholeSyllables, matchSubstring("english", ` ${spacedTerms} `));
   const prefixMatch = matchAny(syllablePrefix, matchEnglishWord([` ${spacedTerms}`]));
   const infixMatch = matchAny(syllablePrefix, matchSubstring("english", spacedTerms));
 
   if (spacedTerms.length >= MIN_INFIX_LENGTH) {
-    const topicMatch = restrictToTitles(
-      matchSubstring("english_senses", TOPIC_PREFIX + spacedTerms),
-    );
+    const topicMatch = isTopicPrefix
+      ? restrictToTitles(matchSubstring("english_senses", TOPIC_PREFIX + spacedTerms))
+      : NO_MATCH;
     return {
       match: matchAny(infixMatch, topicMatch),
       tiers: [exactMatch, wordMatch, matchAny(prefixMatch, topicMatch)],
@@ -108,13 +87,12 @@ export function createKeywordConditions(query: SearchQuery): SearchConditions | 
   const keywordPatterns = listKeywordPatterns(query);
   if (keywordPatterns.length === 0) return null;
 
-  const typedMatch = joinConditions(
-    "AND",
-    keywordPatterns.map(([typedPattern]) => matchSubstring("english", typedPattern)),
+  const typedMatch = matchAll(
+    ...keywordPatterns.map(([typedPattern]) => matchSubstring("english", typedPattern)),
   );
   const firstWordMatch = matchSubstring("english", ` ${query.spacedTerms.split(" ")[0]} `);
   return {
-    match: joinConditions("AND", keywordPatterns.map(matchEnglishWord)),
-    tiers: [joinConditions("AND", [typedMatch, firstWordMatch]), typedMatch],
+    match: matchAll(...keywordPatterns.map(matchEnglishWord)),
+    tiers: [matchAll(typedMatch, firstWordMatch), typedMatch],
   };
 }

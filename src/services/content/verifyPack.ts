@@ -17,11 +17,13 @@ export type VerificationDependencies = DatabaseStorage & {
   library: ContentLibrary;
 };
 
-async function listColumns(database: SqlReader): Promise<string[]> {
+/** Omits `search_shortlist`: an earlier pack lacks it, and search works without it. */
+async function listRequiredColumns(database: SqlReader): Promise<string[]> {
   const rows = await database.queryRows<{ name: string }>(
     `SELECT tables.name || '.' || columns.name AS name
      FROM sqlite_master AS tables, pragma_table_info(tables.name) AS columns
-     WHERE tables.type = 'table' AND tables.name NOT GLOB 'sqlite_*'`,
+     WHERE tables.type = 'table' AND tables.name NOT GLOB 'sqlite_*'
+       AND tables.name != 'search_shortlist'`,
   );
   return rows.map((row) => row.name);
 }
@@ -33,7 +35,10 @@ async function validateSchema(pack: SqlReader, activePack: SqlReader): Promise<v
     throw new Error(`Schema version ${schemaVersion} is obsolete.`);
   }
 
-  const missingColumns = difference(await listColumns(activePack), await listColumns(pack));
+  const missingColumns = difference(
+    await listRequiredColumns(activePack),
+    await listRequiredColumns(pack),
+  );
   if (missingColumns.length > 0) throw new Error(`Missing columns: ${missingColumns.join(", ")}.`);
 }
 

@@ -1,7 +1,9 @@
-import type { ContentRepositories } from "@/src/data/content/ContentRepositories";
 import type { ContentItem, ItemSummary } from "@/src/domain/content/types";
 import type { ProgressCounts } from "@/src/domain/progress/learningPath";
+import type { ContentLibrary } from "@/src/services/content/contentLibrary";
 import type { UserStorage } from "@/src/storage/createUserStorage";
+
+import { countItemsByCategory } from "./countItemsByCategory";
 
 type ResumePoint = { item: ContentItem; segmentIndex: number };
 
@@ -15,7 +17,7 @@ export type LearningProgress = ProgressCounts & {
 const RESUME_CANDIDATE_COUNT = 20;
 
 async function findResumePoint(
-  content: ContentRepositories,
+  content: ContentLibrary,
   storage: UserStorage,
 ): Promise<ResumePoint | null> {
   for (const position of await storage.progress.listReadingPositions(RESUME_CANDIDATE_COUNT)) {
@@ -27,7 +29,7 @@ async function findResumePoint(
 }
 
 export async function loadLearningProgress(
-  content: ContentRepositories,
+  content: ContentLibrary,
   storage: UserStorage,
 ): Promise<LearningProgress> {
   const [resumePoint, heardUnitIds, identifiedNumberCount, studiedItemIds, itemCounts] =
@@ -46,7 +48,7 @@ export async function loadLearningProgress(
     nextItem: isResumedItemStudied ? await content.items.getNextItem(resumePoint.item.id) : null,
     heardUnitCount: heardUnitIds.length,
     identifiedNumberCount,
-    studiedCounts: await content.items.countItemsByCategory(studiedItemIds),
+    studiedCounts: await countItemsByCategory(content, studiedItemIds),
     itemCounts,
   };
 }

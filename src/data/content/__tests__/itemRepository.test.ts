@@ -11,15 +11,15 @@ test("counts the items of each category, with 0 for an empty one", async () => {
   expect(await items.getCategoryCounts()).toMatchObject({ mostUsed: 3, dialogue: 1, story: 0 });
 });
 
-test("ignores repeated and unknown ids when counting by category", async () => {
-  const counts = await items.countItemsByCategory([
-    "word-ngo5",
-    "word-ngo5",
+test("lists categories in the order of the ids, with null for an unknown id", async () => {
+  const categories = await items.listItemCategories([
+    "dialogue-cafe",
     "word-removed",
+    "word-ngo5",
     "dialogue-cafe",
   ]);
 
-  expect(counts).toMatchObject({ mostUsed: 1, dialogue: 1, sentence: 0 });
+  expect(categories).toEqual(["dialogue", null, "mostUsed", "dialogue"]);
 });
 
 test("accepts more ids than SQLite allows parameters", async () => {

@@ -1,8 +1,10 @@
 import fc from "fast-check";
 
 import type { ItemRepository } from "@/src/data/content/itemRepository";
+import { CATEGORIES } from "@/src/domain/content/types";
 import { SEARCH_RESULT_LIMIT } from "@/src/domain/search/searchQuery";
 import { openFixtureRepositories, parseFixtureCourse } from "@/test/fixtures/fixtureCourse";
+import { openBuiltContent } from "@/test/support/builtContent";
 
 let items: ItemRepository;
 
@@ -88,6 +90,19 @@ test("the start of a topic finds its items", async () => {
   expect(await searchIds("greeting")).toEqual(
     expect.arrayContaining(["sentence-hello", "sentence-how-are-you"]),
   );
+});
+
+test("every topic of the course finds all of its items", async () => {
+  const { items: courseItems } = await openBuiltContent();
+
+  for (const category of CATEGORIES) {
+    for (const topic of await courseItems.listTopics(category)) {
+      const filter = { category, topic };
+      const itemCount = (await courseItems.listItems(filter)).length;
+
+      expect(await courseItems.searchItems(topic, filter)).toHaveLength(itemCount);
+    }
+  }
 });
 
 test("ignores accents", async () => {
