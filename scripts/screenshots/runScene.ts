@@ -16,6 +16,8 @@ const DOM_IDLE_MS = 150;
 const MAX_DOM_WAIT_MS = 1200;
 /** The height that a keyboard takes from the smallest phone, less the tab bar that it covers. */
 const KEYBOARD_OVERLAP = 220;
+/** Chromium logs this itself when a scene has taken the browser offline. */
+const OFFLINE_REQUEST_MESSAGE = "Failed to load resource: net::ERR_INTERNET_DISCONNECTED";
 
 /** Waits until the DOM stops changing, or gives up on a screen that keeps animating. */
 function waitForIdleDom(page: Page): Promise<void> {
@@ -117,6 +119,7 @@ export async function runScene(
   const faults: string[] = [];
   page.on("pageerror", (error) => faults.push(`page error: ${error.message}`));
   page.on("console", (message) => {
+    if (message.text() === OFFLINE_REQUEST_MESSAGE) return;
     if (message.type() === "error") faults.push(`console error: ${message.text()}`);
   });
 
