@@ -2,7 +2,7 @@ import type { SqlReader, SqlValue } from "@/src/platform/database/SqlDatabase";
 
 /**
  * Returns the rows of `SELECT <columns> <clauses>` as arrays, transferred as one JSON string.
- * Unlike queryBulkRows it repeats no column names, which are half of an item summary's JSON.
+ * Unlike queryBulkRows it repeats no column names, which are 40% of an item summary's JSON.
  */
 export async function queryBulkValues<Values extends unknown[]>(
   database: SqlReader,
