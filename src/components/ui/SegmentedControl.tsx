@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 
 import type { ChoiceGroupProps } from "./Choice";
@@ -17,6 +18,7 @@ export function SegmentedControl<Value>({
   onSelect,
 }: Props<Value>): ReactNode {
   const { colors } = useTheme();
+  const { isCompact } = useLayout();
   const selectedStyle = { backgroundColor: colors.surface, borderColor: colors.border };
 
   return (
@@ -33,7 +35,7 @@ export function SegmentedControl<Value>({
             role="radio"
             label={choice.label}
             aria-checked={isSelected}
-            style={[styles.option, isSelected && selectedStyle]}
+            style={[styles.option, !isCompact && styles.equalWidth, isSelected && selectedStyle]}
             onPress={() => onSelect(choice.value)}
           >
             <Text
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: "transparent",
   },
+  equalWidth: { flexBasis: 0 },
 });
