@@ -2,6 +2,7 @@ import type { ToneExercise } from "@/src/domain/records/types";
 import type { SqlDatabase } from "@/src/platform/database/SqlDatabase";
 import type { FileStore } from "@/src/platform/files/FileStore";
 import { RECORDINGS_DIRECTORY } from "@/src/services/files/recordingFiles";
+import { HISTORY_PAGE_SIZE } from "@/src/services/history/loadHistoryPage";
 
 import { createRecording } from "./simulatedRecognizer";
 
@@ -19,6 +20,17 @@ function createSessionValues(exercise: ToneExercise, ageMinutes: number, answers
     ([char, correctTone, chosenTone], index) =>
       `('sample-${exercise}-${index}', 'sample-${exercise}', '${exercise}', ${index},
           '${char}', ${correctTone}, ${chosenTone}, ${createTimestamp(ageMinutes)})`,
+  );
+  return rows.join(", ");
+}
+
+/** Returns one attempt a day, so that History has a second page. */
+function createOlderCoachValues(): string {
+  const rows = Array.from(
+    { length: HISTORY_PAGE_SIZE },
+    (_, index) =>
+      `('sample-older-coach-${index}', '史', 'si2', 2, ${[2, 5, "NULL"][index % 3]}, NULL,
+          ${createTimestamp((5 + index) * DAY_MINUTES)})`,
   );
   return rows.join(", ");
 }
@@ -60,6 +72,7 @@ export async function seedSampleRecords(database: SqlDatabase, files: FileStore)
       (id, hanzi, jyutping, target_tone, heard_tone, second_heard_tone, created_at) VALUES
       ('sample-coach-1', '詩', 'si1', 1, 1, NULL, ${createTimestamp(15)}),
       ('sample-coach-2', '市', 'si5', 5, 2, 5, ${createTimestamp(DAY_MINUTES + 5)}),
-      ('sample-coach-3', '時', 'si4', 4, 6, NULL, ${createTimestamp(DAY_MINUTES + 6)});
+      ('sample-coach-3', '時', 'si4', 4, 6, NULL, ${createTimestamp(DAY_MINUTES + 6)}),
+      ${createOlderCoachValues()};
   `);
 }

@@ -3,7 +3,7 @@ import type { Scene } from "@/scripts/screenshots/Scene";
 export const ABOUT_SCENES: Scene[] = [
   {
     name: "about",
-    async run({ page, pressControl, captureScreen }) {
+    async run({ page, pressControl, captureScreen, scrollToEnd, waitForText }) {
       await pressControl("Menu");
       await pressControl("About");
       await captureScreen("about");
@@ -12,6 +12,12 @@ export const ABOUT_SCENES: Scene[] = [
       await pressControl("Open-source libraries");
       await page.getByLabel("Open-source libraries").evaluate((row) => row.scrollIntoView());
       await captureScreen("about-libraries");
+      await scrollToEnd();
+      await captureScreen("about-end");
+      await page.evaluate(() => void Object.assign(window, { open: null }));
+      await pressControl("Apache License 2.0");
+      await waitForText("Couldn’t open a browser");
+      await captureScreen("about-no-browser");
     },
   },
 ];

@@ -3,6 +3,8 @@ import type { Page, Route } from "playwright-core";
 
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 
+import { captureFailedWrite } from "./storageSteps";
+
 const MANIFEST_URL_PATTERN = /manifest\.json/;
 
 async function openSettings({ pressControl }: SceneDriver): Promise<void> {
@@ -37,12 +39,16 @@ export const SETTINGS_SCENES: Scene[] = [
       const { captureScreen, pressControl, scrollToEnd, waitForText } = driver;
       await openSettings(driver);
       await captureScreen("settings");
+      await captureFailedWrite(driver, "On tap", "settings-save-error");
       await scrollToEnd();
       await captureScreen("settings-end");
       await pressControl("Reset progress");
       await captureScreen("settings-reset-confirmation");
-      await pressControl("Reset");
+      await pressControl("Also delete favourites and notes");
+      await captureScreen("settings-reset-everything");
+      await captureFailedWrite(driver, "Reset", "settings-reset-error");
       await waitForText("Your progress has been reset.");
+      await captureScreen("settings-reset-done");
     },
   },
   {
@@ -92,10 +98,15 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(driver) {
       const { page, pressControl } = driver;
       await openSettings(driver);
+      await page.context().setOffline(true);
+      await pressControl("Check for updates");
+      await captureUpdateState(driver, "You’re offline", "offline");
+      await page.context().setOffline(false);
+
       const manifestRoute = new Promise<Route>(
         (resolve) => void page.route(MANIFEST_URL_PATTERN, resolve),
       );
-      await pressControl("Check for updates");
+      await pressControl("Retry");
       await captureUpdateState(driver, "Looking for new lessons", "checking");
       await (await manifestRoute).continue();
       await captureUpdateState(driver, "You’re up to date", "current");
@@ -116,6 +127,14 @@ export const SETTINGS_SCENES: Scene[] = [
       await captureUpdateState(driver, "no update source", "no-source");
       await driver.scrollToEnd();
       await driver.captureScreen("settings-no-voice-or-microphone");
+
+      await driver.page.context().grantPermissions(["microphone"]);
+      await driver.changeScenario({ voice: "installed", permission: "denied" });
+      await driver.waitForText("Speech recognition is turned off");
+      await driver.captureScreen("settings-recognition-denied");
+      await driver.changeScenario({ permission: "granted" });
+      await driver.waitForText("Only on while you record");
+      await driver.captureScreen("settings-microphone-allowed");
     },
   },
 ];
