@@ -1,5 +1,7 @@
 import type { Scene } from "@/scripts/screenshots/Scene";
 
+import { captureStalledRead } from "./captureStalledRead";
+
 const FIELD_LABEL = "Text to read";
 const MIXED_TEXT = `听日3:30喺銀行等，OK？搭𨋢上嚟啦😀
 
@@ -10,9 +12,12 @@ https://example.com/restaurants/menu-for-the-whole-family?language=zh-HK&table=1
 export const LISTEN_SCENES: Scene[] = [
   {
     name: "listen-editor",
-    async run({ pressControl, typeText, openKeyboard, captureScreen }) {
+    async run({ pressControl, typeText, waitForText, openKeyboard, captureScreen }) {
       await pressControl("Listen");
       await captureScreen("listen-empty");
+      await pressControl("Paste");
+      await waitForText("Nothing to paste");
+      await captureScreen("listen-empty-clipboard");
       await pressControl("Example");
       await captureScreen("listen-example");
       await pressControl("Clear");
@@ -25,10 +30,13 @@ export const LISTEN_SCENES: Scene[] = [
   },
   {
     name: "listen-reader",
-    async run({ page, pressControl, typeText, waitForText, captureScreen }) {
+    async run(driver) {
+      const { page, pressControl, typeText, waitForText, captureScreen } = driver;
       await pressControl("Listen");
       await typeText(FIELD_LABEL, MIXED_TEXT);
+      await driver.changeScenario({ contentDatabase: "stalled" });
       await pressControl("Read aloud");
+      await captureStalledRead(driver, "contentDatabase", "listen-reader");
       await pressControl("Play line 1");
       await captureScreen("listen-reader");
       await page.getByTestId("word-听日").click();

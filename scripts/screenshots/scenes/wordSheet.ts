@@ -9,6 +9,7 @@ async function openWordInDialogue({ page, pressControl, waitForText }: SceneDriv
 
 async function expandSheet({ page }: SceneDriver): Promise<void> {
   await page.getByLabel("Bottom sheet handle").hover();
+  await page.mouse.down();
   await page.mouse.move(0, 0, { steps: 10 });
   await page.mouse.up();
 }
@@ -28,6 +29,18 @@ export const WORD_SHEET_SCENES: Scene[] = [
       await captureScreen("word-sheet-character");
       await scrollToEnd();
       await captureScreen("word-sheet-examples");
+    },
+  },
+  {
+    name: "word-sheet-line",
+    async run({ page, pressControl, waitForText, captureScreen }) {
+      await pressControl(/^Dialogues, /);
+      await pressControl(/^喺茶餐廳, /);
+      await page.getByTestId("line-0").getByText("A", { exact: true }).hover();
+      await page.mouse.down();
+      await waitForText("Words in this line");
+      await page.mouse.up();
+      await captureScreen("word-sheet-line");
     },
   },
   {
