@@ -27,7 +27,7 @@ export const GUIDE_SCENES: Scene[] = [
       await driver.scrollToEnd();
       await captureScreen("guide-finals-end");
       await pressControl("Tones");
-      await pressControl(/^Tone 1/);
+      await pressControl(/^Tone 2/);
       await waitForText("1/78");
       await captureScreen("guide-tones");
       await pressControl("Initials");

@@ -1,6 +1,7 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 
+import { captureStalledRead } from "./captureStalledRead";
 import { captureResult, finishRecording, recordInput, startRecording } from "./recordingSteps";
 import { openDialogue } from "./speaking";
 
@@ -63,12 +64,9 @@ export const TONE_COACH_SCENES: Scene[] = [
       await driver.captureScreen("coach-menu");
       await driver.scrollToEnd();
       await driver.captureScreen("coach-menu-end");
-      await driver.changeScenario({ contentDatabase: "failing" });
+      await driver.changeScenario({ contentDatabase: "stalled" });
       await driver.pressControl(/^Tone 2, /);
-      await driver.waitForText("This didn’t load");
-      await driver.captureScreen("coach-load-failed");
-      await driver.changeScenario({ contentDatabase: "available" });
-      await driver.pressControl("Retry");
+      await captureStalledRead(driver, "contentDatabase", "coach");
       await driver.waitForText("Hold to record");
       await driver.captureScreen("coach-ready");
       await startRecording(driver, "tone5");

@@ -9,6 +9,8 @@ import { createNumberQuestions } from "@/src/domain/tone-practice/numberQuestion
 import { QUESTION_COUNT, type ToneQuestion } from "@/src/domain/tone-practice/session";
 import { createWordQuestions } from "@/src/domain/tone-practice/wordQuestions";
 
+import { captureStalledRead } from "./captureStalledRead";
+
 /** The wrong answer that the scenes give for a tone, when it is among the choices. */
 const CONFUSED_TONES: Partial<Record<Tone, Tone>> = { 2: 5, 4: 5 };
 
@@ -112,10 +114,7 @@ export const TONE_PRACTICE_SCENES: Scene[] = [
       await captureChart(driver, "tone-chart-load-failed", "Your tone chart didn’t load");
       await changeScenario({ userDatabase: "stalled" });
       await pressControl("Ear training");
-      await captureScreen("ear-training-loading");
-      await changeScenario({ userDatabase: "failing" });
-      await waitForText("This didn’t load");
-      await captureScreen("ear-training-load-failed");
+      await captureStalledRead(driver, "userDatabase", "ear-training");
       await changeScenario({ userDatabase: "full" });
       await pressControl("Close");
       await pressControl("Tone Practice");

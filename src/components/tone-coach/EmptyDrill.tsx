@@ -14,7 +14,7 @@ export function EmptyDrill(): ReactNode {
         <PlayerMessage
           icon="comment-slash"
           title="No words for this yet"
-          message="Go back and choose something else to practise."
+          message="Go back and choose another drill."
         />
       </PlayerBody>
       <PlayerFooter>
