@@ -10,7 +10,7 @@ import type { MergeResult } from "@/src/storage/backupRepository";
 
 export type BackupMessage = { title: string; message: string };
 
-const MAX_SIZE = prettyBytes(MAX_BACKUP_BYTES);
+const MAX_SIZE = prettyBytes(MAX_BACKUP_BYTES).replace(" ", "\u00A0");
 /** A longer list reads badly as a sentence, and the preview has just shown it. */
 const MAX_LISTED_PART_COUNT = 3;
 const FILE_NAME_HINT = "Choose the file whose name starts with “hoi-hau-backup”.";
@@ -27,7 +27,7 @@ export const FAILURE_MESSAGES: Record<PickFailure | ShareFailure, BackupMessage>
     message: `Some of its records can’t be read, so nothing was changed. ${RESEND_HINT}`,
   },
   foreign: {
-    title: "This isn’t a Hoi Hau backup",
+    title: "This isn’t a Hoi\u00A0Hau backup",
     message: `Nothing was changed. ${FILE_NAME_HINT}`,
   },
   newerFormat: {
