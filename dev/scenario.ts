@@ -4,7 +4,7 @@ import { UPDATE_SCENARIOS } from "./update-server/scenarios";
 
 /** The phone states that the stand-ins can simulate. The first option of each is the default. */
 export const SCENARIO_OPTIONS = {
-  voice: ["installed", "missing", "stalled", "failing"],
+  voice: ["installed", "missing", "unknown", "stalled", "failing"],
   permission: ["granted", "undetermined", "dismissed", "denied"],
   recognizer: [
     "exactMatch",
@@ -34,6 +34,7 @@ export const SCENARIO_OPTIONS = {
     "silence",
     "mainsHum",
     "tooShort",
+    "stalled",
     "failing",
   ],
   update: [...UPDATE_SCENARIOS, "noSource"],

@@ -47,7 +47,10 @@ export function createBrowserSpeaker(): Speaker {
   findBrowserVoice();
 
   return {
-    detectVoice: async () => (readScenario().voice === "missing" ? "missing" : "available"),
+    async detectVoice() {
+      const { voice } = readScenario();
+      return voice === "missing" || voice === "unknown" ? voice : "available";
+    },
     async speakText(text, options) {
       if (readScenario().voice === "stalled") await waitForDelay(STALL_MS, options.signal);
       if (options.signal.aborted) return "cancelled";

@@ -1,4 +1,4 @@
-import { readScenario, type Scenario } from "@/dev/scenario";
+import { readScenario, type Scenario, waitWhileStalled } from "@/dev/scenario";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import type { Microphone } from "@/src/platform/audio/Microphone";
 import { waitForDelay } from "@/src/services/audio/waitForDelay";
@@ -16,7 +16,7 @@ import {
 import { simulatedPermission } from "./simulatedPermission";
 import { showSimulationLabel } from "./simulationLabel";
 
-type SimulatedInput = Exclude<Scenario["microphone"], "real">;
+type SimulatedInput = Exclude<Scenario["microphone"], "real" | "stalled">;
 
 const BUFFER_MS = 100;
 const BUFFER_LENGTH = (SAMPLE_RATE * BUFFER_MS) / 1000;
@@ -61,6 +61,7 @@ function createSimulatedMicrophone(input: SimulatedInput): Microphone {
         onSamples(samples.slice(offset, offset + BUFFER_LENGTH), SAMPLE_RATE);
       }
       while (!signal.aborted) await waitForDelay(BUFFER_MS, signal);
+      await waitWhileStalled("microphone");
       return "stopped";
     },
   };
@@ -68,14 +69,14 @@ function createSimulatedMicrophone(input: SimulatedInput): Microphone {
 
 /** `realMicrophone` keeps the browser's own permission; synthesised input follows the scenario's. */
 export function applyMicrophoneScenario(realMicrophone: Microphone): Microphone {
-  function selectMicrophone(): Microphone {
-    const input = readScenario().microphone;
+  async function selectMicrophone(): Promise<Microphone> {
+    const input = await waitWhileStalled("microphone");
     return input === "real" ? realMicrophone : createSimulatedMicrophone(input);
   }
 
   return {
-    getPermission: () => selectMicrophone().getPermission(),
-    requestPermission: () => selectMicrophone().requestPermission(),
-    captureAudio: (request) => selectMicrophone().captureAudio(request),
+    getPermission: async () => (await selectMicrophone()).getPermission(),
+    requestPermission: async () => (await selectMicrophone()).requestPermission(),
+    captureAudio: async (request) => (await selectMicrophone()).captureAudio(request),
   };
 }
