@@ -22,6 +22,22 @@ async function openSavedWords() {
   await pressControl(/^Saved words/);
 }
 
+async function scrollToPageEnd() {
+  await sendEvent(screen.getByTestId("saved-word-list"), "scroll", {
+    nativeEvent: {
+      contentOffset: { x: 0, y: 7600 },
+      contentSize: { width: 390, height: 8000 },
+      layoutMeasurement: { width: 390, height: 800 },
+    },
+  });
+}
+
+async function addItemWords() {
+  await launchApp();
+  await openItem("Most-used words");
+  await pressControl("Add its words");
+}
+
 test("Learn 10 new words introduces the next most-used words before it asks any", async () => {
   const { platform } = await launchWithCards(3);
   const expectedWords = (await loadMostUsedWords(13)).slice(3);
@@ -68,11 +84,28 @@ test("Add its words saves a lesson's other words, and Undo removes only those", 
   await pressControl("Add its words");
 
   expect(await listStoredCards(platform)).toHaveLength(itemWords.length);
-  expect(screen.getByText("All its words are saved")).toBeVisible();
+  expect(screen.getByText(`${itemWords.length - 1} words added`)).toBeVisible();
 
   await pressControl("Undo");
 
   expect(await listStoredCards(platform)).toEqual(originalCards);
+});
+
+test("Add its words shows no toast over Go to review", async () => {
+  await addItemWords();
+
+  expect(screen.getByLabelText("Go to review")).toBeVisible();
+  expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("added words have no Undo after a visit to Review", async () => {
+  await addItemWords();
+
+  await pressControl("Go to review");
+  await pressControl("Back");
+
+  expect(screen.getByText("All its words are saved")).toBeVisible();
+  expect(screen.queryByLabelText("Undo")).toBeNull();
 });
 
 test("the word sheet adds a word, and a second tap removes it", async () => {
@@ -150,13 +183,22 @@ test("the saved-word list loads further pages as it is scrolled", async () => {
   const lastCard = (await listStoredCards(platform)).at(-1)!;
   await openSavedWords();
 
-  await sendEvent(screen.getByTestId("saved-word-list"), "scroll", {
-    nativeEvent: {
-      contentOffset: { x: 0, y: 7600 },
-      contentSize: { width: 390, height: 8000 },
-      layoutMeasurement: { width: 390, height: 800 },
-    },
-  });
+  await scrollToPageEnd();
 
   expect(screen.getByLabelText(`Remove ${lastCard.hanzi}`)).toBeOnTheScreen();
+});
+
+test("a saved-word page that fails to load is reported and can be retried", async () => {
+  const { platform } = await launchWithCards(105);
+  const lastCard = (await listStoredCards(platform)).at(-1)!;
+  await openSavedWords();
+  await platform.userDatabase.runScript("ALTER TABLE review_card RENAME TO unreadable_card");
+  await scrollToPageEnd();
+  expect(screen.getByText("Older words didn’t load")).toBeOnTheScreen();
+  await platform.userDatabase.runScript("ALTER TABLE unreadable_card RENAME TO review_card");
+
+  await pressControl("Retry");
+
+  expect(screen.getByLabelText(`Remove ${lastCard.hanzi}`)).toBeOnTheScreen();
+  expect(screen.queryByText("Older words didn’t load")).toBeNull();
 });

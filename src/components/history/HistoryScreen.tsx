@@ -13,15 +13,10 @@ import { HistoryList } from "./HistoryList";
 export function HistoryScreen({ navigation }: RootScreenProps<"History">): ReactNode {
   const entriesQuery = useHistoryEntries();
   const clearHistory = useClearHistory();
-  const { data: entries, hasNextPage, isFetchNextPageError, fetchNextPage } = entriesQuery;
+  const entries = entriesQuery.data;
 
   function openPracticeTab(): void {
     navigation.popTo("Main", { screen: "Tabs", params: { screen: "Practice" } });
-  }
-
-  function loadNextPage(): void {
-    // By default, the fetch would cancel the refresh that follows a deletion.
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }
 
   if (!entries) {
@@ -59,11 +54,7 @@ export function HistoryScreen({ navigation }: RootScreenProps<"History">): React
         />
       }
     >
-      <HistoryList
-        entries={entries}
-        hasNextPageFailed={isFetchNextPageError}
-        onLoadNextPage={loadNextPage}
-      />
+      <HistoryList entries={entries} query={entriesQuery} />
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
+import { PagedList } from "@/src/components/history/PagedList";
 import { EmptyState } from "@/src/components/ui/EmptyState";
-import { List } from "@/src/components/ui/List";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";
@@ -11,14 +10,11 @@ import { WordSheet } from "@/src/components/word-sheet/WordSheet";
 import type { Word } from "@/src/domain/content/types";
 import { useToday } from "@/src/hooks/device/useToday";
 import { useRemoveWord, useSavedWords } from "@/src/hooks/practice/useReview";
-import { useTheme } from "@/src/hooks/ui/useTheme";
-import { MAX_READING_WIDTH } from "@/src/theme/metrics";
 
 import { SavedWordRow } from "./SavedWordRow";
 
 function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactNode {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const query = useSavedWords();
   const removeWord = useRemoveWord();
   const today = useToday();
@@ -38,17 +34,16 @@ function SavedWordList({ onOpenWord }: { onOpenWord(word: Word): void }): ReactN
   }
 
   return (
-    <View style={[styles.column, { backgroundColor: colors.surface }]}>
-      <List
-        testID="saved-word-list"
-        data={query.data}
-        keyExtractor={({ card }) => card.wordId}
-        renderItem={({ item }) => (
-          <SavedWordRow {...item} today={today} onOpen={onOpenWord} onRemove={removeWord} />
-        )}
-        onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
-      />
-    </View>
+    <PagedList
+      testID="saved-word-list"
+      query={query}
+      pageErrorTitle="Older words didn’t load"
+      data={query.data}
+      keyExtractor={({ card }) => card.wordId}
+      renderItem={({ item }) => (
+        <SavedWordRow {...item} today={today} onOpen={onOpenWord} onRemove={removeWord} />
+      )}
+    />
   );
 }
 
@@ -61,7 +56,3 @@ export function SavedWordsScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: MAX_READING_WIDTH },
-});
