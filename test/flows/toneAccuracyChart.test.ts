@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import noop from "lodash/noop";
 
 import { launchApp, pressControl } from "@/test/support/appDriver";
 import { insertToneSession } from "@/test/support/insertRecords";
@@ -40,4 +41,15 @@ test("excludes a session that is deleted from History", async () => {
   await pressControl("Back");
 
   expect(screen.getAllByLabelText(/no answers yet$/)).toHaveLength(6);
+});
+
+test("shows its heading and no bars while it loads", async () => {
+  const { userDatabase } = await launchApp();
+  // Every query waits for an open transaction.
+  void userDatabase.runTransaction(() => new Promise(noop));
+
+  await pressControl("Practice");
+
+  expect(screen.getByText("Tones you hear correctly")).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Tone \d: /)).toBeNull();
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/src/components/ui/Card";
 import { Notice } from "@/src/components/ui/Notice";
+import { DelayedSpinner } from "@/src/components/ui/QueryFallback";
 import { Text } from "@/src/components/ui/Text";
 import type { ToneAccuracy } from "@/src/domain/tone-practice/accuracy";
 import { useToneAccuracies } from "@/src/hooks/practice/useToneAccuracies";
@@ -66,7 +67,6 @@ export function ToneAccuracyCard(): ReactNode {
       />
     );
   }
-  if (!accuracies) return null;
 
   return (
     <Card style={[styles.card, isWide && styles.wideCard]}>
@@ -74,15 +74,21 @@ export function ToneAccuracyCard(): ReactNode {
         <Text role="heading" variant="bodyStrong">
           Tones you hear correctly
         </Text>
-        <Text variant="small" color="textMuted">
-          {describeCoverage(accuracies)}
-        </Text>
+        {accuracies && (
+          <Text variant="small" color="textMuted">
+            {describeCoverage(accuracies)}
+          </Text>
+        )}
       </View>
-      <View style={styles.chart}>
-        {accuracies.map((accuracy) => (
-          <AccuracyBar key={accuracy.tone} {...accuracy} />
-        ))}
-      </View>
+      {accuracies ? (
+        <View style={styles.chart}>
+          {accuracies.map((accuracy) => (
+            <AccuracyBar key={accuracy.tone} {...accuracy} />
+          ))}
+        </View>
+      ) : (
+        <DelayedSpinner color="primary" />
+      )}
     </Card>
   );
 }
