@@ -41,3 +41,11 @@ test("lines can still be stepped through", async () => {
 
   expect(screen.getByTestId("line-1")).toBeSelected();
 });
+
+test("Repeat says that it is unavailable", async () => {
+  await launchWithoutVoice();
+
+  await openItem("Dialogues");
+
+  expect(screen.getByLabelText("Repeat").props.accessibilityHint).toMatch(/^Unavailable/);
+});

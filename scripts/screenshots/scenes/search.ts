@@ -67,7 +67,7 @@ export const SEARCH_SCENES: Scene[] = [
       await pressControl("Lessons");
       await captureStalledRead(driver, "contentDatabase", "search-lessons");
       await page.getByTestId("item-row").first().click();
-      await waitForText("Show large");
+      await waitForText("for your review");
       await captureScreen("search-open-lesson");
     },
   },

@@ -2,16 +2,16 @@ import compact from "lodash/compact";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge } from "@/src/components/ui/Badge";
 import { Divider } from "@/src/components/ui/Divider";
 import { TextButton } from "@/src/components/ui/TextButton";
+import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import { isPracticable, isSpeakable, type ReaderLine } from "@/src/domain/content/expressions";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export type LineAction =
   "reveal" | "select" | "play" | "repeat" | "stop" | "practise" | "showLarge" | "listWords";
 
-export type LineStatus = { isPlaying: boolean; isRepeating: boolean; isPausedAfterLine: boolean };
+export type LineStatus = { isPlaying: boolean; isRepeating: boolean };
 
 type ActionButton = { name: LineAction; label: string; icon: string };
 
@@ -37,6 +37,7 @@ type Props = { line: ReaderLine; status: LineStatus; onAction(action: LineAction
 
 export function LineActions({ line, status, onAction }: Props): ReactNode {
   const { isCompact } = useLayout();
+  const voiceButtonProps = useVoiceButtonProps();
   const buttons = listActionButtons(line).map((button) =>
     button.name === "repeat" && status.isRepeating ? STOP_BUTTON : button,
   );
@@ -50,6 +51,7 @@ export function LineActions({ line, status, onAction }: Props): ReactNode {
         {buttons.map(({ name, label, icon }) => (
           <TextButton
             key={name}
+            {...(name === "repeat" && voiceButtonProps)}
             label={label}
             icon={icon}
             style={[styles.button, isCompact && name === "practise" && styles.fullWidth]}
@@ -57,11 +59,6 @@ export function LineActions({ line, status, onAction }: Props): ReactNode {
           />
         ))}
       </View>
-      {status.isPausedAfterLine && (
-        <View style={styles.prompt}>
-          <Badge text="Your turn: say it back" />
-        </View>
-      )}
     </View>
   );
 }
@@ -71,7 +68,5 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
   button: { paddingHorizontal: 4 },
   // Otherwise Stop, being shorter than Repeat, would move up a row.
-  fullWidth: { width: "100%", marginTop: 4 },
-  // Straddles the divider, so that the card keeps its height.
-  prompt: { position: "absolute", top: -11, alignSelf: "center" },
+  fullWidth: { width: "100%" },
 });

@@ -27,8 +27,8 @@ type Props = {
 /** A null `token` selects every word of the line. */
 type WordSelection = { lineIndex: number; token: Token | null; words: WordReading[] };
 
-function getCurrentLineStatus({ mode, isPausedAfterLine }: LinePlayer): LineStatus {
-  return { isPlaying: mode !== null, isRepeating: mode === "repeat", isPausedAfterLine };
+function getCurrentLineStatus({ mode }: LinePlayer): LineStatus {
+  return { isPlaying: mode !== null, isRepeating: mode === "repeat" };
 }
 
 export function LineList({

@@ -5,6 +5,7 @@ import { BottomControls } from "@/src/components/ui/BottomControls";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
+import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
@@ -25,6 +26,8 @@ type Props = {
   children: ReactNode;
 };
 
+const PROMPT_HEIGHT = 30;
+
 function createLineSkipControls({ currentIndex, lineCount, selectLine }: LinePlayer): SkipControls {
   return {
     noun: "line",
@@ -42,7 +45,7 @@ export function PlaybackBar({ player, skipControls, children }: Props): ReactNod
     <View style={{ backgroundColor: colors.surface, paddingBottom: useBottomInset() }}>
       <ProgressBar fraction={(player.currentIndex + 1) / player.lineCount} height={2} />
       <BottomControls style={styles.controls}>
-        <View style={styles.side}>
+        <View style={[styles.side, styles.centered]}>
           <PlaybackOptions />
         </View>
         <IconButton
@@ -67,6 +70,13 @@ export function PlaybackBar({ player, skipControls, children }: Props): ReactNod
         />
         <View style={styles.side}>{children}</View>
       </BottomControls>
+      {player.isPausedAfterLine && (
+        <View style={[styles.prompt, { backgroundColor: colors.primarySoft }]}>
+          <Text variant="smallStrong" color="primary" isCentered hasLimitedScale>
+            Your turn: say it back
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -82,6 +92,15 @@ const styles = StyleSheet.create({
     // Fits a caption of two lines, so that the bar keeps its height when the caption changes.
     minHeight: 76,
   },
-  side: { width: 80, alignItems: "center" },
+  side: { width: 80 },
+  centered: { alignItems: "center" },
+  // Overlays the list, which would otherwise be resized at each pause.
+  prompt: {
+    position: "absolute",
+    top: -PROMPT_HEIGHT,
+    width: "100%",
+    height: PROMPT_HEIGHT,
+    justifyContent: "center",
+  },
   playButton: { borderRadius: PILL_RADIUS },
 });
