@@ -35,3 +35,44 @@ export async function captureResult(
   await driver.waitForText(expectedText);
   await driver.captureScreen(screenshotName);
 }
+
+/** Stalls the running recording, captures it before and after its release, and lets it end. */
+export async function captureRecordingStates(
+  { page, changeScenario, waitForText, captureScreen }: SceneDriver,
+  namePrefix: string,
+  stoppingText: string,
+): Promise<void> {
+  await changeScenario({ microphone: "stalled" });
+  await captureScreen(`${namePrefix}-recording`);
+  await page.mouse.up();
+  await waitForText(stoppingText);
+  await captureScreen(`${namePrefix}-stopping`);
+  await changeScenario({ microphone: "silence" });
+  await page.getByText(stoppingText).waitFor({ state: "hidden" });
+}
+
+/** Every later playback of a recording in the scene fails too. */
+export async function capturePlaybackFailure(
+  driver: SceneDriver,
+  screenshotName: string,
+): Promise<void> {
+  await driver.page.evaluate(() => {
+    // An earlier rejection would revoke the blob URL while Chromium is loading it.
+    HTMLMediaElement.prototype.play = function () {
+      return new Promise((_resolve, reject) => this.addEventListener("canplaythrough", reject));
+    };
+  });
+  await driver.pressControl("My recording");
+  await driver.waitForText("Your recording couldn’t be played.");
+  await driver.captureScreen(screenshotName);
+}
+
+/** Sends the app to the background and back. react-native-web derives AppState from `visibilityState`. */
+export function simulateAppSwitch({ page }: SceneDriver): Promise<void> {
+  return page.evaluate(() => {
+    for (const value of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+}
