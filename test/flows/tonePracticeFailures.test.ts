@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import noop from "lodash/noop";
 
 import { changeAppState, pressControl } from "@/test/support/appDriver";
 import { setWritesFailing } from "@/test/support/createTestPlatform";
@@ -48,6 +49,38 @@ test("a question that fails to play has no choices until a retry plays it", asyn
   expect(platform.speaker.utterances).toHaveLength(2);
 });
 
+test("a question that fails to play is reported without a toast", async () => {
+  await openExercise("Tone Practice", ({ speaker }) => (speaker.isFailing = true));
+
+  expect(screen.getByText("The question didn’t play")).toBeOnTheScreen();
+  expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("a failed replay of an answered question is reported in a toast", async () => {
+  const platform = await openExercise("Tone Practice");
+  await answerQuestion(platform);
+  platform.speaker.isFailing = true;
+
+  await pressControl("Play again");
+
+  expect(screen.getByText("The Cantonese voice didn’t play.")).toBeOnTheScreen();
+});
+
+test("a save that fails after the session has closed is reported in a toast", async () => {
+  const platform = await openExercise("Tone Practice");
+  let releaseDatabase = noop;
+  void platform.userDatabase.runTransaction(
+    () => new Promise((resolve) => (releaseDatabase = resolve)),
+  );
+  void setWritesFailing(platform, true);
+  await completeSession(platform);
+  await pressControl("Done");
+
+  releaseDatabase();
+
+  expect(await screen.findByText("Couldn’t save your answers.")).toBeOnTheScreen();
+});
+
 describe("after a failed save", () => {
   async function completeUnsavedSession() {
     const platform = await openExercise("Tone Practice");
@@ -55,6 +88,13 @@ describe("after a failed save", () => {
     await completeSession(platform);
     return platform;
   }
+
+  test("the summary reports it without a toast", async () => {
+    await completeUnsavedSession();
+
+    expect(screen.getByText("Not saved yet")).toBeOnTheScreen();
+    expect(screen.queryByTestId("toast")).toBeNull();
+  });
 
   test("Save again stores the session and removes the warning", async () => {
     const platform = await completeUnsavedSession();

@@ -6,10 +6,13 @@ import { Notice } from "@/src/components/ui/Notice";
 import type { ToneAttempt } from "@/src/domain/records/types";
 import { countCorrectAnswers } from "@/src/domain/tone-practice/accuracy";
 import type { ToneQuestion } from "@/src/domain/tone-practice/session";
+import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 
 import { ButtonPair } from "./ButtonPair";
 import { ScoreCard } from "./ScoreCard";
 import { WordResultList } from "./WordResultList";
+
+const SAVE_FAILURE_TITLE = "Not saved yet";
 
 type Props = {
   questions: ToneQuestion[];
@@ -27,6 +30,7 @@ export function SessionSummary({
   onRestart,
 }: Props): ReactNode {
   const navigation = useNavigation();
+  useAnnouncement(hasSaveFailed ? SAVE_FAILURE_TITLE : null);
   const results = attempts.map(({ correct, chosenTone }, index) => ({
     word: questions[index].target,
     mistakeText: correct ? null : `You chose tone ${chosenTone}`,
@@ -43,7 +47,7 @@ export function SessionSummary({
             isOnPlayer
             icon="exclamation-circle"
             color="danger"
-            title="Not saved yet"
+            title={SAVE_FAILURE_TITLE}
             message="Your phone may be full. Free some space and save again before you leave."
           />
         )}

@@ -1,9 +1,11 @@
+import noop from "lodash/noop";
 import { type ReactNode, useState } from "react";
 
 import { TONE_EXERCISE_TITLES } from "@/src/components/labels";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
 import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { type ToneSessionOptions, useToneSession } from "@/src/hooks/practice/useToneSession";
+import { ToastContext, useToast } from "@/src/hooks/ui/useToast";
 
 import { DiscardGuard } from "./DiscardGuard";
 import { QuestionView } from "./QuestionView";
@@ -15,6 +17,7 @@ type Props = ToneSessionOptions & { onRestart(): void };
 export function ToneSessionView({ exercise, sessionId, questions, onRestart }: Props): ReactNode {
   const { questionIndex, attempts, hasSaveFailed, answerQuestion, showNextQuestion, retrySave } =
     useToneSession({ exercise, sessionId, questions });
+  const showToast = useToast();
   const isVoiceMissing = useIsVoiceMissing();
   // Android also lists voices whose data is not downloaded.
   const [hasVoiceFailed, setHasVoiceFailed] = useState(false);
@@ -36,16 +39,19 @@ export function ToneSessionView({ exercise, sessionId, questions, onRestart }: P
     >
       {question && isBlocked && <VoiceUnavailable onRetry={() => setHasVoiceFailed(false)} />}
       {question && !isBlocked && (
-        <QuestionView
-          key={questionIndex}
-          exercise={exercise}
-          question={question}
-          attempt={attempt}
-          isLast={questionIndex === questions.length - 1}
-          onAnswer={answerQuestion}
-          onNext={showNextQuestion}
-          onVoiceFailure={() => setHasVoiceFailed(true)}
-        />
+        // Until the question is answered, VoiceUnavailable reports a voice failure.
+        <ToastContext value={attempt ? showToast : noop}>
+          <QuestionView
+            key={questionIndex}
+            exercise={exercise}
+            question={question}
+            attempt={attempt}
+            isLast={questionIndex === questions.length - 1}
+            onAnswer={answerQuestion}
+            onNext={showNextQuestion}
+            onVoiceFailure={() => setHasVoiceFailed(true)}
+          />
+        </ToastContext>
       )}
       {!question && (
         <SessionSummary

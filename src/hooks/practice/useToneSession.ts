@@ -56,8 +56,20 @@ export function useToneSession({
 
   useEffect(() => () => void store.dispatch(removeToneSession(sessionId)), [store, sessionId]);
 
-  const { mutate: saveAttempts, isError: hasSaveFailed } = useStorageMutation({
-    write: (attempts: ToneAttempt[]) => storage.toneAttempts.saveSession(exercise, attempts),
+  /** Resolves with false for a failure that the summary displays. A rejection shows a toast. */
+  async function writeAttempts(attempts: ToneAttempt[]): Promise<boolean> {
+    try {
+      await storage.toneAttempts.saveSession(exercise, attempts);
+      return true;
+    } catch (error) {
+      const isSessionClosed = selectToneSession(store.getState(), sessionId).attempts.length === 0;
+      if (isSessionClosed) throw error;
+      return false;
+    }
+  }
+
+  const { mutate: saveAttempts, data: isSaved } = useStorageMutation({
+    write: writeAttempts,
     scopes: ["history", "progress"],
     errorMessage: "Couldn’t save your answers.",
   });
@@ -84,7 +96,7 @@ export function useToneSession({
 
   return {
     ...session,
-    hasSaveFailed,
+    hasSaveFailed: isSaved === false,
     answerQuestion,
     showNextQuestion: () => store.dispatch(advanceToneSession(sessionId)),
     retrySave: () => saveAttempts(session.attempts),
