@@ -1,6 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
-import { launchApp, openItem, pressControl, restartApp, sendEvent } from "@/test/support/appDriver";
+import {
+  launchApp,
+  openItem,
+  pressControl,
+  pressControlImmediately,
+  restartApp,
+  sendEvent,
+} from "@/test/support/appDriver";
 import { loadBuiltItem, openBuiltContent } from "@/test/support/builtContent";
 import { setWritesFailing } from "@/test/support/createTestPlatform";
 import { pressWord, readTextAloud } from "@/test/support/dictionaryDriver";
@@ -96,6 +103,14 @@ test("Add its words shows no toast over Go to review", async () => {
 
   expect(screen.getByLabelText("Go to review")).toBeVisible();
   expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("a double tap on Add its words does not undo it", async () => {
+  await addItemWords();
+
+  await pressControlImmediately("Undo");
+
+  expect(screen.getByText(/^\d+ words added$/)).toBeVisible();
 });
 
 test("added words have no Undo after a visit to Review", async () => {

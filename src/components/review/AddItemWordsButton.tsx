@@ -3,6 +3,7 @@ import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/src/components/ui/Card";
+import { DoubleTapGuard } from "@/src/components/ui/DoubleTapGuard";
 import { RowButton } from "@/src/components/ui/RowButton";
 import { Text } from "@/src/components/ui/Text";
 import { TextButton } from "@/src/components/ui/TextButton";
@@ -54,7 +55,9 @@ export function AddItemWordsButton({ itemId }: { itemId: string }): ReactNode {
   }
 
   return addedWordIds ? (
-    <AdditionConfirmation wordIds={addedWordIds} onOpenReview={openReview} />
+    <DoubleTapGuard>
+      <AdditionConfirmation wordIds={addedWordIds} onOpenReview={openReview} />
+    </DoubleTapGuard>
   ) : (
     <RowButton
       title="Go to review"

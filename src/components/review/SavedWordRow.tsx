@@ -22,6 +22,14 @@ type Props = SavedWord & {
 export function SavedWordRow({ card, word, today, onOpen, onRemove }: Props): ReactNode {
   const { isCompact } = useLayout();
   const dueText = formatDueDate(card, today);
+  const dueLabel =
+    card.dueDate <= today ? (
+      <Badge text={dueText} />
+    ) : (
+      <Text variant="caption" color="textMuted" hasLimitedScale>
+        {dueText}
+      </Text>
+    );
 
   return (
     <ListRow
@@ -38,13 +46,9 @@ export function SavedWordRow({ card, word, today, onOpen, onRemove }: Props): Re
         <Text variant="small" color="textMuted" numberOfLines={2}>
           {word.english}
         </Text>
-        {isCompact && (
-          <View style={styles.stackedBadge}>
-            <Badge text={dueText} />
-          </View>
-        )}
+        {isCompact && <View style={styles.stackedLabel}>{dueLabel}</View>}
       </View>
-      {!isCompact && <Badge text={dueText} />}
+      {!isCompact && dueLabel}
     </ListRow>
   );
 }
@@ -53,5 +57,5 @@ const styles = StyleSheet.create({
   text: { flex: 1 },
   word: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 10 },
   jyutping: { flexShrink: 1 },
-  stackedBadge: { alignSelf: "flex-start", marginTop: 4 },
+  stackedLabel: { alignSelf: "flex-start", marginTop: 4 },
 });
