@@ -19,7 +19,7 @@ async function openFileChooser({ page, pressControl }: SceneDriver): Promise<Fil
   return chooser;
 }
 
-async function chooseFile(driver: SceneDriver, text: string): Promise<void> {
+export async function chooseFile(driver: SceneDriver, text: string): Promise<void> {
   const chooser = await openFileChooser(driver);
   await chooser.setFiles({
     name: "backup.json",
@@ -28,7 +28,7 @@ async function chooseFile(driver: SceneDriver, text: string): Promise<void> {
   });
 }
 
-async function downloadBackup({ page, pressControl }: SceneDriver): Promise<string> {
+export async function downloadBackup({ page, pressControl }: SceneDriver): Promise<string> {
   const [download] = await Promise.all([
     page.waitForEvent("download"),
     pressControl("Save a backup"),
@@ -36,7 +36,7 @@ async function downloadBackup({ page, pressControl }: SceneDriver): Promise<stri
   return readFileSync(await download.path(), "utf8");
 }
 
-async function openBackupScreen({ pressControl }: SceneDriver): Promise<void> {
+export async function openBackupScreen({ pressControl }: SceneDriver): Promise<void> {
   await pressControl("Menu");
   await pressControl("Settings");
   await pressControl("Back up and restore");

@@ -20,6 +20,9 @@ export const FAVORITES_SCENES: Scene[] = [
       await returnToTabs();
       await pressControl("Notes");
       await captureScreen("favorites-notes");
+      await pressControl("Clear all");
+      await captureScreen("favorites-clear-notes-confirmation");
+      await pressControl("Cancel");
       await captureFailedWrite(driver, /^Delete note on /, "favorites-delete-error");
       await waitForText("Note deleted.");
       await captureScreen("favorites-undo");
@@ -36,6 +39,7 @@ export const FAVORITES_SCENES: Scene[] = [
       await pressControl("Favourites");
       await pressControl("Starred");
       await pressControl("Clear all");
+      await captureScreen("favorites-clear-stars-confirmation");
       await pressControl("Clear");
       await waitForText("Nothing starred yet");
       await captureScreen("favorites-no-stars");

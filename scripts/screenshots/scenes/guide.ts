@@ -35,6 +35,11 @@ export const GUIDE_SCENES: Scene[] = [
       await waitForText("2/78");
       await captureScreen("guide-initials");
       await captureExamples(driver, /^Initial ng/, "guide-examples");
+      await driver.page.mouse.click(10, 10);
+      await changeScenario({ voice: "failing" });
+      await pressControl("Initial p");
+      await waitForText("The Cantonese voice didn’t play.");
+      await captureScreen("guide-voice-failed");
     },
   },
   {

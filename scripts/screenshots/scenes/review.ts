@@ -1,5 +1,6 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 
+import { captureFullDeck } from "./captureFullDeck";
 import { captureStalledRead } from "./captureStalledRead";
 import { captureFailedRead, captureFailedWrite } from "./storageSteps";
 
@@ -137,6 +138,11 @@ export const REVIEW_SCENES: Scene[] = [
       await pressControl("I already know this");
       await waitForText("Keep going");
       await captureScreen("review-summary-more-due");
+      await pressControl("Close");
+      await pressControl("Back");
+      await waitForText("All its words are saved");
+      await scrollToEnd();
+      await captureScreen("review-lesson-words-saved");
     },
   },
   {
@@ -163,6 +169,7 @@ export const REVIEW_SCENES: Scene[] = [
       await pressControl(/^Remove /);
       await waitForText("No saved words");
       await captureScreen("review-saved-words-empty");
+      await captureFullDeck(driver);
     },
   },
 ];

@@ -1,9 +1,11 @@
 import { deepStrictEqual } from "node:assert";
-import type { Page, Route } from "playwright-core";
+import type { Route } from "playwright-core";
 
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import { MAX_PACK_BYTES } from "@/src/domain/updates/manifest";
 
 import { captureFailedWrite } from "./storageSteps";
+import { suspendDownload, suspendHashing } from "./updateSteps";
 
 const MANIFEST_URL_PATTERN = /manifest\.json/;
 
@@ -20,16 +22,6 @@ async function captureUpdateState(
   await waitForText(text);
   await page.getByText("Lessons", { exact: true }).evaluate((title) => title.scrollIntoView());
   await captureScreen(`settings-update-${stateName}`);
-}
-
-/** Holds the update in its verifying state until the returned function is called. */
-async function suspendHashing(page: Page): Promise<() => Promise<unknown>> {
-  await page.evaluate(() => {
-    const computeDigest = crypto.subtle.digest.bind(crypto.subtle);
-    const resumption = new Promise((resolve) => window.addEventListener("resume-hashing", resolve));
-    crypto.subtle.digest = (...parameters) => resumption.then(() => computeDigest(...parameters));
-  });
-  return () => page.evaluate(() => window.dispatchEvent(new Event("resume-hashing")));
 }
 
 export const SETTINGS_SCENES: Scene[] = [
@@ -78,15 +70,27 @@ export const SETTINGS_SCENES: Scene[] = [
     async run(driver) {
       const { page, pressControl, changeScenario } = driver;
       await openSettings(driver);
+      const resumeOversizedDownload = await suspendDownload(page, {
+        "Content-Length": String(MAX_PACK_BYTES + 1),
+      });
       await pressControl("Check for updates");
+      await resumeOversizedDownload();
+      await captureUpdateState(driver, "The update is too large", "too-large");
+
+      const resumeUnsizedDownload = await suspendDownload(page, {});
+      await pressControl("Check for updates");
+      await captureUpdateState(driver, /MB so far/, "downloading-unknown-size");
+      await resumeUnsizedDownload();
       await captureUpdateState(driver, "The download was damaged", "corrupted");
 
       await changeScenario({ update: "valid" });
       await page.reload();
       await openSettings(driver);
+      const resumeDownload = await suspendDownload(page);
       const resumeHashing = await suspendHashing(page);
       await pressControl("Retry");
-      await captureUpdateState(driver, /B of |Checking the download/, "downloading");
+      await captureUpdateState(driver, /MB of /, "downloading");
+      await resumeDownload();
       await captureUpdateState(driver, "Checking the download", "verifying");
       await resumeHashing();
       await captureUpdateState(driver, "Update installed", "installed");
@@ -119,12 +123,18 @@ export const SETTINGS_SCENES: Scene[] = [
   },
   {
     name: "settings-unavailable",
-    scenario: { update: "noSource", voice: "missing" },
+    scenario: { update: "noSource", voice: "unknown", microphone: "stalled" },
     async run(driver) {
       // The microphone is the browser's own. Chromium denies every permission that is not listed.
       await driver.page.context().grantPermissions([]);
       await openSettings(driver);
       await captureUpdateState(driver, "no update source", "no-source");
+      await driver.scrollToEnd();
+      await driver.waitForText("Tap to check that it works.");
+      await driver.waitForText("Checking…");
+      await driver.captureScreen("settings-unknown-voice-and-microphone");
+      await driver.changeScenario({ voice: "missing", microphone: "real" });
+      await driver.waitForText("Turned off.");
       await driver.scrollToEnd();
       await driver.captureScreen("settings-no-voice-or-microphone");
 

@@ -2,7 +2,13 @@ import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 
 import { captureStalledRead } from "./captureStalledRead";
-import { captureResult, finishRecording, recordInput, startRecording } from "./recordingSteps";
+import {
+  captureResult,
+  finishRecording,
+  RECORD_BUTTON,
+  recordInput,
+  startRecording,
+} from "./recordingSteps";
 import { openDialogue } from "./speaking";
 
 async function recordTones(driver: SceneDriver, tones: readonly Tone[]): Promise<void> {
@@ -18,6 +24,37 @@ async function completeSetup(driver: SceneDriver): Promise<void> {
   await driver.pressControl("Start");
   await recordTones(driver, TONES);
   await driver.pressControl("Start practising");
+}
+
+/** Stalls the running recording, captures it before and after its release, and lets it end. */
+async function captureRecordingStates(
+  { page, changeScenario, waitForText, captureScreen }: SceneDriver,
+  namePrefix: string,
+  stoppingText: string,
+): Promise<void> {
+  await changeScenario({ microphone: "stalled" });
+  await captureScreen(`${namePrefix}-recording`);
+  await page.mouse.up();
+  await waitForText(stoppingText);
+  await captureScreen(`${namePrefix}-stopping`);
+  await changeScenario({ microphone: "silence" });
+  await page.getByText(stoppingText).waitFor({ state: "hidden" });
+}
+
+async function capturePlaybackFailures(driver: SceneDriver): Promise<void> {
+  await driver.page.evaluate(() => {
+    // An earlier rejection would revoke the blob URL while Chromium is loading it.
+    HTMLMediaElement.prototype.play = function () {
+      return new Promise((_resolve, reject) => this.addEventListener("canplaythrough", reject));
+    };
+  });
+  await driver.pressControl("My recording");
+  await driver.waitForText("Your recording couldn’t be played.");
+  await driver.captureScreen("coach-playback-failed");
+  await driver.changeScenario({ voice: "failing" });
+  await driver.pressControl("Listen");
+  await driver.waitForText("The Cantonese voice didn’t play.");
+  await driver.captureScreen("coach-voice-failed");
 }
 
 /** Sends the app to the background and back. react-native-web derives AppState from `visibilityState`. */
@@ -40,7 +77,9 @@ export const TONE_COACH_SCENES: Scene[] = [
       await driver.pressControl("Start");
       await driver.captureScreen("coach-setup-permission");
       await driver.pressControl("Continue");
-      await recordTones(driver, [1, 2]);
+      await recordInput(driver, "tone1");
+      await startRecording(driver, "tone2");
+      await captureRecordingStates(driver, "coach-setup", "Finishing…");
       await driver.captureScreen("coach-setup-word");
       await captureResult(driver, "mainsHum", "We didn’t hear a voice", "coach-setup-no-voice");
       await driver.pressControl("Skip this one");
@@ -69,10 +108,14 @@ export const TONE_COACH_SCENES: Scene[] = [
       await captureStalledRead(driver, "contentDatabase", "coach");
       await driver.waitForText("Hold to record");
       await driver.captureScreen("coach-ready");
+      await driver.changeScenario({ microphone: "stalled" });
+      await driver.holdControl(RECORD_BUTTON);
+      await driver.waitForText("Get ready…");
+      await driver.captureScreen("coach-starting");
+      await driver.page.mouse.up();
       await startRecording(driver, "tone5");
       await driver.waitForText(/^You$/);
-      await driver.captureScreen("coach-recording");
-      await finishRecording(driver);
+      await captureRecordingStates(driver, "coach", "Checking…");
       await driver.waitForText("Finish higher");
       await driver.captureScreen("coach-advice");
       await captureResult(driver, "between2And5", "between 2 and 5", "coach-between");
@@ -104,6 +147,7 @@ export const TONE_COACH_SCENES: Scene[] = [
       await driver.captureScreen("coach-menu-no-model-voice");
       await driver.pressControl(/^4 and 6, /);
       await captureResult(driver, "tone6", "Finish lower", "coach-no-model-voice");
+      await capturePlaybackFailures(driver);
     },
   },
   {

@@ -4,7 +4,7 @@ import { createRandom } from "@/scripts/shared/createRandom";
 import { CONTENT_DATABASE_PATH } from "@/scripts/shared/paths";
 import { openDatabaseFile } from "@/scripts/shared/sqlJsDatabase";
 import { createPronunciationRepository } from "@/src/data/content/pronunciationRepository";
-import type { Tone } from "@/src/domain/jyutping/tones";
+import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 import { createNumberQuestions } from "@/src/domain/tone-practice/numberQuestions";
 import { QUESTION_COUNT, type ToneQuestion } from "@/src/domain/tone-practice/session";
 import { createWordQuestions } from "@/src/domain/tone-practice/wordQuestions";
@@ -13,6 +13,7 @@ import { captureStalledRead } from "./captureStalledRead";
 
 /** The wrong answer that the scenes give for a tone, when it is among the choices. */
 const CONFUSED_TONES: Partial<Record<Tone, Tone>> = { 2: 5, 4: 5 };
+const MAX_RESTART_COUNT = 100;
 
 async function loadWordQuestions(): Promise<ToneQuestion[]> {
   const database = await openDatabaseFile(CONTENT_DATABASE_PATH);
@@ -51,6 +52,32 @@ async function captureSession(
   await captureStateOnce("summary-end");
 }
 
+/** The seeded session has no six-word set, so this restarts until the first question has one. */
+async function openSixWordQuestion({
+  page,
+  pressControl,
+  waitForText,
+}: SceneDriver): Promise<void> {
+  for (let restartCount = 0; restartCount < MAX_RESTART_COUNT; restartCount++) {
+    await pressControl("Ear training");
+    await waitForText("Question 1 of");
+    if ((await page.getByTestId(/^choice-/).count()) === TONES.length) return;
+    await pressControl("Close");
+  }
+  throw new Error(`None of ${MAX_RESTART_COUNT} sessions started with ${TONES.length} choices.`);
+}
+
+async function captureSixWordChoices(driver: SceneDriver): Promise<void> {
+  const { page, waitForText, changeScenario, captureScreen } = driver;
+  await openSixWordQuestion(driver);
+  await captureScreen("ear-training-question-6-choices");
+  await page.getByTestId("choice-1").click();
+  await waitForText("to compare");
+  await changeScenario({ voice: "stalled" });
+  await page.getByTestId("choice-2").click();
+  await captureScreen("ear-training-comparing");
+}
+
 async function captureChart(driver: SceneDriver, name: string, caption: string): Promise<void> {
   await driver.waitForText(caption);
   await driver.scrollToEnd();
@@ -80,6 +107,7 @@ export const TONE_PRACTICE_SCENES: Scene[] = [
       await captureSession(driver, "ear-training", await loadWordQuestions());
       await driver.pressControl("Done");
       await captureChart(driver, "tone-chart-partial", "From your recent sessions");
+      await captureSixWordChoices(driver);
     },
   },
   {
@@ -109,6 +137,8 @@ export const TONE_PRACTICE_SCENES: Scene[] = [
       await waitForText("Library");
       await changeScenario({ userDatabase: "stalled" });
       await pressControl("Practice");
+      await driver.page.getByLabel("Loading").filter({ visible: true }).last().waitFor();
+      await driver.scrollToEnd();
       await captureScreen("tone-chart-loading");
       await changeScenario({ userDatabase: "failing" });
       await captureChart(driver, "tone-chart-load-failed", "Your tone chart didn’t load");
