@@ -34,6 +34,8 @@ export const COMPOUND_READINGS: Partial<Record<string, CompoundReading>> = {
   量liang4: { jyutping: "loeng6", exceptions: /[估忖]量|有商有量|量[體腹]/ },
   長zhang3: { jyutping: "zoeng2" },
   難nan4: { jyutping: "naan6", exceptions: /留難/ },
+  // Only Cantonese gives the 分 of a fraction, as in 三分之一, another tone
+  分fen1: { jyutping: "fan6", exceptions: /^(?!.*[二三四五六七八九十百千萬億幾]分之)/ },
   // The reading on its own is colloquial
   命ming4: { jyutping: "ming6", exceptions: /命$|[人救算催]命|命[大根盤苦]/ },
   名ming2: { jyutping: "ming4", exceptions: /名$|[人地報簽點域出]名/ },

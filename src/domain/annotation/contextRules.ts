@@ -48,6 +48,8 @@ export const CONTEXT_RULES: Record<string, ContextRule[]> = {
     { jyutping: "dou2", after: "(可以|能夠)[^去嚟返]" },
     { jyutping: "dou3" },
   ],
+  // "Tenths" against "very".
+  十分之: [{ jyutping: "sap6 fan6 zi1", before: NUMERAL }],
   // A final particle against "this".
   呢: [{ jyutping: "ne1", before: CLAUSE_END }, { jyutping: "ni1" }],
   // "Like this" and "in that case" against "so", which precedes an adjective.
