@@ -1,6 +1,7 @@
 import groupBy from "lodash/groupBy";
 import uniq from "lodash/uniq";
 
+import { spellCounting } from "./spellCounting";
 import {
   parseDecimal,
   spellDecimal,
@@ -24,8 +25,6 @@ type Notation = {
 };
 
 const MINUTES_PER_CLOCK_FIGURE = 5;
-/** With two terms, 910 would pass for 九十. */
-const MIN_COUNTING_TERM_COUNT = 3;
 
 /** Lists every concatenation of one alternative from each part. */
 function combineParts(...parts: string[][]): string[] {
@@ -86,18 +85,6 @@ function spellPercentage(amount: string): string[] {
     ...combineParts(spellDecimal(amount), ["", "個"], ["percent", "巴仙"]),
     ...(Number.isInteger(tenthCount) ? combineParts(spellInteger(tenthCount), ["成"]) : []),
   ];
-}
-
-/** Spells consecutive numbers that were transcribed without spaces: 8910 is 八九十. */
-function spellCounting(digits: string): string[] {
-  return [1, 2].flatMap((firstTermLength) => {
-    const terms = [Number(digits.slice(0, firstTermLength))];
-    while (digits.startsWith(terms.join("") + (terms[0] + terms.length))) {
-      terms.push(terms[0] + terms.length);
-    }
-    const isCounting = terms.join("") === digits && terms.length >= MIN_COUNTING_TERM_COUNT;
-    return isCounting ? [terms.map((term) => spellInteger(term)[0]).join("")] : [];
-  });
 }
 
 /** A symbol precedes any symbol that is its prefix. NFKC turns m² into m2. */
