@@ -34,7 +34,7 @@ export function App({ platform }: { platform: AppPlatform }): ReactNode {
           {startup.status === "failed" && (
             <FailureScreen
               title="Hoi Hau couldn’t start"
-              message="Nothing has been deleted. Check that your phone has some free space, then try again."
+              message="Nothing has been deleted. Check that your phone has some free space."
               onRetry={retryStartup}
             />
           )}

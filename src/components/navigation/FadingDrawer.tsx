@@ -17,7 +17,7 @@ export function FadingDrawer({ state, navigation }: DrawerMenuProps): ReactNode 
 
   return (
     <FadingModal style={styles.row} onClose={closeDrawer}>
-      <View style={{ width: DRAWER_WIDTH, backgroundColor: colors.surface }}>
+      <View style={[styles.drawer, { backgroundColor: colors.surface }]}>
         <DrawerMenu state={state} navigation={navigation} />
       </View>
       <Touchable label="Close menu" style={styles.backdrop} onPress={closeDrawer} />
@@ -27,5 +27,6 @@ export function FadingDrawer({ state, navigation }: DrawerMenuProps): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
+  drawer: { width: DRAWER_WIDTH, borderTopRightRadius: 16, borderBottomRightRadius: 16 },
   backdrop: { flex: 1 },
 });

@@ -42,7 +42,8 @@ const DESCRIPTIONS: Record<UpdateFailureReason, UpdateFailureDescription> = {
     canRetry: true,
   },
   packTooLarge: {
-    message: "The update is too large for this version of Hoi Hau. Your lessons haven’t changed.",
+    message:
+      "The update is too large for this version of Hoi\u00A0Hau. Your lessons haven’t changed.",
     canRetry: false,
   },
   hashMismatch: {
@@ -54,7 +55,7 @@ const DESCRIPTIONS: Record<UpdateFailureReason, UpdateFailureDescription> = {
     canRetry: false,
   },
   unsupportedSchema: {
-    message: "The new lessons need a newer version of Hoi Hau. Update the app to get them.",
+    message: "The new lessons need a newer version of Hoi\u00A0Hau. Update the app to get them.",
     canRetry: false,
   },
   storageFailed: {
