@@ -3,13 +3,10 @@ import type { ReactNode } from "react";
 
 import { GuideFrame } from "@/src/components/guide/GuideFrame";
 import { GuideTab } from "@/src/components/guide/GuideTab";
-import {
-  createTabOptions,
-  TAB_BAR_HEIGHT,
-  useTabNavigatorOptions,
-} from "@/src/components/navigation/tabOptions";
+import { createTabOptions, useTabNavigatorOptions } from "@/src/components/navigation/tabOptions";
 import type { JyutpingUnitKind } from "@/src/domain/content/types";
 import { useToastClearance } from "@/src/hooks/ui/useToast";
+import { TAB_BAR_HEIGHT } from "@/src/theme/metrics";
 
 const Tab = createBottomTabNavigator<Record<JyutpingUnitKind, undefined>>();
 

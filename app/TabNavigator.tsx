@@ -5,14 +5,11 @@ import { FavoritesScreen } from "@/src/components/favorites/FavoritesScreen";
 import { HomeScreen } from "@/src/components/home/HomeScreen";
 import { ListenScreen } from "@/src/components/listen/ListenScreen";
 import type { TabParamList } from "@/src/components/navigation/routes";
-import {
-  createTabOptions,
-  TAB_BAR_HEIGHT,
-  useTabNavigatorOptions,
-} from "@/src/components/navigation/tabOptions";
+import { createTabOptions, useTabNavigatorOptions } from "@/src/components/navigation/tabOptions";
 import { PracticeScreen } from "@/src/components/practice/PracticeScreen";
 import { SearchScreen } from "@/src/components/search/SearchScreen";
 import { useToastClearance } from "@/src/hooks/ui/useToast";
+import { TAB_BAR_HEIGHT } from "@/src/theme/metrics";
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

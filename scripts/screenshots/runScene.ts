@@ -5,7 +5,7 @@ import type { Browser, Locator, Page } from "playwright-core";
 import { type Scenario, SCENARIO_STORAGE_KEY } from "@/dev/scenario";
 import { SCREEN_SIZES } from "@/dev/screenSizes";
 import { ARTIFACTS_DIRECTORY } from "@/scripts/shared/paths";
-import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";
+import { MIN_TOUCH_SIZE, TAB_BAR_HEIGHT } from "@/src/theme/metrics";
 
 import { findLayoutFaults } from "./findLayoutFaults";
 import type { Scene, SceneDriver } from "./Scene";
@@ -14,8 +14,8 @@ export const SCREENSHOT_DIRECTORY = path.join(ARTIFACTS_DIRECTORY, "screenshots"
 const ACTION_TIMEOUT_MS = 60_000;
 const DOM_IDLE_MS = 150;
 const MAX_DOM_WAIT_MS = 1200;
-/** The height that a keyboard takes from the smallest phone, less the tab bar that it covers. */
-const KEYBOARD_OVERLAP = 220;
+/** The smallest phone's keyboard with its suggestions, plus the status bar. */
+const KEYBOARD_HEIGHT = 276;
 /** Chromium logs this itself when a scene has taken the browser offline. */
 const OFFLINE_REQUEST_MESSAGE = "Failed to load resource: net::ERR_INTERNET_DISCONNECTED";
 
@@ -59,7 +59,11 @@ function createDriver(page: Page, sizeName: string, faults: string[]): SceneDriv
     },
     typeText: (label, text) => findControl(label).fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
-    openKeyboard: () => page.setViewportSize({ width, height: height - KEYBOARD_OVERLAP }),
+    async openKeyboard() {
+      // A phone's keyboard covers the tab bar, which a shorter window would still show.
+      const coveredHeight = (await findControl("Practice").isVisible()) ? TAB_BAR_HEIGHT : 0;
+      await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT + coveredHeight });
+    },
     closeKeyboard: () => page.setViewportSize({ width, height }),
     async scrollToEnd() {
       await page.locator("div:visible").evaluateAll((elements) => {

@@ -1,6 +1,7 @@
 export const PAGE_MARGIN = 16;
 export const CARD_RADIUS = 12;
 export const PILL_RADIUS = 999;
+export const TAB_BAR_HEIGHT = 56;
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_READING_WIDTH = 680;
 export const MAX_PLAYER_WIDTH = 560;

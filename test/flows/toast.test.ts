@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter } from "react-native";
 
-import { TAB_BAR_HEIGHT } from "@/src/components/navigation/tabOptions";
+import { TAB_BAR_HEIGHT } from "@/src/theme/metrics";
 import { advanceTime, launchApp, pressControl, sendEvent } from "@/test/support/appDriver";
 import { practiseDialogue, RECORD_BUTTON } from "@/test/support/speakingDriver";
 

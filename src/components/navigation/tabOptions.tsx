@@ -3,8 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { useTheme } from "@/src/hooks/ui/useTheme";
-
-export const TAB_BAR_HEIGHT = 56;
+import { TAB_BAR_HEIGHT } from "@/src/theme/metrics";
 
 export function useTabNavigatorOptions(): BottomTabNavigationOptions {
   const { colors } = useTheme();
