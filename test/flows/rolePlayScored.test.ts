@@ -98,6 +98,27 @@ test("the summary saves every attempt whose save had failed", async () => {
   );
 });
 
+test("a failed save stays in a notice on the next turn, without a toast", async () => {
+  const { platform } = await startRolePlay({ choices: ["Speaker A"] });
+  await setWritesFailing(platform, true);
+  await recordTranscript(platform, WRONG_TRANSCRIPT);
+
+  await pressControl("Continue");
+
+  expect(screen.getByText("1 attempt not saved")).toBeOnTheScreen();
+  expect(screen.queryByTestId("toast")).toBeNull();
+});
+
+test("Play again keeps the notice of unsaved attempts", async () => {
+  const { platform, lines } = await startRolePlay();
+  await setWritesFailing(platform, true);
+  await completeConversation({ platform, lines });
+
+  await pressControl("Play again");
+
+  expect(screen.getByText(/attempts not saved$/)).toBeOnTheScreen();
+});
+
 describe("on the learner's turn", () => {
   const startAsFirstSpeaker = (...choices: string[]) =>
     startRolePlay({ choices: ["Speaker A", ...choices] });

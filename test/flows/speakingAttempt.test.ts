@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import noop from "lodash/noop";
 import { AccessibilityInfo, ScrollView, StyleSheet } from "react-native";
 
 import * as attemptRecorderModule from "@/src/hooks/recording/useAttemptRecorder";
@@ -8,6 +9,7 @@ import {
   changeAppState,
   launchApp,
   pressControl,
+  pressControlTwice,
   restartApp,
 } from "@/test/support/appDriver";
 import { listRecordingFiles, setWritesFailing } from "@/test/support/createTestPlatform";
@@ -187,6 +189,25 @@ test("Done on the last line returns to the reader", async () => {
   expect(screen.getByLabelText("Practise speaking")).toBeOnTheScreen();
 });
 
+test("a save that fails after the screen has closed is reported in a toast with Retry", async () => {
+  const platform = await openPractice();
+  let releaseDatabase = noop;
+  void platform.userDatabase.runTransaction(
+    () => new Promise((resolve) => (releaseDatabase = resolve)),
+  );
+  void setWritesFailing(platform, true);
+  await recordTranscript(platform, TARGET_TEXT);
+  await pressControl("Done");
+
+  releaseDatabase();
+  await advanceTime();
+  expect(screen.getByText("Couldn’t save your attempt.")).toBeOnTheScreen();
+
+  await setWritesFailing(platform, false);
+  await pressControl("Retry");
+  expect(await listSavedAttempts(platform)).toHaveLength(1);
+});
+
 describe("after a failed save", () => {
   async function failSave() {
     const platform = await openPractice();
@@ -196,7 +217,15 @@ describe("after a failed save", () => {
     return platform;
   }
 
-  test("the score and the recording stay, with a notice that outlasts the toast", async () => {
+  test("a notice reports and announces it, without a toast", async () => {
+    await failSave();
+
+    expect(screen.getByText("1 attempt not saved")).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("1 attempt not saved");
+    expect(screen.queryByTestId("toast")).toBeNull();
+  });
+
+  test("the score, the recording and the notice stay", async () => {
     await failSave();
 
     await advanceTime(30_000);
@@ -206,11 +235,10 @@ describe("after a failed save", () => {
     expect(screen.getByLabelText("My recording")).toBeEnabled();
   });
 
-  test("Save again and the toast's Retry together save the attempt once, with its recording", async () => {
+  test("a double tap on Save again saves the attempt once, with its recording", async () => {
     const platform = await failSave();
 
-    await pressControl("Save again");
-    await pressControl("Retry");
+    await pressControlTwice("Save again");
 
     const [fileName] = await listRecordingFiles(platform);
     expect(await listSavedAttempts(platform)).toMatchObject([

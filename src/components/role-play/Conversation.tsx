@@ -48,6 +48,7 @@ export function Conversation({
   const line = turns[turnIndex];
   const isLearnerTurn = line.speaker === role;
   const isLineHidden = isLearnerTurn && isEnglishOnly && revealedLine !== line;
+  const hasFeedback = !liveSpeech && (outcome !== null || saving.unsavedCount > 0);
   useAnnouncement(isLearnerTurn ? `Your turn: ${line.english}` : null);
 
   const revealLine = (): void => setRevealedLine(line);
@@ -106,10 +107,10 @@ export function Conversation({
           )
         }
         feedback={
-          outcome && (
+          hasFeedback && (
             <>
               <UnsavedAttemptsNotice saving={saving} />
-              <AttemptFeedback outcome={outcome} />
+              {outcome && <AttemptFeedback outcome={outcome} />}
             </>
           )
         }

@@ -48,6 +48,7 @@ function RolePlay({ item }: { item: ContentItem }): ReactNode {
           options={options}
           needsPermission={needsPermission}
           hasRecognizer={recorder.hasRecognizer}
+          saving={recorder.saving}
           onChangeOptions={setOptions}
           onStart={startSession}
         />

@@ -5,6 +5,7 @@ import { ArtDisc } from "@/src/components/art/ArtDisc";
 import { getPermissionExplanations } from "@/src/components/player/permissionExplanations";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { NetworkUseNotice } from "@/src/components/recognition/NetworkUseNotice";
+import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
@@ -15,6 +16,7 @@ import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import { type ContentItem, DIALOGUE_ROLES, type DialogueRole } from "@/src/domain/content/types";
 import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import type { AttemptSaving } from "@/src/hooks/recording/useAttemptSaving";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 
@@ -33,6 +35,7 @@ type Props = {
   /** True when starting will show the system's permission prompt. */
   needsPermission: boolean;
   hasRecognizer: boolean;
+  saving: AttemptSaving;
   onChangeOptions(options: RolePlayOptions): void;
   onStart(): void;
 };
@@ -42,6 +45,7 @@ export function RolePlaySetup({
   options,
   needsPermission,
   hasRecognizer,
+  saving,
   onChangeOptions,
   onStart,
 }: Props): ReactNode {
@@ -59,6 +63,7 @@ export function RolePlaySetup({
   return (
     <>
       <PlayerBody>
+        <UnsavedAttemptsNotice saving={saving} />
         <NetworkUseNotice {...networkNotice} />
         <VoiceBanner isOnPlayer />
         <View accessible role="heading" accessibilityLanguage="zh-HK" style={styles.title}>
