@@ -33,6 +33,16 @@ test("a playback button opens the installation steps instead of speaking", async
   expect(speaker.utterances).toEqual([]);
 });
 
+test("Show large offers the installation steps instead of playback", async () => {
+  await launchWithoutVoice();
+  await openItem("Dialogues");
+  await pressControl("Show large");
+
+  await pressControl("Install a voice");
+
+  expect(screen.getByText("Install a Cantonese voice")).toBeOnTheScreen();
+});
+
 test("lines can still be stepped through", async () => {
   await launchWithoutVoice();
   await openItem("Dialogues");

@@ -2,6 +2,7 @@ import { screen, within } from "@testing-library/react-native";
 
 import { migrateUserDatabase } from "@/src/storage/migrations/migrateUserDatabase";
 import { createSettingsRepository } from "@/src/storage/settingsRepository";
+import { CATEGORY_PALETTES } from "@/src/theme/categoryPalettes";
 import {
   launchApp,
   openCategory,
@@ -145,4 +146,15 @@ test("Show large fills the screen with the line", async () => {
   });
 
   expect(screen.getByText(title)).toHaveStyle({ fontSize: 357 });
+});
+
+test("Show large has the colour of the lesson's category", async () => {
+  await launchApp();
+  await openItem("Most-used words");
+
+  await pressControl("Show large");
+
+  expect(screen.getByLabelText("Play aloud")).toHaveStyle({
+    backgroundColor: CATEGORY_PALETTES.mostUsed.light.accent,
+  });
 });

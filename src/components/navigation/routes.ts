@@ -27,7 +27,7 @@ export type RootStackParamList = {
   /** `filter` selects the items that Previous and Next step through; by default, the category. */
   ItemDetail: { itemId: string; segmentIndex?: number; filter?: ItemFilter };
   TextReader: { text: string };
-  ShowLarge: { line: ReaderLine };
+  ShowLarge: { line: ReaderLine; category?: Category };
   SpeakingPractice: LinePracticeParams;
   RecordAndCompare: LinePracticeParams;
   DialoguePicker: undefined;

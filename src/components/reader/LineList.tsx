@@ -73,7 +73,7 @@ export function LineList({
       case "practise":
         return openSpeakingPractice(lines[index]);
       case "showLarge":
-        return navigation.navigate("ShowLarge", { line: lines[index] });
+        return navigation.navigate("ShowLarge", { line: lines[index], category });
       case "listWords":
         return openWordSheet(null, index);
     }

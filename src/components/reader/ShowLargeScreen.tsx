@@ -5,12 +5,13 @@ import type { RootScreenProps } from "@/src/components/navigation/routes";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { splitClausePair } from "@/src/components/text/splitClausePair";
 import { Button } from "@/src/components/ui/Button";
+import { CategoryTheme } from "@/src/components/ui/CategoryTheme";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
-import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
 import type { ReaderLine } from "@/src/domain/content/expressions";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { useBottomInset } from "@/src/hooks/ui/useBottomInset";
 import { useServices } from "@/src/hooks/useServices";
 import { useSettings } from "@/src/hooks/useSettings";
@@ -36,38 +37,41 @@ function FittedLine({ line, area }: { line: ReaderLine; area: LayoutRectangle })
 }
 
 export function ShowLargeScreen({ route }: RootScreenProps<"ShowLarge">): ReactNode {
-  const { line } = route.params;
+  const { line, category } = route.params;
   const { device } = useServices().platform;
   const { showsEnglish } = useSettings();
   const { startSpeech } = useSpeech();
+  const isVoiceMissing = useIsVoiceMissing();
   const [area, setArea] = useState<LayoutRectangle | null>(null);
 
   useEffect(() => device.keepScreenAwake(), [device]);
 
   return (
-    <Screen title="Show large" navigationButton="close" background="surface">
-      <ScrollView
-        testID="large-text-area"
-        style={styles.area}
-        contentContainerStyle={styles.areaContent}
-        onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
-      >
-        {area && <FittedLine line={line} area={area} />}
-      </ScrollView>
-      <View style={[styles.footer, { marginBottom: useBottomInset() }]}>
-        {showsEnglish && line.english ? (
-          <Text color="textMuted" isCentered hasLimitedScale>
-            {line.english}
-          </Text>
-        ) : null}
-        <Button
-          {...useVoiceButtonProps()}
-          icon="volume-up"
-          label="Play aloud"
-          onPress={() => startSpeech(line)}
-        />
-      </View>
-    </Screen>
+    <CategoryTheme category={category}>
+      <Screen title="Show large" navigationButton="close" background="surface">
+        <ScrollView
+          testID="large-text-area"
+          style={styles.area}
+          contentContainerStyle={styles.areaContent}
+          onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}
+        >
+          {area && <FittedLine line={line} area={area} />}
+        </ScrollView>
+        <View style={[styles.footer, { marginBottom: useBottomInset() }]}>
+          {showsEnglish && line.english ? (
+            <Text color="textMuted" isCentered hasLimitedScale>
+              {line.english}
+            </Text>
+          ) : null}
+          <Button
+            variant={isVoiceMissing ? "secondary" : "primary"}
+            icon={isVoiceMissing ? "volume-mute" : "volume-up"}
+            label={isVoiceMissing ? "Install a voice" : "Play aloud"}
+            onPress={() => startSpeech(line)}
+          />
+        </View>
+      </Screen>
+    </CategoryTheme>
   );
 }
 
