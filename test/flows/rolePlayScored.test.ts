@@ -123,6 +123,19 @@ describe("on the learner's turn", () => {
   const startAsFirstSpeaker = (...choices: string[]) =>
     startRolePlay({ choices: ["Speaker A", ...choices] });
 
+  test("a permission revoked during a recording does not ask for another attempt", async () => {
+    const { platform } = await startAsFirstSpeaker();
+    await holdRecordButton();
+    await changeAppState("background");
+    expect(screen.getByText("The recording was interrupted")).toBeOnTheScreen();
+
+    platform.recognizer.getPermission = async () => "denied";
+    await changeAppState("active");
+
+    expect(screen.getByLabelText("Open Settings")).toBeOnTheScreen();
+    expect(screen.queryByText("The recording was interrupted")).toBeNull();
+  });
+
   test("a perfect line is answered without a press", async () => {
     const { platform, lines } = await startAsFirstSpeaker();
 

@@ -43,7 +43,9 @@ export function Conversation({
   onTurnComplete,
 }: Props): ReactNode {
   const { role, turns, turnIndex } = session;
-  const { outcome, liveSpeech, isChecking, saving } = recorder;
+  const { liveSpeech, isChecking, saving } = recorder;
+  // Feedback invites another attempt, and an unscored turn has no record button.
+  const outcome = unscoredReason ? null : recorder.outcome;
   const [revealedLine, setRevealedLine] = useState<Segment | null>(null);
   const line = turns[turnIndex];
   const isLearnerTurn = line.speaker === role;
