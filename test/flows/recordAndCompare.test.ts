@@ -1,24 +1,36 @@
 import { act, screen } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
+import { Dimensions, ScrollView } from "react-native";
 
 import { decodeWav } from "@/scripts/eval/tones/decodeWav";
 import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
 import { joinSignals, synthesizeSilence, synthesizeTone } from "@/test/audio/synthesize";
 import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
-import { advanceTime, launchApp, pressControl, restartApp } from "@/test/support/appDriver";
+import {
+  advanceTime,
+  launchApp,
+  openCategory,
+  pressControl,
+  restartApp,
+  sendEvent,
+} from "@/test/support/appDriver";
 import { loadBuiltItem } from "@/test/support/builtContent";
-import { listCoachAttempts, recordSignal, startCapture } from "@/test/support/captureDriver";
+import {
+  finishCapture,
+  listCoachAttempts,
+  recordSignal,
+  startCapture,
+} from "@/test/support/captureDriver";
 import { listRecordingFiles } from "@/test/support/createTestPlatform";
-import { practiseDialogue } from "@/test/support/speakingDriver";
+import { practiseDialogue, practiseText } from "@/test/support/speakingDriver";
 
 const THREE_SYLLABLES = joinSignals(synthesizeTone(5), synthesizeTone(2), synthesizeTone(3));
 
-async function openRecordAndCompare({ hasVoice = true } = {}) {
+async function openRecordAndCompare({ hasVoice = true, openPractice = practiseDialogue } = {}) {
   const platform = await launchApp(({ recognizer, speaker }) => {
     recognizer.isAvailable = async () => false;
     speaker.availability = hasVoice ? "available" : "missing";
   });
-  await practiseDialogue();
+  await openPractice();
   await pressControl("Record and compare");
   return platform;
 }
@@ -38,6 +50,39 @@ test("the pitch of each syllable is drawn live, without a voice set-up", async (
   expect(screen.getAllByTestId("pitch-trace")).toHaveLength(3);
 });
 
+describe("while a long line is being recorded", () => {
+  const LONG_TEXT = "我想買兩個蛋撻".repeat(4);
+  const LINE_HEIGHT = 1000;
+
+  async function speakLongLine(speechMs: number) {
+    const platform = await openRecordAndCompare({ openPractice: () => practiseText(LONG_TEXT) });
+    await sendEvent(screen.getByLabelText(LONG_TEXT), "layout", {
+      nativeEvent: { layout: { y: 0, height: LINE_HEIGHT } },
+    });
+    const speech = synthesizeTone(3, { durationMs: speechMs });
+    await startCapture(platform, joinSignals(synthesizeSilence(3000), speech));
+  }
+
+  test.each([
+    [0, 0],
+    [4500, 200],
+    [9000, 500],
+  ])("%i ms of speech after a pause scrolls to offset %i", async (speechMs, expectedOffset) => {
+    await speakLongLine(speechMs);
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith(
+      expect.objectContaining({ y: expect.closeTo(expectedOffset, -2) }),
+    );
+  });
+
+  test("the live pitch replaces the chart", async () => {
+    await speakLongLine(1000);
+
+    expect(screen.getByTestId("pitch-trace")).toBeOnTheScreen();
+    expect(screen.queryByText("The tones")).toBeNull();
+  });
+});
+
 describe("on a short screen", () => {
   const defaultWindow = Dimensions.get("window");
   beforeEach(() => Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568 } }));
@@ -48,6 +93,26 @@ describe("on a short screen", () => {
 
     expect(screen.getAllByTestId("pitch-trace")).toHaveLength(3);
     expect(screen.queryByText("The tones")).toBeNull();
+  });
+
+  test("a long line hides its English only while it is being recorded", async () => {
+    const { segments } = await loadBuiltItem({ category: "dialogue", level: 3 });
+    const [{ hanzi, english }] = segments;
+    const platform = await openRecordAndCompare({
+      async openPractice() {
+        await openCategory("Dialogues");
+        await pressControl("Level 3");
+        await sendEvent(screen.getAllByTestId("item-row")[0], "press");
+        await pressControl("Practise speaking");
+      },
+    });
+
+    await startCapture(platform, THREE_SYLLABLES);
+    expect(screen.getByLabelText(hanzi)).toBeOnTheScreen();
+    expect(screen.queryByText(english)).toBeNull();
+
+    await finishCapture();
+    expect(screen.getByText(english)).toBeOnTheScreen();
   });
 
   test("the chart returns after the recording", async () => {
@@ -144,6 +209,16 @@ test("silence is explained and not played back", async () => {
 
   expect(screen.getByText("We didn’t hear a voice")).toBeOnTheScreen();
   expect(platform.audioPlayer.playFile).not.toHaveBeenCalled();
+});
+
+test("a permission revoked after the screen opened offers Open Settings", async () => {
+  const platform = await openRecordAndCompare();
+  platform.microphone.permission = "denied";
+  await startCapture(platform, THREE_SYLLABLES);
+
+  await pressControl("Open Settings");
+
+  expect(platform.device.openAppSettings).toHaveBeenCalledTimes(1);
 });
 
 test("Next line stops the comparison and clears the chart", async () => {

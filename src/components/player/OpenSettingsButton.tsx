@@ -3,7 +3,9 @@ import type { ReactNode } from "react";
 import { Button } from "@/src/components/ui/Button";
 import { useOpenAppSettings } from "@/src/hooks/device/useOpenAppSettings";
 
-export function OpenSettingsButton(): ReactNode {
+type Props = { variant?: "playerPrimary" | "secondary" };
+
+export function OpenSettingsButton({ variant = "playerPrimary" }: Props): ReactNode {
   const openSettings = useOpenAppSettings();
-  return <Button variant="playerPrimary" icon="cog" label="Open Settings" onPress={openSettings} />;
+  return <Button variant={variant} icon="cog" label="Open Settings" onPress={openSettings} />;
 }

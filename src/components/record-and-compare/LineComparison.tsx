@@ -7,6 +7,7 @@ import { CHART_CARD_PADDING, useChartCardWidth } from "@/src/components/pitch/Pi
 import { REJECTION_MESSAGES } from "@/src/components/pitch/rejectionMessages";
 import { AdvanceButton } from "@/src/components/player/AdvanceButton";
 import { AttemptBody } from "@/src/components/player/AttemptBody";
+import { OpenSettingsButton } from "@/src/components/player/OpenSettingsButton";
 import { TargetLineCard } from "@/src/components/player/TargetLineCard";
 import { Button } from "@/src/components/ui/Button";
 import { Card } from "@/src/components/ui/Card";
@@ -29,12 +30,14 @@ import { LineChart } from "./LineChart";
 import { STROKE_WIDTH, TraceChart } from "./TraceChart";
 
 const PINNED_TRACE_HEIGHT = 60;
+/** A longer line pushes the chart's pitch panel out of view on a phone. */
+const MAX_UNPINNED_SYLLABLE_COUNT = 20;
 /** Scrolling at a slow learner's rate keeps the current syllable in view for faster ones too. */
 const SLOW_SYLLABLE_MS = 600;
 
 function estimateSpokenFraction(polylines: TracePoint[][], syllableCount: number): number {
-  const traces = positionLine(polylines, syllableCount * SLOW_SYLLABLE_MS);
-  return traces.at(-1)?.at(-1)?.position ?? 0;
+  const durationMs = Math.min(syllableCount * SLOW_SYLLABLE_MS, MAX_RECORDING_MS);
+  return positionLine(polylines, durationMs).at(-1)?.at(-1)?.position ?? 0;
 }
 
 function getPolylines(
@@ -63,9 +66,12 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
   const chartWidth = useChartCardWidth();
   const { state, hasEnded } = capture;
   const isRecording = state.status === "recording";
-  // On a short screen the chart is out of view, and the learner cannot scroll while recording.
-  const isTracePinned = isRecording && isShort;
   const lineTones = listLineTones(line.tokens);
+  const isLongLine = lineTones.length > MAX_UNPINNED_SYLLABLE_COUNT;
+  // The learner cannot scroll to the chart while recording.
+  const isTracePinned = isRecording && (isShort || isLongLine);
+  // The scroll offset is a fraction of the card's height, which the English would inflate.
+  const cardLine = isRecording && isShort && isLongLine ? { ...line, english: undefined } : line;
   const polylines = getPolylines(state, voiceProfile);
 
   async function playComparison(audio: CapturedAudio): Promise<void> {
@@ -86,6 +92,9 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
   const chartCard = (
     <Card style={styles.card}>
       {state.status === "rejected" && <CaptureMessage {...REJECTION_MESSAGES[state.reason]} />}
+      {state.status === "rejected" && state.reason === "permissionDenied" && (
+        <OpenSettingsButton variant="secondary" />
+      )}
       <LineChart
         lineTones={lineTones}
         polylines={polylines}
@@ -114,7 +123,7 @@ export function LineComparison({ lines, lineIndex, onAdvance }: Props): ReactNod
     <>
       <AttemptBody
         lineIndex={lineIndex}
-        currentLine={<TargetLineCard line={line} />}
+        currentLine={<TargetLineCard line={cardLine} />}
         feedback={
           !isTracePinned && (
             <>
