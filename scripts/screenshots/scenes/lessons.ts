@@ -12,6 +12,14 @@ import { captureFailedWrite } from "./storageSteps";
 const LONG_LINE_QUERY = "self-discipline of teenagers";
 const NOTE_TEXT = "Order 凍奶茶 with 少甜 next time. ";
 
+export async function openLongLine(driver: SceneDriver): Promise<void> {
+  await driver.pressControl(/^Dialogues, /);
+  await driver.typeText("Search Dialogues", LONG_LINE_QUERY);
+  await driver.waitForText("1 result");
+  await driver.pressControl(/^小組討論, /);
+  await driver.waitForText("Show large");
+}
+
 async function captureNoteSheet(driver: SceneDriver): Promise<void> {
   const { pressControl, typeText, openKeyboard, closeKeyboard, captureScreen } = driver;
   await pressControl("Add note");
@@ -22,6 +30,15 @@ async function captureNoteSheet(driver: SceneDriver): Promise<void> {
   await closeKeyboard();
   await typeText("Note", NOTE_TEXT);
   await captureFailedWrite(driver, "Save note", "lesson-note-save-error");
+}
+
+async function captureNoteDeletion(driver: SceneDriver): Promise<void> {
+  await driver.pressControl("Edit note");
+  await driver.typeText("Note", "");
+  await driver.pressControl("Save note");
+  await driver.waitForText("Note deleted.");
+  await driver.captureScreen("lesson-note-deleted");
+  await driver.pressControl("Undo");
 }
 
 async function captureListSearch(driver: SceneDriver): Promise<void> {
@@ -45,16 +62,21 @@ export const LESSON_SCENES: Scene[] = [
       await pressControl(/^Dialogues, /);
       await captureScreen("lesson-list");
       await pressControl(/^喺茶餐廳, /);
-      await pressControl("Favourite: At the cha chaan teng");
+      await captureFailedWrite(driver, "Favourite: At the cha chaan teng", "lesson-favorite-error");
       await pressControl("Next line");
       await captureScreen("lesson-dialogue");
       await pressControl("Show large");
       await captureScreen("lesson-show-large");
+      await changeScenario({ voice: "missing" });
+      await driver.waitForText("Install a voice");
+      await captureScreen("lesson-show-large-no-voice");
+      await changeScenario({ voice: "installed" });
       await pressControl("Close");
       await pressControl(/^Playback options/);
       await captureScreen("lesson-playback-options");
       await pressControl("Done");
       await captureNoteSheet(driver);
+      await captureNoteDeletion(driver);
       await pressControl("Mark studied");
       await scrollToEnd();
       await scrollToEnd();
@@ -107,12 +129,9 @@ export const LESSON_SCENES: Scene[] = [
   },
   {
     name: "lesson-playback",
-    async run({ page, pressControl, typeText, waitForText, returnToTabs, captureScreen }) {
-      await pressControl(/^Dialogues, /);
-      await typeText("Search Dialogues", LONG_LINE_QUERY);
-      await waitForText("1 result");
-      await pressControl(/^小組討論, /);
-      await waitForText("Show large");
+    async run(driver) {
+      const { page, pressControl, waitForText, returnToTabs, captureScreen } = driver;
+      await openLongLine(driver);
       await captureScreen("lesson-long-line");
       const lineBounds = await page
         .getByTestId(/^line-/)

@@ -1,6 +1,7 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
 
 import { captureStartFailure, holdRecordButton, releaseAndCapture } from "./recognitionSteps";
+import { simulateAppSwitch } from "./recordingSteps";
 import { openAdvancedDialogue, openDialogue } from "./speaking";
 
 /** Presses whichever control ends each turn that waits for the learner. */
@@ -59,12 +60,20 @@ export const ROLE_PLAY_SCENES: Scene[] = [
       await holdRecordButton(driver, "misheard");
       await driver.changeScenario({ userDatabase: "full" });
       await releaseAndCapture(driver, "1 attempt not saved", "role-play-save-failed");
+      await driver.pressControl("Continue");
+      await driver.waitForText("Hold to record");
+      await driver.captureScreen("role-play-turn-unsaved");
       await advanceToSummary(driver);
       await driver.captureScreen("role-play-summary-unsaved");
       await driver.changeScenario({ userDatabase: "available" });
       await driver.pressControl("Save again");
       await driver.scrollToEnd();
       await driver.captureScreen("role-play-summary-end");
+      await driver.pressControl("Done");
+      await driver.changeScenario({ contentDatabase: "empty" });
+      await driver.page.getByTestId("item-row").filter({ hasNotText: "喺茶餐廳" }).first().click();
+      await driver.waitForText("This lesson has been removed");
+      await driver.captureScreen("role-play-removed");
     },
   },
   {
@@ -100,6 +109,11 @@ export const ROLE_PLAY_SCENES: Scene[] = [
       await driver.changeScenario({ permission: "denied" });
       await driver.waitForText("Open Settings");
       await driver.captureScreen("role-play-denied");
+      await driver.changeScenario({ permission: "granted" });
+      await holdRecordButton(driver, "exactMatch");
+      await simulateAppSwitch(driver);
+      await driver.changeScenario({ permission: "denied" });
+      await releaseAndCapture(driver, "Open Settings", "role-play-permission-revoked");
     },
   },
 ];

@@ -28,6 +28,18 @@ async function openSpeakingPractice(driver: SceneDriver): Promise<void> {
   await driver.pressControl("Practise speaking");
 }
 
+/** Switches one of the reader's display toggles, and captures Speaking Practice again. */
+async function captureAfterToggle(
+  driver: SceneDriver,
+  toggleLabel: string,
+  screenshotName: string,
+): Promise<void> {
+  await driver.pressControl("Back");
+  await driver.pressControl(toggleLabel);
+  await driver.pressControl("Practise speaking");
+  await driver.captureScreen(screenshotName);
+}
+
 export const SPEAKING_SCENES: Scene[] = [
   {
     name: "speaking-attempt",
@@ -67,6 +79,9 @@ export const SPEAKING_SCENES: Scene[] = [
       await releaseAndCapture(driver, "We heard", "speaking-long-result");
       await driver.scrollToEnd();
       await driver.captureScreen("speaking-long-result-end");
+      await captureAfterToggle(driver, "Jyutping", "speaking-without-jyutping");
+      await captureAfterToggle(driver, "English", "speaking-characters-only");
+      await captureAfterToggle(driver, "Jyutping", "speaking-without-english");
     },
   },
   {
@@ -111,6 +126,10 @@ export const SPEAKING_SCENES: Scene[] = [
       await driver.changeScenario({ permission: "denied" });
       await driver.waitForText("Open Settings");
       await driver.captureScreen("speaking-denied");
+      await driver.changeScenario({ permission: "granted" });
+      await holdRecordButton(driver, "exactMatch");
+      await driver.changeScenario({ permission: "denied" });
+      await releaseAndCapture(driver, "Open Settings", "speaking-permission-revoked");
       await driver.changeScenario({ recognizer: "unavailable" });
       await driver.waitForText("Record and compare");
       await driver.captureScreen("speaking-unavailable");
