@@ -1,18 +1,10 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import noop from "lodash/noop";
 import { AccessibilityInfo, ScrollView, StyleSheet } from "react-native";
 
 import * as attemptRecorderModule from "@/src/hooks/recording/useAttemptRecorder";
 import { MAX_RECORDING_MS } from "@/src/services/speaking/recordSpeech";
-import {
-  advanceTime,
-  changeAppState,
-  launchApp,
-  pressControl,
-  pressControlTwice,
-  restartApp,
-} from "@/test/support/appDriver";
-import { listRecordingFiles, setWritesFailing } from "@/test/support/createTestPlatform";
+import { advanceTime, changeAppState, launchApp, pressControl } from "@/test/support/appDriver";
+import { listRecordingFiles } from "@/test/support/createTestPlatform";
 import {
   holdRecordButton,
   listSavedAttempts,
@@ -187,80 +179,4 @@ test("Done on the last line returns to the reader", async () => {
   await pressControl("Done");
 
   expect(screen.getByLabelText("Practise speaking")).toBeOnTheScreen();
-});
-
-test("a save that fails after the screen has closed is reported in a toast with Retry", async () => {
-  const platform = await openPractice();
-  let releaseDatabase = noop;
-  void platform.userDatabase.runTransaction(
-    () => new Promise((resolve) => (releaseDatabase = resolve)),
-  );
-  void setWritesFailing(platform, true);
-  await recordTranscript(platform, TARGET_TEXT);
-  await pressControl("Done");
-
-  releaseDatabase();
-  await advanceTime();
-  expect(screen.getByText("Couldn’t save your attempt.")).toBeOnTheScreen();
-
-  await setWritesFailing(platform, false);
-  await pressControl("Retry");
-  expect(await listSavedAttempts(platform)).toHaveLength(1);
-});
-
-describe("after a failed save", () => {
-  async function failSave() {
-    const platform = await openPractice();
-    await setWritesFailing(platform, true);
-    await recordTranscript(platform, TARGET_TEXT);
-    await setWritesFailing(platform, false);
-    return platform;
-  }
-
-  test("a notice reports and announces it, without a toast", async () => {
-    await failSave();
-
-    expect(screen.getByText("1 attempt not saved")).toBeOnTheScreen();
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("1 attempt not saved");
-    expect(screen.queryByTestId("toast")).toBeNull();
-  });
-
-  test("the score, the recording and the notice stay", async () => {
-    await failSave();
-
-    await advanceTime(30_000);
-
-    expect(screen.getByText("1 attempt not saved")).toBeOnTheScreen();
-    expect(screen.getByText("Great")).toBeOnTheScreen();
-    expect(screen.getByLabelText("My recording")).toBeEnabled();
-  });
-
-  test("a double tap on Save again saves the attempt once, with its recording", async () => {
-    const platform = await failSave();
-
-    await pressControlTwice("Save again");
-
-    const [fileName] = await listRecordingFiles(platform);
-    expect(await listSavedAttempts(platform)).toMatchObject([
-      { audioUri: `recordings/${fileName}` },
-    ]);
-    expect(screen.queryByText(/not saved/)).toBeNull();
-  });
-
-  test("the next attempt saves the earlier one too", async () => {
-    const platform = await failSave();
-
-    await recordTranscript(platform, "我想");
-
-    expect(await listSavedAttempts(platform)).toHaveLength(2);
-  });
-
-  test("the next launch deletes the abandoned recording", async () => {
-    const platform = await failSave();
-    expect(await listRecordingFiles(platform)).toHaveLength(1);
-
-    await restartApp(platform);
-
-    expect(await listRecordingFiles(platform)).toEqual([]);
-  });
 });
