@@ -3,10 +3,13 @@ import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 
 import { captureStalledRead } from "./captureStalledRead";
 import {
+  capturePlaybackFailure,
+  captureRecordingStates,
   captureResult,
   finishRecording,
   RECORD_BUTTON,
   recordInput,
+  simulateAppSwitch,
   startRecording,
 } from "./recordingSteps";
 import { openDialogue } from "./speaking";
@@ -26,45 +29,12 @@ async function completeSetup(driver: SceneDriver): Promise<void> {
   await driver.pressControl("Start practising");
 }
 
-/** Stalls the running recording, captures it before and after its release, and lets it end. */
-async function captureRecordingStates(
-  { page, changeScenario, waitForText, captureScreen }: SceneDriver,
-  namePrefix: string,
-  stoppingText: string,
-): Promise<void> {
-  await changeScenario({ microphone: "stalled" });
-  await captureScreen(`${namePrefix}-recording`);
-  await page.mouse.up();
-  await waitForText(stoppingText);
-  await captureScreen(`${namePrefix}-stopping`);
-  await changeScenario({ microphone: "silence" });
-  await page.getByText(stoppingText).waitFor({ state: "hidden" });
-}
-
 async function capturePlaybackFailures(driver: SceneDriver): Promise<void> {
-  await driver.page.evaluate(() => {
-    // An earlier rejection would revoke the blob URL while Chromium is loading it.
-    HTMLMediaElement.prototype.play = function () {
-      return new Promise((_resolve, reject) => this.addEventListener("canplaythrough", reject));
-    };
-  });
-  await driver.pressControl("My recording");
-  await driver.waitForText("Your recording couldn’t be played.");
-  await driver.captureScreen("coach-playback-failed");
+  await capturePlaybackFailure(driver, "coach-playback-failed");
   await driver.changeScenario({ voice: "failing" });
   await driver.pressControl("Listen");
   await driver.waitForText("The Cantonese voice didn’t play.");
   await driver.captureScreen("coach-voice-failed");
-}
-
-/** Sends the app to the background and back. react-native-web derives AppState from `visibilityState`. */
-function simulateAppSwitch({ page }: SceneDriver): Promise<void> {
-  return page.evaluate(() => {
-    for (const value of ["hidden", "visible"]) {
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }
-  });
 }
 
 export const TONE_COACH_SCENES: Scene[] = [
