@@ -4,6 +4,10 @@ import { checkBundle } from "./checkBundle";
 import { checkPermissions } from "./checkPermissions";
 
 void runCommand(async () => {
-  const faults = [...(await checkPermissions()), ...checkBundle("android"), ...checkBundle("ios")];
+  const faults = [
+    ...(await checkPermissions()),
+    ...(await checkBundle("android")),
+    ...(await checkBundle("ios")),
+  ];
   if (faults.length > 0) throw new Error(faults.join("\n"));
 });

@@ -1,13 +1,13 @@
 import prettyBytes from "pretty-bytes";
 
 import {
+  exportJavaScriptBundle,
   type ExportPlatform,
   type ExportSizes,
-  inspectStrippedBundle,
   measureExport,
 } from "./exportBundle";
+import { findLaunchFaults } from "./findLaunchFaults";
 
-/** Applies to the bytecode without debug information, which an Android release build ships. */
 const MAX_BUNDLE_BYTES = 5_400_000;
 const MAX_EXPORT_BYTES = 40_000_000;
 const ENTRY_MODULE_PATH = "/app/App.tsx";
@@ -35,16 +35,17 @@ export function findModuleFaults(modulePaths: string[]): string[] {
 }
 
 /** Exports the production bundle for `platform`, and returns a description of each fault. */
-export function checkBundle(platform: ExportPlatform): string[] {
+export async function checkBundle(platform: ExportPlatform): Promise<string[]> {
   const sizes = measureExport(platform);
-  const strippedBundle = inspectStrippedBundle(platform);
   console.log(
     `${platform}: export ${prettyBytes(sizes.exportBytes)}, Hermes bundle ${prettyBytes(sizes.bundleBytes)}`,
-    `(${prettyBytes(strippedBundle.bundleBytes)} without debug information)`,
   );
+
+  const { code, modulePaths } = exportJavaScriptBundle(platform);
   const faults = [
-    ...findSizeFaults({ ...sizes, bundleBytes: strippedBundle.bundleBytes }),
-    ...findModuleFaults(strippedBundle.modulePaths),
+    ...findSizeFaults(sizes),
+    ...findModuleFaults(modulePaths),
+    ...(await findLaunchFaults(code)),
   ];
   return faults.map((fault) => `${platform}: ${fault}.`);
 }

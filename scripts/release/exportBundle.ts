@@ -9,7 +9,7 @@ export type ExportPlatform = "android" | "ios";
 export type ExportSizes = { bundleBytes: number; exportBytes: number };
 
 /** `modulePaths` start at the project root. */
-type StrippedBundle = { bundleBytes: number; modulePaths: string[] };
+type JavaScriptBundle = { code: string; modulePaths: string[] };
 type ExportPaths = { outputDirectory: string; bundlePath: string };
 
 function exportBundle(platform: ExportPlatform, flags: string[]): ExportPaths {
@@ -38,9 +38,9 @@ export function measureExport(platform: ExportPlatform): ExportSizes {
   return { bundleBytes: statSync(bundlePath).size, exportBytes: sumBy(fileStats, "size") };
 }
 
-/** Exports with a source map, which moves the debug information out of the bytecode. */
-export function inspectStrippedBundle(platform: ExportPlatform): StrippedBundle {
-  const { bundlePath } = exportBundle(platform, ["--source-maps"]);
+export function exportJavaScriptBundle(platform: ExportPlatform): JavaScriptBundle {
+  // Bytecode is compiled from unminified JavaScript, so this is the code that a phone runs.
+  const { bundlePath } = exportBundle(platform, ["--no-bytecode", "--no-minify", "--source-maps"]);
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, "utf8"));
-  return { bundleBytes: statSync(bundlePath).size, modulePaths: sources };
+  return { code: readFileSync(bundlePath, "utf8"), modulePaths: sources };
 }
