@@ -1,8 +1,13 @@
 import memoize from "lodash/memoize";
 import once from "lodash/once";
-import { Converter } from "opencc-js/t2cn";
+import { ConverterFactory } from "opencc-js/core";
+import hongKongToTraditional from "opencc-js/dict/HKVariantsRev";
+import traditionalToSimplified from "opencc-js/dict/TSCharacters";
 
-const getConverter = once(() => Converter({ from: "hk", to: "cn" }));
+// These are the character tables of opencc-js/t2cn, whose phrase tables would triple the size.
+const getConverter = once(() =>
+  ConverterFactory([hongKongToTraditional], [traditionalToSimplified]),
+);
 
 // Hong Kong keyboards produce both 著 and 着 for zoek3 and zoek6, but OpenCC keeps the two apart.
 const simplifyCharacter = memoize((character: string): string =>

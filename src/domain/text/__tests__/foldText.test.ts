@@ -1,3 +1,6 @@
+import range from "lodash/range";
+import { Converter } from "opencc-js/t2cn";
+
 import { foldText } from "@/src/domain/text/foldText";
 
 test("folds letter case and width", () => {
@@ -23,4 +26,19 @@ test("folds a character the same way inside a phrase that OpenCC leaves unchange
 
 test("keeps Cantonese characters that have no simplified form", () => {
   expect(foldText("佢哋喺𠝹")).toBe("佢哋喺𠝹");
+});
+
+test("folds every hanzi but 著 as OpenCC's whole Hong Kong converter does", () => {
+  const convert = Converter({ from: "hk", to: "cn" });
+  const characters = range(0x2e80, 0x32400)
+    .map((codePoint) => String.fromCodePoint(codePoint))
+    .filter((character) => /\p{Script=Han}/u.test(character));
+
+  const differences = characters.filter(
+    (character) => foldText(character) !== convert(character.normalize("NFKC")),
+  );
+
+  expect(new Set(differences.map((character) => character.normalize("NFKC")))).toEqual(
+    new Set(["著"]),
+  );
 });
