@@ -63,7 +63,6 @@ module.exports = {
   // With an empty cache, a file's first test also waits for React Native to be transformed.
   testTimeout: 180_000,
   watchman: false,
-  workerIdleMemoryLimit: "800MB",
   projects: [
     {
       ...sharedOptions,
