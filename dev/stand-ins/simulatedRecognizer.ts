@@ -90,6 +90,7 @@ export function createSimulatedRecognizer(files: FileStore): Recognizer {
       await reportUntilStopped(characters, options);
       if (!options.signal.aborted) await waitWhileStalled("recognizer");
       if (options.signal.aborted) return { status: "cancelled" };
+      if (readScenario().permission === "denied") return { status: "permissionDenied" };
       if (characters.length === 0) return { status: "noSpeech" };
 
       const hasRecording = scenario !== "noRecording";

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { getSpeechText } from "@/src/domain/content/expressions";
+import { getSpeechText } from "@/src/domain/content/speechText";
 import { UTTERANCE_DURATION_MS } from "@/test/fakes/fakeSpeaker";
 import {
   advanceTime,

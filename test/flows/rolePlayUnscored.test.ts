@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { getSpeechText } from "@/src/domain/content/expressions";
+import { getSpeechText } from "@/src/domain/content/speechText";
 import type { FakeRecognizer } from "@/test/fakes/fakeRecognizer";
 import { changeAppState, pressControl, pressControlImmediately } from "@/test/support/appDriver";
 import { listSpokenTexts } from "@/test/support/createTestPlatform";

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { getSpeechText } from "@/src/domain/content/expressions";
+import { getSpeechText } from "@/src/domain/content/speechText";
 import { TONES } from "@/src/domain/jyutping/tones";
 import { NUMBER_WORDS } from "@/src/domain/tone-practice/numberQuestions";
 import { QUESTION_COUNT } from "@/src/domain/tone-practice/session";

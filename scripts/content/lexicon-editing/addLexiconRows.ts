@@ -13,7 +13,7 @@ import {
 import { parseTsv, type SourceEntry } from "@/scripts/content/source/parseFormats";
 import { readLexiconFiles } from "@/scripts/content/source/sourceFiles";
 import { writeFileAtomically } from "@/scripts/shared/writeFileAtomically";
-import { createWordId } from "@/src/domain/content/expressions";
+import { createWordId } from "@/src/domain/content/wordReading";
 
 type KnownWord = Pick<LexiconRow, "id" | "hanzi" | "jyutping" | "english">;
 

@@ -1,46 +1,19 @@
 import { mkdtempSync, readFileSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import type { FileChooser } from "playwright-core";
 
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import {
+  chooseFile,
+  downloadBackup,
+  openBackupScreen,
+  openFileChooser,
+} from "@/scripts/screenshots/steps/backupSteps";
+import { captureFailedWrite } from "@/scripts/screenshots/steps/storageSteps";
 import { PROJECT_DIRECTORY } from "@/scripts/shared/paths";
 import { MAX_BACKUP_BYTES } from "@/src/domain/backup/backupFile";
 
-import { captureFailedWrite } from "./storageSteps";
-
 const FIXTURE_PATH = path.join(PROJECT_DIRECTORY, "test/fixtures/backup-version-1.json");
-
-async function openFileChooser({ page, pressControl }: SceneDriver): Promise<FileChooser> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent("filechooser"),
-    pressControl("Choose a file"),
-  ]);
-  return chooser;
-}
-
-export async function chooseFile(driver: SceneDriver, text: string): Promise<void> {
-  const chooser = await openFileChooser(driver);
-  await chooser.setFiles({
-    name: "backup.json",
-    mimeType: "application/json",
-    buffer: Buffer.from(text),
-  });
-}
-
-export async function downloadBackup({ page, pressControl }: SceneDriver): Promise<string> {
-  const [download] = await Promise.all([
-    page.waitForEvent("download"),
-    pressControl("Save a backup"),
-  ]);
-  return readFileSync(await download.path(), "utf8");
-}
-
-export async function openBackupScreen({ pressControl }: SceneDriver): Promise<void> {
-  await pressControl("Menu");
-  await pressControl("Settings");
-  await pressControl("Back up and restore");
-}
 
 async function captureFailure(driver: SceneDriver, name: string): Promise<void> {
   await driver.waitForText("Got it");

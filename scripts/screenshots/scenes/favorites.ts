@@ -1,6 +1,5 @@
 import type { Scene } from "@/scripts/screenshots/Scene";
-
-import { captureFailedRead, captureFailedWrite } from "./storageSteps";
+import { captureFailedRead, captureFailedWrite } from "@/scripts/screenshots/steps/storageSteps";
 
 export const FAVORITES_SCENES: Scene[] = [
   {

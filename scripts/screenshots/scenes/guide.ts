@@ -1,6 +1,5 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
-
-import { captureStalledRead } from "./captureStalledRead";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
 
 async function captureExamples(
   { page, holdControl, waitForText, captureScreen }: SceneDriver,

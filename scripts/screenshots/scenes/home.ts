@@ -3,11 +3,10 @@ import type { Page } from "playwright-core";
 
 import { QUESTION_SEED, type Scenario, SCENARIO_STORAGE_KEY } from "@/dev/scenario";
 import type { Scene } from "@/scripts/screenshots/Scene";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
 import { createRandom } from "@/scripts/shared/createRandom";
 import { JYUTPING_UNIT_COUNT } from "@/src/domain/progress/learningPath";
 import { createNumberQuestions } from "@/src/domain/tone-practice/numberQuestions";
-
-import { captureStalledRead } from "./captureStalledRead";
 
 const MAX_MOUNTED_ROW_COUNT = 60;
 

@@ -2,11 +2,10 @@ import kebabCase from "lodash/kebabCase";
 import assert from "node:assert";
 
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
+import { captureFailedWrite } from "@/scripts/screenshots/steps/storageSteps";
 import { CATEGORY_LABELS } from "@/src/components/labels";
 import { CATEGORIES } from "@/src/domain/content/types";
-
-import { captureStalledRead } from "./captureStalledRead";
-import { captureFailedWrite } from "./storageSteps";
 
 /** Matches a line that is taller than the smallest phone. */
 const LONG_LINE_QUERY = "self-discipline of teenagers";

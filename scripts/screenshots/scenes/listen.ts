@@ -1,6 +1,5 @@
 import type { Scene } from "@/scripts/screenshots/Scene";
-
-import { captureStalledRead } from "./captureStalledRead";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
 
 const FIELD_LABEL = "Text to read";
 const MIXED_TEXT = `听日3:30喺銀行等，OK？搭𨋢上嚟啦😀

@@ -1,6 +1,4 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
-
-import { openLongLine } from "./lessons";
 import {
   capturePlaybackFailure,
   captureRecordingStates,
@@ -9,7 +7,9 @@ import {
   RECORD_BUTTON,
   simulateAppSwitch,
   startRecording,
-} from "./recordingSteps";
+} from "@/scripts/screenshots/steps/recordingSteps";
+
+import { openLongLine } from "./lessons";
 import { openDialogue, openWordPractice } from "./speaking";
 
 async function openRecordAndCompare(driver: SceneDriver): Promise<void> {

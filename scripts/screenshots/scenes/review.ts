@@ -1,8 +1,7 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
-
-import { captureFullDeck } from "./captureFullDeck";
-import { captureStalledRead } from "./captureStalledRead";
-import { captureFailedRead, captureFailedWrite } from "./storageSteps";
+import { captureFullDeck } from "@/scripts/screenshots/steps/captureFullDeck";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
+import { captureFailedRead, captureFailedWrite } from "@/scripts/screenshots/steps/storageSteps";
 
 const MONTH_MS = 30 * 86_400_000;
 

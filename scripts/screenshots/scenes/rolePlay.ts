@@ -1,7 +1,11 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import {
+  captureStartFailure,
+  holdRecordButton,
+  releaseAndCapture,
+} from "@/scripts/screenshots/steps/recognitionSteps";
+import { simulateAppSwitch } from "@/scripts/screenshots/steps/recordingSteps";
 
-import { captureStartFailure, holdRecordButton, releaseAndCapture } from "./recognitionSteps";
-import { simulateAppSwitch } from "./recordingSteps";
 import { openAdvancedDialogue, openDialogue } from "./speaking";
 
 /** Presses whichever control ends each turn that waits for the learner. */

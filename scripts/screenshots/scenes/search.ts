@@ -1,6 +1,5 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
-
-import { captureStalledRead } from "./captureStalledRead";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
 
 const FIELD_LABEL = "Search words and lessons";
 

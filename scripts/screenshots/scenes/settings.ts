@@ -2,10 +2,9 @@ import { deepStrictEqual } from "node:assert";
 import type { Route } from "playwright-core";
 
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import { captureFailedWrite } from "@/scripts/screenshots/steps/storageSteps";
+import { suspendDownload, suspendHashing } from "@/scripts/screenshots/steps/updateSteps";
 import { MAX_PACK_BYTES } from "@/src/domain/updates/manifest";
-
-import { captureFailedWrite } from "./storageSteps";
-import { suspendDownload, suspendHashing } from "./updateSteps";
 
 const MANIFEST_URL_PATTERN = /manifest\.json/;
 

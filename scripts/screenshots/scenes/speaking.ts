@@ -1,7 +1,10 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
-
-import { captureStartFailure, holdRecordButton, releaseAndCapture } from "./recognitionSteps";
-import { RECORD_BUTTON } from "./recordingSteps";
+import {
+  captureStartFailure,
+  holdRecordButton,
+  releaseAndCapture,
+} from "@/scripts/screenshots/steps/recognitionSteps";
+import { RECORD_BUTTON } from "@/scripts/screenshots/steps/recordingSteps";
 
 export async function openDialogue({ pressControl }: SceneDriver): Promise<void> {
   await pressControl(/^Dialogues, /);

@@ -1,7 +1,5 @@
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
-import { type Tone, TONES } from "@/src/domain/jyutping/tones";
-
-import { captureStalledRead } from "./captureStalledRead";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
 import {
   capturePlaybackFailure,
   captureRecordingStates,
@@ -11,7 +9,9 @@ import {
   recordInput,
   simulateAppSwitch,
   startRecording,
-} from "./recordingSteps";
+} from "@/scripts/screenshots/steps/recordingSteps";
+import { type Tone, TONES } from "@/src/domain/jyutping/tones";
+
 import { openDialogue } from "./speaking";
 
 async function recordTones(driver: SceneDriver, tones: readonly Tone[]): Promise<void> {

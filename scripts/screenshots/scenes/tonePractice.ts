@@ -1,5 +1,6 @@
 import { QUESTION_SEED } from "@/dev/scenario";
 import type { Scene, SceneDriver } from "@/scripts/screenshots/Scene";
+import { captureStalledRead } from "@/scripts/screenshots/steps/captureStalledRead";
 import { createRandom } from "@/scripts/shared/createRandom";
 import { CONTENT_DATABASE_PATH } from "@/scripts/shared/paths";
 import { openDatabaseFile } from "@/scripts/shared/sqlJsDatabase";
@@ -8,8 +9,6 @@ import { type Tone, TONES } from "@/src/domain/jyutping/tones";
 import { createNumberQuestions } from "@/src/domain/tone-practice/numberQuestions";
 import { QUESTION_COUNT, type ToneQuestion } from "@/src/domain/tone-practice/session";
 import { createWordQuestions } from "@/src/domain/tone-practice/wordQuestions";
-
-import { captureStalledRead } from "./captureStalledRead";
 
 /** The wrong answer that the scenes give for a tone, when it is among the choices. */
 const CONFUSED_TONES: Partial<Record<Tone, Tone>> = { 2: 5, 4: 5 };

@@ -3,12 +3,12 @@ import xor from "lodash/xor";
 import { type ReactElement, type ReactNode, useState } from "react";
 
 import { ListCaption } from "@/src/components/ui/ListCaption";
+import { PagedList } from "@/src/components/ui/PagedList";
 import { insertDayHeadings } from "@/src/domain/history/formatHistory";
 import type { HistoryEntry } from "@/src/domain/history/types";
 import { useToday } from "@/src/hooks/device/useToday";
 import { useDeleteHistoryEntry } from "@/src/hooks/records/useHistory";
 
-import { PagedList } from "./PagedList";
 import { SpeakingRow } from "./SpeakingRow";
 import { ToneCoachRow } from "./ToneCoachRow";
 import { ToneSessionRow } from "./ToneSessionRow";

@@ -8,7 +8,7 @@ import { Card } from "@/src/components/ui/Card";
 import { Screen } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { TextButton } from "@/src/components/ui/TextButton";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useTextInputAppearance } from "@/src/hooks/ui/useTextInputAppearance";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";

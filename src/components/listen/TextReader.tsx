@@ -4,9 +4,9 @@ import { LineList } from "@/src/components/reader/LineList";
 import { PlaybackBar } from "@/src/components/reader/PlaybackBar";
 import { ReaderToolbar } from "@/src/components/reader/ReaderToolbar";
 import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useLinePlayer } from "@/src/hooks/audio/useLinePlayer";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 
 const HINT = "Readings are automatic and can be wrong.\nTap a word to see others.";
 

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { Category, Expression, ItemFilter } from "@/src/domain/content/types";
 import type { Tone } from "@/src/domain/jyutping/tones";
 import type { LessonStep } from "@/src/domain/progress/learningPath";

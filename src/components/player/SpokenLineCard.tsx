@@ -4,9 +4,9 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { RubyText } from "@/src/components/text/RubyText";
 import { TouchableCard } from "@/src/components/ui/Card";
 import { Text } from "@/src/components/ui/Text";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 import { useSettings } from "@/src/hooks/useSettings";
 import { HANZI_FONT_SIZE } from "@/src/theme/typography";
 

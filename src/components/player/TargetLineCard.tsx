@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import { countCodePoints } from "@/src/domain/text/countCodePoints";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 import { getHeadwordFontSize } from "@/src/theme/typography";

@@ -5,7 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { Divider } from "@/src/components/ui/Divider";
 import { TextButton } from "@/src/components/ui/TextButton";
 import { useVoiceButtonProps } from "@/src/components/voice/useVoiceButtonProps";
-import { isPracticable, isSpeakable, type ReaderLine } from "@/src/domain/content/expressions";
+import { isPracticable, type ReaderLine } from "@/src/domain/content/readerLine";
+import { isSpeakable } from "@/src/domain/content/speechText";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 
 export type LineAction =

@@ -4,8 +4,9 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { WordSheet } from "@/src/components/word-sheet/WordSheet";
-import { isPracticable, listTokenWords, type ReaderLine } from "@/src/domain/content/expressions";
+import { isPracticable, type ReaderLine } from "@/src/domain/content/readerLine";
 import type { Category, Token, WordReading } from "@/src/domain/content/types";
+import { listTokenWords } from "@/src/domain/content/wordReading";
 import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
 import { useSettings } from "@/src/hooks/useSettings";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";

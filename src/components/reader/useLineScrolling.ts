@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useRef } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { LinePlayer } from "@/src/hooks/audio/useLinePlayer";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { RecordControls } from "@/src/components/player/RecordControls";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import { useRecordingPlayback } from "@/src/hooks/audio/useRecordingPlayback";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
 import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";

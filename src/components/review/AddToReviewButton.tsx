@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { AccessibilityInfo, type StyleProp, type ViewStyle } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
-import { createWordId } from "@/src/domain/content/expressions";
 import type { Expression, Word } from "@/src/domain/content/types";
+import { createWordId } from "@/src/domain/content/wordReading";
 import { useAddWords, useRemoveWord, useReviewCard } from "@/src/hooks/practice/useReview";
 
 type Props = {

@@ -6,7 +6,7 @@ import type { Choice } from "@/src/components/ui/Choice";
 import { ChoiceSetting } from "@/src/components/ui/ChoiceSetting";
 import { Text } from "@/src/components/ui/Text";
 import type { Settings } from "@/src/domain/settings/settings";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useSettings, useUpdateSettings } from "@/src/hooks/useSettings";
 
 const PROMPT_CHOICES: Choice<Settings["reviewPrompt"]>[] = [

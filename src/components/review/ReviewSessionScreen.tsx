@@ -13,7 +13,7 @@ import {
   summarizeSession,
 } from "@/src/domain/review/session";
 import type { ReviewEntry } from "@/src/domain/review/types";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useReviewSession, useSessionEntries } from "@/src/hooks/practice/useReviewSession";
 
 import { ReviewStepView } from "./ReviewStepView";

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { PagedList } from "@/src/components/history/PagedList";
 import { EmptyState } from "@/src/components/ui/EmptyState";
+import { PagedList } from "@/src/components/ui/PagedList";
 import { QueryFallback } from "@/src/components/ui/QueryFallback";
 import { Screen } from "@/src/components/ui/Screen";
 import { ScrollPage } from "@/src/components/ui/ScrollPage";

@@ -7,7 +7,8 @@ import { CaptionedButton } from "@/src/components/ui/CaptionedButton";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import type { Segment } from "@/src/domain/content/types";
 import { useAudioActivity } from "@/src/hooks/audio/useAudioActivity";
-import { useIsVoiceMissing, useVoice } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
+import { useSpeakExpression } from "@/src/hooks/audio/useSpeakExpression";
 import { waitForDelay } from "@/src/services/audio/waitForDelay";
 
 import { DISC_STYLE, TurnButton } from "./TurnButton";
@@ -19,7 +20,7 @@ type Props = { line: Segment; onComplete(): void };
 /** Speaks `line` on mount and completes the turn. If it does not play to its end, the learner does. */
 export function PartnerTurnControls({ line, onComplete }: Props): ReactNode {
   const isVoiceMissing = useIsVoiceMissing();
-  const speakExpression = useVoice();
+  const speakExpression = useSpeakExpression();
   const { activeKey, startActivity } = useAudioActivity<Segment>();
   const discSize = useRecordButtonSize();
   const [isAutoplaying, setIsAutoplaying] = useState(!isVoiceMissing);

@@ -15,7 +15,7 @@ import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
 import { type ContentItem, DIALOGUE_ROLES, type DialogueRole } from "@/src/domain/content/types";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import type { AttemptSaving } from "@/src/hooks/recording/useAttemptSaving";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";

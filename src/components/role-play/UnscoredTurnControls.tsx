@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
 import type { Segment } from "@/src/domain/content/types";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useSpeech } from "@/src/hooks/audio/useSpeech";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
 
 import { TurnButton } from "./TurnButton";
 

@@ -5,7 +5,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
 
 import { RubyText } from "@/src/components/text/RubyText";
 import { Text } from "@/src/components/ui/Text";
-import { createWordToken } from "@/src/domain/content/expressions";
+import { createWordToken } from "@/src/domain/content/wordReading";
 import { MAX_TEXT_SCALE, MIN_TEXT_SCALE } from "@/src/domain/settings/settings";
 import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
 import { MIN_TOUCH_SIZE } from "@/src/theme/metrics";

@@ -11,7 +11,7 @@ import { NetworkUseNotice } from "@/src/components/recognition/NetworkUseNotice"
 import { UnsavedAttemptsNotice } from "@/src/components/recognition/UnsavedAttemptsNotice";
 import { Text } from "@/src/components/ui/Text";
 import { VoiceBanner } from "@/src/components/voice/VoiceBanner";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { AttemptRecorder } from "@/src/hooks/recording/useAttemptRecorder";
 import type { OfflineModel } from "@/src/hooks/recording/useOfflineModel";
 import { useLayout } from "@/src/hooks/ui/useLayout";

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Hanzi } from "@/src/components/text/Hanzi";
 import { Text } from "@/src/components/ui/Text";
 import type { Expression } from "@/src/domain/content/types";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useLayout } from "@/src/hooks/ui/useLayout";
 

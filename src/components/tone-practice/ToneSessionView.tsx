@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 
 import { TONE_EXERCISE_TITLES } from "@/src/components/labels";
 import { PlayerScreen } from "@/src/components/player/PlayerScreen";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { type ToneSessionOptions, useToneSession } from "@/src/hooks/practice/useToneSession";
 import { ToastContext, useToast } from "@/src/hooks/ui/useToast";
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { PlayerMessage } from "@/src/components/player/PlayerMessage";
 import { PlayerBody, PlayerFooter } from "@/src/components/player/PlayerScreen";
 import { Button } from "@/src/components/ui/Button";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useAppDispatch } from "@/src/hooks/useAppStore";
 import { openVoiceHelp } from "@/src/state/voiceSlice";
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Icon } from "@/src/components/ui/Icon";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 
 /** Marks a row that speaks when tapped. */
 export function SpeakerIcon(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/src/components/ui/Notice";
-import { useIsVoiceMissing } from "@/src/hooks/audio/useVoice";
+import { useIsVoiceMissing } from "@/src/hooks/audio/useIsVoiceMissing";
 import { useOneTimeNotice } from "@/src/hooks/ui/useOneTimeNotice";
 import { useAppDispatch } from "@/src/hooks/useAppStore";
 import { openVoiceHelp } from "@/src/state/voiceSlice";

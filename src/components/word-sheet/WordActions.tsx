@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AddToReviewButton } from "@/src/components/review/AddToReviewButton";
 import { Button } from "@/src/components/ui/Button";
-import { createWordToken } from "@/src/domain/content/expressions";
 import type { Expression } from "@/src/domain/content/types";
+import { createWordToken } from "@/src/domain/content/wordReading";
 import { parseSyllable } from "@/src/domain/jyutping/syllable";
 
 type Props = { expression: Expression; isLoading: boolean; onClose(): void };

@@ -3,7 +3,7 @@ import dropWhile from "lodash/dropWhile";
 
 import type { AnnotatedSentence } from "@/src/domain/annotation/splitSentences";
 import { WEB_ADDRESS } from "@/src/domain/annotation/textUnits";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { Token } from "@/src/domain/content/types";
 
 /** In code points. */

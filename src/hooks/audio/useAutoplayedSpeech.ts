@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 
-import type { Speakable } from "@/src/domain/content/expressions";
+import type { Speakable } from "@/src/domain/content/speechText";
 
+import { useIsVoiceMissing } from "./useIsVoiceMissing";
 import { useSpeech } from "./useSpeech";
-import { useIsVoiceMissing } from "./useVoice";
 
 /**
  * Speaks each new `expression`, unless the voice is missing or failed last time. Returns a function

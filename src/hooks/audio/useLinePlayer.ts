@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 
-import type { Speakable } from "@/src/domain/content/expressions";
+import type { Speakable } from "@/src/domain/content/speechText";
 import { useAppStore } from "@/src/hooks/useAppStore";
 import { useServices } from "@/src/hooks/useServices";
 import { type PlaybackMode, playLines } from "@/src/services/audio/playLines";
 import { selectIsVoiceMissing } from "@/src/state/store";
 
 import { useAudioActivity } from "./useAudioActivity";
-import { useVoice } from "./useVoice";
+import { useSpeakExpression } from "./useSpeakExpression";
 
 type LinePlayerOptions = {
   lines: Speakable[];
@@ -40,7 +40,7 @@ export function useLinePlayer({
 }: LinePlayerOptions): LinePlayer {
   const { device } = useServices().platform;
   const store = useAppStore();
-  const speakExpression = useVoice();
+  const speakExpression = useSpeakExpression();
   const { activeKey: mode, startActivity, cancelActivity } = useAudioActivity<PlaybackMode>();
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const [isPaused, setIsPaused] = useState(false);

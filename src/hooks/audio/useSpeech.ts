@@ -1,8 +1,8 @@
-import type { Speakable } from "@/src/domain/content/expressions";
+import type { Speakable } from "@/src/domain/content/speechText";
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 
 import { useAudioActivity } from "./useAudioActivity";
-import { useVoice } from "./useVoice";
+import { useSpeakExpression } from "./useSpeakExpression";
 
 type SpeechControls = {
   /** The hanzi being spoken through this hook, or null. */
@@ -13,7 +13,7 @@ type SpeechControls = {
 
 export function useSpeech(): SpeechControls {
   const { activeKey, startActivity, cancelActivity } = useAudioActivity<string>();
-  const speakExpression = useVoice();
+  const speakExpression = useSpeakExpression();
 
   return {
     spokenHanzi: activeKey,

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
 
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { WordReading } from "@/src/domain/content/types";
 import type { WordDetails, WordSummary } from "@/src/domain/dictionary/types";
 import { useServices } from "@/src/hooks/useServices";

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { Rating } from "@/src/domain/scoring/scoreAttempt";
 import { useAudioActivity } from "@/src/hooks/audio/useAudioActivity";
 import { useServices } from "@/src/hooks/useServices";

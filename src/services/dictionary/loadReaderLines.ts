@@ -1,4 +1,4 @@
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import { createReaderLine, removeInvisibleCharacters } from "@/src/domain/listen/freeText";
 
 import type { Dictionary } from "./dictionary";

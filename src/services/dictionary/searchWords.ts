@@ -1,7 +1,7 @@
 import uniqBy from "lodash/uniqBy";
 
 import type { LexiconRow } from "@/src/data/dictionary/lexiconRepository";
-import { listTokenWords } from "@/src/domain/content/expressions";
+import { listTokenWords } from "@/src/domain/content/wordReading";
 import type { IndexedWord, WordSummary } from "@/src/domain/dictionary/types";
 import { SEARCH_RESULT_LIMIT, type SearchQuery } from "@/src/domain/search/searchQuery";
 

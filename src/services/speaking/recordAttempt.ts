@@ -1,7 +1,7 @@
 import { v4 as createUuid } from "uuid";
 
 import type { PronunciationRepository } from "@/src/data/content/pronunciationRepository";
-import type { ReaderLine } from "@/src/domain/content/expressions";
+import type { ReaderLine } from "@/src/domain/content/readerLine";
 import type { SpeakingAttempt } from "@/src/domain/records/types";
 import { type AttemptScore, scoreAttempt } from "@/src/domain/scoring/scoreAttempt";
 import type { AppPlatform } from "@/src/platform/AppPlatform";

@@ -6,7 +6,7 @@ import { toCalendarDate } from "@/src/domain/calendarDate";
 import type { ReviewCard, WordSnapshot } from "@/src/domain/review/types";
 import { MATURE_CARD, NEW_CARD } from "@/test/fixtures/reviewCards";
 
-import { chooseFile, downloadBackup, openBackupScreen } from "./backup";
+import { chooseFile, downloadBackup, openBackupScreen } from "./backupSteps";
 
 const WEEK_MS = 7 * 86_400_000;
 /** No lesson uses this word, so it has no example sentence. */

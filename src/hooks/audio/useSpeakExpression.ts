@@ -1,6 +1,6 @@
-import { getSpeechText, isSpeakable, type Speakable } from "@/src/domain/content/expressions";
+import { getSpeechText, isSpeakable, type Speakable } from "@/src/domain/content/speechText";
 import { useToast } from "@/src/hooks/ui/useToast";
-import { useAppSelector, useAppStore } from "@/src/hooks/useAppStore";
+import { useAppStore } from "@/src/hooks/useAppStore";
 import { useServices } from "@/src/hooks/useServices";
 import type { PlaybackOutcome } from "@/src/platform/audio/AudioPlayer";
 import { selectIsVoiceMissing, selectSpeechRate } from "@/src/state/store";
@@ -8,15 +8,11 @@ import { openVoiceHelp } from "@/src/state/voiceSlice";
 
 type SpeakExpression = (expression: Speakable, signal: AbortSignal) => Promise<PlaybackOutcome>;
 
-export function useIsVoiceMissing(): boolean {
-  return useAppSelector(selectIsVoiceMissing);
-}
-
 /**
  * Returns one step of an audio activity: it speaks at the learner's speed, and explains a missing
  * or failing voice. For a single tap-to-hear button, use `useSpeech`.
  */
-export function useVoice(): SpeakExpression {
+export function useSpeakExpression(): SpeakExpression {
   const { speaker } = useServices().platform;
   const store = useAppStore();
   const showToast = useToast();

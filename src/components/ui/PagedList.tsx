@@ -3,11 +3,12 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { List } from "@/src/components/ui/List";
-import { Notice } from "@/src/components/ui/Notice";
 import { useAnnouncement } from "@/src/hooks/ui/useAnnouncement";
 import { useTheme } from "@/src/hooks/ui/useTheme";
 import { MAX_READING_WIDTH, PAGE_MARGIN } from "@/src/theme/metrics";
+
+import { List } from "./List";
+import { Notice } from "./Notice";
 
 type Props<Row> = FlashListProps<Row> & { query: UseInfiniteQueryResult; pageErrorTitle: string };
 
