@@ -33,10 +33,11 @@ export function RubyText({
   onPressWord,
 }: Props): ReactNode {
   const clauses = splitClausePair(tokens, useLayout().isCompact ? COMPACT_ROW_LENGTH : ROW_LENGTH);
+  const isClausePair = clauses.length > 1;
   const rowsStyle = [styles.rows, showsJyutping && styles.spaced, isCentered && styles.centered];
 
   const clauseViews = clauses.map((clause, clauseIndex) => (
-    <View key={clauseIndex} style={rowsStyle}>
+    <View key={clauseIndex} style={[rowsStyle, isClausePair && styles.pairedClause]}>
       {groupUnbreakableTokens(clause).map((group, groupIndex) => (
         <View key={groupIndex} style={styles.group}>
           {group.map((token, tokenIndex) => (
@@ -55,7 +56,7 @@ export function RubyText({
     </View>
   ));
 
-  return clauses.length > 1 ? <View style={rowsStyle}>{clauseViews}</View> : clauseViews;
+  return isClausePair ? <View style={rowsStyle}>{clauseViews}</View> : clauseViews;
 }
 
 const styles = StyleSheet.create({
@@ -66,6 +67,9 @@ const styles = StyleSheet.create({
     columnGap: 5,
     maxWidth: "100%",
   },
+  // In a clause of exactly its own width, rounding in Yoga can wrap the last word. A factor below 1
+  // adds only that fraction of the free space.
+  pairedClause: { flexGrow: 0.001 },
   spaced: { rowGap: 6 },
   centered: { justifyContent: "center" },
   group: { flexDirection: "row", alignItems: "flex-end", maxWidth: "100%" },
