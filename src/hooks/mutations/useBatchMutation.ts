@@ -1,7 +1,6 @@
 import { type StorageMutationOptions, useStorageMutation } from "./useStorageMutation";
 
 type BatchMutation<Input> = {
-  failedCount: number;
   /** Writes `inputs` together with every earlier input that is not yet stored. */
   writeBatch(inputs: Input[]): void;
 };
@@ -10,10 +9,9 @@ type BatchMutation<Input> = {
 export function useBatchMutation<Input>(
   options: StorageMutationOptions<Input[], void>,
 ): BatchMutation<Input> {
-  const { isError, isSuccess, variables: lastBatch = [], mutate } = useStorageMutation(options);
+  const { isSuccess, variables: lastBatch = [], mutate } = useStorageMutation(options);
 
   return {
-    failedCount: isError ? lastBatch.length : 0,
     writeBatch: (inputs) => mutate(isSuccess ? inputs : [...lastBatch, ...inputs]),
   };
 }
