@@ -24,7 +24,7 @@ export type FreeTextEditor = {
   validateText(): boolean;
 };
 
-/** Errors and Undo are state rather than toasts, which the keyboard would cover. */
+/** Errors and Undo are state rather than toasts, which would cover the text being typed. */
 export function useFreeTextEditor(): FreeTextEditor {
   const { device } = useServices().platform;
   const [actionError, setActionError] = useState<string | null>(null);
