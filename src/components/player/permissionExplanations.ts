@@ -17,7 +17,7 @@ const MICROPHONE_EXPLANATIONS: Explanations = {
   denied: {
     icon: "microphone-slash",
     title: "Hoi Hau can’t hear you",
-    message: "To check how you sound, Hoi\u00A0Hau needs your microphone. Allow it in Settings.",
+    message: "To check how you sound, allow the microphone for Hoi\u00A0Hau in Settings.",
   },
 };
 
