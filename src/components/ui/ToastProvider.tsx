@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from "react";
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useKeyboardHeight } from "@/src/hooks/device/useKeyboardHeight";
 import { useScreenReaderEnabled } from "@/src/hooks/device/useScreenReaderEnabled";
 import { ThemeContext, useTheme } from "@/src/hooks/ui/useTheme";
 import { type Toast, ToastClearanceContext, ToastContext } from "@/src/hooks/ui/useToast";
@@ -20,24 +21,26 @@ type ToastBarProps = { toast: Toast; clearance: number; onHide(): void };
 
 function ToastBar({ toast: { message, action }, clearance, onHide }: ToastBarProps): ReactNode {
   const { scheme, textScale } = useTheme();
-  const marginBottom = useSafeAreaInsets().bottom + clearance + BOTTOM_MARGIN;
+  const bottom = useSafeAreaInsets().bottom + clearance + BOTTOM_MARGIN;
 
   return (
     <ThemeContext value={createTheme(scheme === "light" ? "dark" : "light", textScale)}>
-      <Card role="alert" testID="toast" style={[styles.toast, { marginBottom }]}>
-        <Text variant="small" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={() => {
-              onHide();
-              action.onPress();
-            }}
-          />
-        )}
-      </Card>
+      <View testID="toast" style={[styles.overlay, { bottom }]}>
+        <Card role="alert" style={styles.toast}>
+          <Text variant="small" style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              onPress={() => {
+                onHide();
+                action.onPress();
+              }}
+            />
+          )}
+        </Card>
+      </View>
     </ThemeContext>
   );
 }
@@ -46,6 +49,7 @@ function ToastBar({ toast: { message, action }, clearance, onHide }: ToastBarPro
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const [clearance, setClearance] = useState(0);
+  const keyboardHeight = useKeyboardHeight();
   const durationMs = useScreenReaderEnabled() ? SCREEN_READER_DURATION_MS : DURATION_MS;
 
   useEffect(() => {
@@ -59,20 +63,23 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={setToast}>
       <ToastClearanceContext value={setClearance}>{children}</ToastClearanceContext>
-      {/* Always mounted: it learns of the keyboard only when the keyboard opens. */}
-      <KeyboardAvoidingView behavior="padding" testID="toast-overlay" style={styles.overlay}>
-        {toast && <ToastBar toast={toast} clearance={clearance} onHide={() => setToast(null)} />}
-      </KeyboardAvoidingView>
+      {toast && (
+        <ToastBar
+          toast={toast}
+          clearance={clearance + keyboardHeight}
+          onHide={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: {
-    ...StyleSheet.absoluteFill,
+    position: "absolute",
+    left: PAGE_MARGIN,
+    right: PAGE_MARGIN,
     alignItems: "center",
-    justifyContent: "flex-end",
-    paddingHorizontal: PAGE_MARGIN,
     pointerEvents: "box-none",
   },
   toast: {
