@@ -60,9 +60,12 @@ const CROSS_PLATFORM_DIRECTORIES = ["src/platform", "test/native", "test/accepta
 
 module.exports = {
   maxWorkers: "100%",
+  testSequencer: "<rootDir>/test/sequencer.js",
   // With an empty cache, a file's first test also waits for React Native to be transformed.
   testTimeout: 180_000,
   watchman: false,
+  // A worker that is never restarted grows to 1.5 GB, and then takes too long to exit.
+  workerIdleMemoryLimit: "250MB",
   projects: [
     {
       ...sharedOptions,
