@@ -1,5 +1,5 @@
-import { screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { act, screen, within } from "@testing-library/react-native";
+import { AccessibilityInfo, Dimensions, Keyboard } from "react-native";
 
 import { SEARCH_DEBOUNCE_MS } from "@/src/components/ui/SearchField";
 import {
@@ -180,4 +180,27 @@ test("Retry saves a star that had failed", async () => {
   await pressControl("Retry");
 
   expect(getFirstStar()).toBeChecked();
+});
+
+describe("on a small phone with large text", () => {
+  const defaultWindow = Dimensions.get("window");
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  beforeEach(async () => {
+    Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568, fontScale: 1.5 } });
+    await launchApp();
+    await openCategory("Dialogues");
+    await sendEvent(screen.getByRole("searchbox"), "focus");
+    await searchFor("nei hou");
+  });
+
+  test("typing a query hides the filters", () => {
+    expect(screen.queryByLabelText("All levels")).toBeNull();
+  });
+
+  test("leaving the search field shows the filters again", async () => {
+    await sendEvent(screen.getByRole("searchbox"), "blur");
+
+    expect(screen.getByLabelText("All levels")).toBeOnTheScreen();
+  });
 });

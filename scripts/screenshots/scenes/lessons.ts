@@ -21,12 +21,14 @@ export async function openLongLine(driver: SceneDriver): Promise<void> {
 
 async function captureNoteSheet(driver: SceneDriver): Promise<void> {
   const { pressControl, typeText, openKeyboard, closeKeyboard, captureScreen } = driver;
-  await pressControl("Add note");
-  await captureScreen("lesson-note");
+  // The sheet would close if the window shrank below its top edge.
   await openKeyboard();
+  await pressControl("Add note");
   await typeText("Note", NOTE_TEXT.repeat(20));
   await captureScreen("lesson-note-full-above-keyboard");
   await closeKeyboard();
+  await typeText("Note", "");
+  await captureScreen("lesson-note");
   await typeText("Note", NOTE_TEXT);
   await captureFailedWrite(driver, "Save note", "lesson-note-save-error");
 }

@@ -5,6 +5,7 @@ import { Divider } from "@/src/components/ui/Divider";
 import { SearchField } from "@/src/components/ui/SearchField";
 import type { Category } from "@/src/domain/content/types";
 import type { ListedItem } from "@/src/hooks/content/useItems";
+import { useLayout } from "@/src/hooks/ui/useLayout";
 import { PAGE_MARGIN } from "@/src/theme/metrics";
 
 import { type CategoryFilter, FilterChips } from "./FilterChips";
@@ -28,16 +29,21 @@ export function ItemBrowser({
   onOpenItem,
 }: Props): ReactNode {
   const [query, setQuery] = useState("");
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // On a small phone, the chips would leave no room for a result above the keyboard.
+  const hidesFilters = useLayout().isCompact && isSearchFocused && query !== "";
 
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={searchLabel} onSearch={setQuery} />
+        <SearchField label={searchLabel} onSearch={setQuery} onFocusChange={setIsSearchFocused} />
       </View>
       <ItemList
         header={
           <>
-            <FilterChips categories={categories} filter={filter} onChange={onChangeFilter} />
+            {!hidesFilters && (
+              <FilterChips categories={categories} filter={filter} onChange={onChangeFilter} />
+            )}
             <Divider />
           </>
         }

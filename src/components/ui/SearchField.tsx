@@ -17,10 +17,11 @@ type Props = {
   initialText?: string;
   /** Receives the trimmed text once typing pauses. Must keep its identity between renders. */
   onSearch(query: string): void;
+  onFocusChange?(isFocused: boolean): void;
 };
 
 /** Uncontrolled, because a controlled value disrupts Chinese input methods on iOS. */
-export function SearchField({ label, initialText, onSearch }: Props): ReactNode {
+export function SearchField({ label, initialText, onSearch, onFocusChange }: Props): ReactNode {
   const { colors } = useTheme();
   const appearance = useTextInputAppearance(16, MAX_CONTROL_TEXT_SCALE);
   const inputRef = useRef<TextInput>(null);
@@ -55,6 +56,8 @@ export function SearchField({ label, initialText, onSearch }: Props): ReactNode 
         enterKeyHint="search"
         style={[appearance.style, styles.input]}
         onChangeText={handleChangeText}
+        onFocus={() => onFocusChange?.(true)}
+        onBlur={() => onFocusChange?.(false)}
       />
       {hasText && (
         <IconButton
